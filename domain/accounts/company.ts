@@ -1,0 +1,51 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits';
+import { problem } from '../problems';
+import {
+  hourlyRateSchema,
+  lbsPerCuFtSchema,
+  noteSchema,
+  shortTextSchema,
+  text,
+  verbatimText,
+} from '../values';
+
+/** What the paperwork says about the company. Terms and valuation wording are its own. */
+export const carrierDetailsSchema = z.object({
+  legalName: shortTextSchema,
+  address: text(LIMITS.addressLength),
+  phone: shortTextSchema,
+  usdotNumber: shortTextSchema,
+  stateNumber: shortTextSchema,
+  paymentForms: text(LIMITS.addressLength),
+  terms: noteSchema,
+  valuationStatement: noteSchema,
+});
+export type CarrierDetails = z.infer<typeof carrierDetailsSchema>;
+
+/** Inline, because documents are printed with no network. */
+export const logoSchema = verbatimText(200_000).regex(
+  /^data:image\/(png|jpeg);base64,[A-Za-z0-9+/]+=*$/,
+  problem('invalid'),
+);
+
+export const ratesSchema = z
+  .object({ defaultHourlyRate: hourlyRateSchema, lbsPerCuFt: lbsPerCuFtSchema })
+  .meta({ id: 'Rates' });
+export type Rates = z.infer<typeof ratesSchema>;
+
+export const STARTING_RATES: Rates = { defaultHourlyRate: 150, lbsPerCuFt: 7 };
+export const FIRST_JOB_NUMBER = 1001;
+
+export const companySchema = z
+  .object({
+    id: z.string(),
+    name: z.string(),
+    timeZone: z.string(),
+    ...ratesSchema.shape,
+    nextJobNumber: z.number(),
+    ...carrierDetailsSchema.shape,
+    logo: logoSchema.nullable(),
+  })
+  .meta({ id: 'Company' });
+export type Company = z.infer<typeof companySchema>;

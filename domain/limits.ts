@@ -1,0 +1,17 @@
+const MB = 1024 * 1024;
+
+/** The app checks these before it queues anything, and the server again on arrival. */
+export const LIMITS = {
+  estimateLines: 500,
+  jobItems: 5_000,
+  crew: 30,
+  nameLength: 200,
+  addressLength: 500,
+  noteLength: 10_000,
+  fileBytes: 25 * MB,
+  jsonBytes: 4 * MB,
+  importRows: 50_000,
+  importBytes: 20 * MB,
+  entryBatch: 10_000,
+  pageSize: 50,
+} as const;

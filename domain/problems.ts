@@ -1,0 +1,57 @@
+/**
+ * What can be wrong with a value. A schema names a problem instead of wording it, so that one rule
+ * serves the form, in the user's language, and the API, in English.
+ */
+export const problemTexts = {
+  invalid: 'Check this value.',
+  required: 'Fill this in.',
+  tooLong: 'Use {{max}} characters or fewer.',
+  tooMany: 'No more than {{max}} are allowed.',
+  badCharacters: 'This holds a character that cannot be stored. Type it again.',
+  number: 'Enter a number, such as 4.5.',
+  ambiguousNumber: 'Did you mean {{decimal}}? Use a point for decimals.',
+  wholeNumber: 'Enter a whole number.',
+  between: 'Enter a number from {{min}} to {{max}}.',
+  decimals: 'Use no more than two decimal places.',
+  date: 'Enter a real date between the years 2000 and 2099.',
+  time: 'Enter a time, such as 08:30.',
+
+  email: 'Enter an e-mail address, such as name@example.com.',
+
+  phone: 'Enter a full phone number, such as (312) 555-0142.',
+
+  tooManyItems: 'A job holds at most {{max}} items.',
+  feesMismatch: 'The named fees must add up to the flat fees.',
+
+  windowOrder: 'The window must end after it starts.',
+  windowIncomplete: 'Give both a start and an end.',
+
+  snapshotHash: 'The hash does not match the signed document.',
+} as const;
+
+export type ProblemCode = keyof typeof problemTexts;
+export type ProblemValues = Record<string, string | number>;
+export interface Problem {
+  code: ProblemCode;
+  values: ProblemValues;
+}
+
+const PREFIX = 'problem:';
+
+/** Packs a problem into a string, the only thing that zod and form resolvers pass along. */
+export function problem(code: ProblemCode, values: ProblemValues = {}): string {
+  return PREFIX + JSON.stringify({ code, values });
+}
+
+/** Null for a message that is already worded, such as zod's own or one from the server. */
+export function readProblem(message: string): Problem | null {
+  return message.startsWith(PREFIX) ? (JSON.parse(message.slice(PREFIX.length)) as Problem) : null;
+}
+
+export function problemInEnglish(message: string): string {
+  const found = readProblem(message);
+  if (!found) return message;
+  return problemTexts[found.code].replace(/{{(\w+)}}/g, (_, name: string) =>
+    (found.values[name] ?? '').toLocaleString('en-US'),
+  );
+}

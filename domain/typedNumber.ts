@@ -1,0 +1,25 @@
+import { z } from 'zod';
+import { problem } from './problems';
+
+const PLAIN = /^-?(\d+\.?\d*|\.\d+)$/;
+const GROUPED = /^-?[1-9]\d{0,2}([,\s]\d{3})+(\.\d*)?$/;
+const DECIMAL_COMMA = /^-?[\d.\s]*,\d+$/;
+
+/** Reads a number as people type it ("$1,250.50", "10 %"), then holds it to `rule`. */
+export const typedNumber = (rule: z.ZodType<number, number>, whenBlank?: number) =>
+  z
+    .string()
+    .transform((typed, context) => {
+      const digits = typed.replace(/^\s*\$|%\s*$/g, '').trim();
+      if (PLAIN.test(digits) || GROUPED.test(digits)) return Number(digits.replace(/[,\s]/g, ''));
+      if (digits === '' && whenBlank !== undefined) return whenBlank;
+      context.addIssue({ code: 'custom', message: whyUnreadable(digits) });
+      return z.NEVER;
+    })
+    .pipe(rule);
+
+function whyUnreadable(digits: string): string {
+  if (digits === '') return problem('required');
+  if (!DECIMAL_COMMA.test(digits)) return problem('number');
+  return problem('ambiguousNumber', { decimal: digits.replace(/[.\s]/g, '').replace(',', '.') });
+}
