@@ -37,7 +37,7 @@ export interface CameraProps {
   onCode?(code: string): void;
   /** True while several labels are in the frame, when none of them is reported. */
   onCrowded?(crowded: boolean): void;
-  /** The text of a PDF417 barcode in view, as on the back of a driver's licence. */
+  /** The text of a PDF417 barcode in view, as on a driver's licence. Use it or `onCode`. */
   onLicenceBarcode?(text: string): void;
   onReady?(camera: { hasTorch: boolean }): void;
   /** The camera would not start or has stopped, as when another app holds it. */
@@ -88,6 +88,10 @@ export interface DateTimeInputProps {
   colors: { scheme: 'light' | 'dark'; text: string; accent: string; sheet: string; scrim: string };
 }
 
+export interface KeyboardScannerProps {
+  onCode(code: string): void;
+}
+
 export type ScanSignal = 'counted' | 'repeat' | 'otherJob' | 'unknown';
 
 export interface PrintableDocument {
@@ -129,13 +133,15 @@ export interface Device extends DeviceStorage {
   SignaturePad: ComponentType<SignaturePadProps>;
   DateTimeInput: ComponentType<DateTimeInputProps>;
   /** Draws nothing. Hears a scanner that types its code and Enter, while no field has the focus. */
-  KeyboardScanner: ComponentType<{ onCode(code: string): void }>;
+  KeyboardScanner: ComponentType<KeyboardScannerProps>;
   /** Plays the result's own sound and vibration. */
   signalScan(signal: ScanSignal): void;
   /** Keeps the screen on until the returned function is called. */
   keepAwake(): () => void;
   /** Null when cancelled. */
   pickFile(mimeTypes: string[]): Promise<PickedFile | null>;
+  /** Matches what the system draws, such as pickers, scroll bars and the ground behind the app. */
+  applyTheme(theme: { choice: 'system' | 'light' | 'dark'; background: string }): void;
   timeZone(): string;
   /** A language tag such as `es-MX`. */
   language(): string;

@@ -1,0 +1,36 @@
+import type { Device } from '../Device';
+
+function onVisible(listener: () => void): () => void {
+  const notify = () => document.hidden || listener();
+  document.addEventListener('visibilitychange', notify);
+  return () => document.removeEventListener('visibilitychange', notify);
+}
+
+export const onWake: Device['onWake'] = (listener) => {
+  const stop = onVisible(listener);
+  window.addEventListener('online', listener);
+  window.addEventListener('offline', listener);
+  return () => {
+    stop();
+    window.removeEventListener('online', listener);
+    window.removeEventListener('offline', listener);
+  };
+};
+
+export const keepAwake: Device['keepAwake'] = () => {
+  // A browser refuses on low battery, and lets go whenever the page is hidden.
+  const request = () => navigator.wakeLock?.request().catch(() => null);
+  let lock = request();
+  const stop = onVisible(() => (lock = request()));
+  return () => {
+    stop();
+    void lock?.then((held) => held?.release());
+  };
+};
+
+export const applyTheme: Device['applyTheme'] = ({ choice, background }) => {
+  const { style } = document.documentElement;
+  style.colorScheme = choice === 'system' ? 'light dark' : choice;
+  style.background = background;
+  document.querySelector('meta[name="theme-color"]')?.setAttribute('content', background);
+};

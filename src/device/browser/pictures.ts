@@ -1,0 +1,51 @@
+import type { Pictures } from '../Device';
+import type { DeviceFiles } from '../DeviceStorage';
+import type { Rect } from '../geometry';
+import { LOGO_SIDE, PHOTO_SIDE } from '../pictureSizes';
+import { drawPart, pixelsOf, toPhoto } from './canvas';
+import { chooseFile } from './chooseFile';
+import { openDecoder } from './decoder';
+import { heldAt } from './heldBlobs';
+
+type Draw<Result> = (image: ImageBitmap, whole: Rect) => Result;
+
+/** Decoding turns the image upright by its EXIF orientation. */
+async function withImage<Result>(file: Blob, draw: Draw<Result>): Promise<Result> {
+  const image = await createImageBitmap(file);
+  try {
+    return draw(image, { x: 0, y: 0, width: image.width, height: image.height });
+  } finally {
+    image.close();
+  }
+}
+
+async function pickImage<Result>(draw: Draw<Result>) {
+  // Naming the types makes an iPad convert its HEIC photos.
+  const file = await chooseFile(['image/jpeg', 'image/png', 'image/webp']);
+  return file && (await withImage(file, draw));
+}
+
+const toDataUri = (blob: Blob): Promise<string> =>
+  new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve(String(reader.result));
+    reader.onerror = () => reject(reader.error);
+    reader.readAsDataURL(blob);
+  });
+
+export const createPictures = (files: DeviceFiles): Pictures => ({
+  pickPhoto: () => pickImage(toPhoto),
+  pickLogo: () => pickImage((image, whole) => drawPart(image, whole, LOGO_SIDE).canvas.toDataURL()),
+  async readLicenceBarcode(pictureUri) {
+    const image = await withImage(heldAt(pictureUri), (picture, whole) =>
+      pixelsOf(picture, whole, PHOTO_SIDE),
+    );
+    const decoder = openDecoder();
+    const [barcode] = await decoder.read({ image, formats: ['PDF417'] }).finally(decoder.close);
+    return barcode?.text ?? null;
+  },
+  async dataUri(path, mimeType) {
+    const file = await files.uploadPart(path, mimeType);
+    return file instanceof Blob ? toDataUri(file) : null;
+  },
+});

@@ -1,0 +1,104 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Camera as ExpoCamera } from 'expo-camera';
+import { randomUUID } from 'expo-crypto';
+import { File } from 'expo-file-system';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { addNetworkStateListener } from 'expo-network';
+import * as SecureStore from 'expo-secure-store';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { Appearance, AppState, Linking } from 'react-native';
+import type { CameraPermission, Device, ServerAddress } from '../Device';
+import type { TokenVault } from '../DeviceStorage';
+import { createLocalLocks } from '../localLocks';
+import { Camera } from './Camera';
+import { DateTimeInput } from './DateTimeInput';
+import { files } from './files';
+import { KeyboardScanner } from './KeyboardScanner';
+import { pictures } from './pictures';
+import { createScanSignals } from './scanSignals';
+import { clearScratch } from './scratch';
+import { sharing } from './sharing';
+import { SignaturePad } from './SignaturePad';
+
+// Readable while uploads finish behind a locked screen, and never restored to another device.
+const KEYCHAIN = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+const token: TokenVault = {
+  read: () => SecureStore.getItemAsync('token', KEYCHAIN),
+  write: (value) => SecureStore.setItemAsync('token', value, KEYCHAIN),
+  clear: () => SecureStore.deleteItemAsync('token', KEYCHAIN),
+};
+
+/** Kept beside the token: AsyncStorage can be wiped, and unsent work needs the address. */
+function createServerAddress(): ServerAddress {
+  let current = SecureStore.getItem('server', KEYCHAIN);
+  return {
+    current: () => current,
+    change(address) {
+      SecureStore.setItem('server', address, KEYCHAIN);
+      current = address;
+    },
+  };
+}
+
+const cameraPermission: CameraPermission = {
+  check: async () => (await ExpoCamera.getCameraPermissionsAsync()).status,
+  ask: async () => (await ExpoCamera.requestCameraPermissionsAsync()).status,
+  openSettings: () => Linking.openSettings(),
+};
+
+const onWake: Device['onWake'] = (listener) => {
+  const subscriptions = [
+    addNetworkStateListener(() => listener()),
+    AppState.addEventListener('change', (state) => state === 'active' && listener()),
+  ];
+  return () => subscriptions.forEach((subscription) => subscription.remove());
+};
+
+const keepAwake: Device['keepAwake'] = () => {
+  const tag = randomUUID();
+  const activation = activateKeepAwakeAsync(tag);
+  return () => void activation.then(() => deactivateKeepAwake(tag));
+};
+
+const pickFile: Device['pickFile'] = async (mimeTypes) => {
+  const { result } = await File.pickFileAsync({ mimeTypes });
+  if (!result) return null;
+  const { uri, name, size, type } = result;
+  return { name, size, part: { uri, name, type: type || 'application/octet-stream' } };
+};
+
+const applyTheme: Device['applyTheme'] = ({ choice, background }) => {
+  Appearance.setColorScheme(choice === 'system' ? 'unspecified' : choice);
+  void setBackgroundColorAsync(background);
+};
+
+/** A phone runs one copy of the app, and its store installs the updates. */
+const neverFires = () => () => undefined;
+
+export function createNativeDevice(): Device {
+  clearScratch();
+  return {
+    files,
+    cache: AsyncStorage,
+    token,
+    siblings: { exclusively: createLocalLocks(), announce: () => undefined, listen: neverFires },
+    newId: randomUUID,
+    onWake,
+    server: createServerAddress(),
+    cameraPermission,
+    pictures,
+    sharing,
+    Camera,
+    SignaturePad,
+    DateTimeInput,
+    KeyboardScanner,
+    signalScan: createScanSignals(),
+    keepAwake,
+    pickFile,
+    applyTheme,
+    timeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+    language: () => Intl.DateTimeFormat().resolvedOptions().locale,
+    onUpdateReady: neverFires,
+  };
+}

@@ -1,0 +1,3 @@
+/** What the path of every file under a folder starts with. */
+export const folderPrefix = (folder: string): string =>
+  folder === '' || folder.endsWith('/') ? folder : `${folder}/`;
