@@ -48,7 +48,7 @@ export interface CameraProps {
 export interface Pictures {
   /** Prepared like a photo from the camera. */
   pickPhoto(): Promise<Picture | null>;
-  /** A PNG data URI of at most 320 px. */
+  /** A PNG data URI small enough for a company's logo. */
   pickLogo(): Promise<string | null>;
   /** Null if there is none. iOS reads one only live, through `onLicenceBarcode`. */
   readLicenceBarcode(pictureUri: string): Promise<string | null>;

@@ -55,7 +55,7 @@ export function SignaturePad({ ref, label, inkColor, onStrokes }: SignaturePadPr
     async toPicture() {
       const [canvas, pad] = [canvasRef.current, padRef.current];
       if (!canvas || !pad || pad.isEmpty()) throw new Error('The pad is blank');
-      return encode(drawPart(canvas, inkedPixels(pad), Infinity), 'image/png');
+      return encode(drawPart(canvas, inkedPixels(pad)), 'image/png');
     },
   }));
 

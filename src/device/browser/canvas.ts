@@ -1,20 +1,19 @@
 import type { Picture } from '../Device';
-import { shrinkTo, type Rect } from '../geometry';
-import { PHOTO_QUALITY, PHOTO_SIDE } from '../pictureSizes';
+import type { Rect, Size } from '../geometry';
+import { PHOTO_QUALITY, photoSize } from '../pictureSizes';
 import { hold } from './heldBlobs';
 
-export function drawPart(source: CanvasImageSource, part: Rect, longestSide: number) {
-  const size = shrinkTo(part, longestSide);
-  const canvas = Object.assign(document.createElement('canvas'), size);
+export function drawPart(source: CanvasImageSource, part: Rect, { width, height }: Size = part) {
+  const canvas = Object.assign(document.createElement('canvas'), { width, height });
   const drawing = canvas.getContext('2d', { willReadFrequently: true });
   if (!drawing) throw new Error('The browser has no canvas to spare');
   drawing.imageSmoothingQuality = 'medium';
-  drawing.drawImage(source, part.x, part.y, part.width, part.height, 0, 0, size.width, size.height);
+  drawing.drawImage(source, part.x, part.y, part.width, part.height, 0, 0, width, height);
   return drawing;
 }
 
-export function pixelsOf(source: CanvasImageSource, part: Rect, longestSide: number): ImageData {
-  const drawing = drawPart(source, part, longestSide);
+export function pixelsOf(source: CanvasImageSource, part: Rect, size: Size): ImageData {
+  const drawing = drawPart(source, part, size);
   const pixels = drawing.getImageData(0, 0, drawing.canvas.width, drawing.canvas.height);
   // Safari caps the memory of all canvases together, and collects them too late for a video.
   drawing.canvas.width = 0;
@@ -29,7 +28,7 @@ export async function encode({ canvas }: CanvasRenderingContext2D, type: string)
 
 /** A canvas holds pixels only, so the source's location data stays behind. */
 export function toPhoto(source: CanvasImageSource, part: Rect): Promise<Picture> {
-  const drawing = drawPart(source, part, PHOTO_SIDE);
+  const drawing = drawPart(source, part, photoSize(part));
   // JPEG would turn clear pixels black.
   drawing.globalCompositeOperation = 'destination-over';
   drawing.fillStyle = 'white';

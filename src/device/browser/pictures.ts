@@ -1,19 +1,19 @@
 import type { Pictures } from '../Device';
 import type { DeviceFiles } from '../DeviceStorage';
 import type { Rect } from '../geometry';
-import { LOGO_SIDE, PHOTO_SIDE } from '../pictureSizes';
+import { logoSize } from '../pictureSizes';
 import { drawPart, pixelsOf, toPhoto } from './canvas';
 import { chooseFile } from './chooseFile';
 import { openDecoder } from './decoder';
 import { heldAt } from './heldBlobs';
 
-type Draw<Result> = (image: ImageBitmap, whole: Rect) => Result;
+type Draw<Result> = (image: ImageBitmap, whole: Rect) => Result | Promise<Result>;
 
 /** Decoding turns the image upright by its EXIF orientation. */
 async function withImage<Result>(file: Blob, draw: Draw<Result>): Promise<Result> {
   const image = await createImageBitmap(file);
   try {
-    return draw(image, { x: 0, y: 0, width: image.width, height: image.height });
+    return await draw(image, { x: 0, y: 0, width: image.width, height: image.height });
   } finally {
     image.close();
   }
@@ -35,10 +35,11 @@ const toDataUri = (blob: Blob): Promise<string> =>
 
 export const createPictures = (files: DeviceFiles): Pictures => ({
   pickPhoto: () => pickImage(toPhoto),
-  pickLogo: () => pickImage((image, whole) => drawPart(image, whole, LOGO_SIDE).canvas.toDataURL()),
+  pickLogo: () =>
+    pickImage((image, whole) => drawPart(image, whole, logoSize(whole)).canvas.toDataURL()),
   async readLicenceBarcode(pictureUri) {
     const image = await withImage(heldAt(pictureUri), (picture, whole) =>
-      pixelsOf(picture, whole, PHOTO_SIDE),
+      pixelsOf(picture, whole, whole),
     );
     const decoder = openDecoder();
     const [barcode] = await decoder.read({ image, formats: ['PDF417'] }).finally(decoder.close);

@@ -1,7 +1,6 @@
 import { useEffect, useEffectEvent, type RefObject } from 'react';
 import type { CameraProps } from '../Device';
-import { pixelsBehind, type Rect, type Size } from '../geometry';
-import { PHOTO_SIDE } from '../pictureSizes';
+import { pixelsBehind, shrinkTo, type Rect, type Size } from '../geometry';
 import { useAim } from '../useAim';
 import { pixelsOf } from './canvas';
 import { openDecoder, type Barcode, type DecodeRequest } from './decoder';
@@ -16,7 +15,7 @@ const LABELS: Search = {
   longestSide: 960,
   pauseMs: 40,
 };
-const LICENCE: Search = { formats: ['PDF417'], longestSide: PHOTO_SIDE, pauseMs: 300 };
+const LICENCE: Search = { formats: ['PDF417'], longestSide: 1920, pauseMs: 300 };
 
 const previewOf = (video: HTMLVideoElement): Size => ({
   width: video.clientWidth,
@@ -59,7 +58,8 @@ export function useVideoBarcodes(
       while (watching) {
         const video = videoRef.current;
         if (video?.videoWidth && video.clientWidth && video.clientHeight && !document.hidden) {
-          const image = pixelsOf(video, videoBehind(video), longestSide);
+          const shown = videoBehind(video);
+          const image = pixelsOf(video, shown, shrinkTo(shown, longestSide));
           report(await decoder.read({ image, formats }), previewOf(video));
         }
         await new Promise((resume) => setTimeout(resume, pauseMs));

@@ -8,7 +8,7 @@ import * as SecureStore from 'expo-secure-store';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { Appearance, AppState, Linking } from 'react-native';
 import type { CameraPermission, Device, ServerAddress } from '../Device';
-import type { TokenVault } from '../DeviceStorage';
+import type { DeviceCache, TokenVault } from '../DeviceStorage';
 import { createLocalLocks } from '../localLocks';
 import { Camera } from './Camera';
 import { DateTimeInput } from './DateTimeInput';
@@ -19,6 +19,16 @@ import { createScanSignals } from './scanSignals';
 import { clearScratch } from './scratch';
 import { sharing } from './sharing';
 import { SignaturePad } from './SignaturePad';
+
+const cache: DeviceCache = {
+  getAllKeys: () => AsyncStorage.getAllKeys(),
+  multiGet: (keys) => AsyncStorage.multiGet(keys),
+  multiRemove: (keys) => AsyncStorage.multiRemove(keys),
+  // The library throws on an empty list.
+  async multiSet(pairs) {
+    if (pairs.length > 0) await AsyncStorage.multiSet(pairs);
+  },
+};
 
 // Readable while uploads finish behind a locked screen, and never restored to another device.
 const KEYCHAIN = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
@@ -80,7 +90,7 @@ export function createNativeDevice(): Device {
   clearScratch();
   return {
     files,
-    cache: AsyncStorage,
+    cache,
     token,
     siblings: { exclusively: createLocalLocks(), announce: () => undefined, listen: neverFires },
     newId: randomUUID,

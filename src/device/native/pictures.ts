@@ -4,8 +4,8 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { Platform } from 'react-native';
 import type { Picture, Pictures } from '../Device';
-import { pixelsBehind, shrinkTo, type Framing } from '../geometry';
-import { LOGO_SIDE, PHOTO_QUALITY, PHOTO_SIDE } from '../pictureSizes';
+import { pixelsBehind, type Framing, type Size } from '../geometry';
+import { logoSize, PHOTO_QUALITY, photoSize } from '../pictureSizes';
 import { discard, storedFile } from './files';
 import { pictureIn, scratchFile } from './scratch';
 
@@ -13,7 +13,12 @@ import { pictureIn, scratchFile } from './scratch';
  * Replaces the app's temporary copy of an image. The manipulator turns it upright on loading and
  * saves pixels only, so location data stays behind.
  */
-async function redraw(uri: string, format: SaveFormat, longestSide: number, framing?: Framing) {
+async function redraw(
+  uri: string,
+  format: SaveFormat,
+  sizeFor: (part: Size) => Size,
+  framing?: Framing,
+) {
   const context = ImageManipulator.manipulate(uri);
   try {
     const upright = await context.renderAsync();
@@ -21,7 +26,7 @@ async function redraw(uri: string, format: SaveFormat, longestSide: number, fram
     upright.release();
 
     const { x, y, ...size } = framing ? pixelsBehind(whole, framing) : whole;
-    context.crop({ originX: x, originY: y, ...size }).resize(shrinkTo(size, longestSide));
+    context.crop({ originX: x, originY: y, ...size }).resize(sizeFor(size));
     const image = await context.renderAsync();
     const saved = await image.saveAsync({ format, compress: PHOTO_QUALITY });
     image.release();
@@ -36,7 +41,7 @@ async function redraw(uri: string, format: SaveFormat, longestSide: number, fram
 }
 
 export const toPhoto = async (uri: string, framing?: Framing): Promise<Picture> =>
-  pictureIn(await redraw(uri, SaveFormat.JPEG, PHOTO_SIDE, framing));
+  pictureIn(await redraw(uri, SaveFormat.JPEG, photoSize, framing));
 
 /** On Android `data` is tidied for display, which would drop a licence's fields. */
 export const textOf = ({ raw, data }: BarcodeScanningResult): string => raw ?? data;
@@ -56,7 +61,7 @@ export const pictures: Pictures = {
   },
   async pickLogo() {
     const uri = await chooseImage();
-    return uri ? toDataUri(await redraw(uri, SaveFormat.PNG, LOGO_SIDE), 'image/png') : null;
+    return uri ? toDataUri(await redraw(uri, SaveFormat.PNG, logoSize), 'image/png') : null;
   },
   async readLicenceBarcode(pictureUri) {
     if (Platform.OS === 'ios') return null;
