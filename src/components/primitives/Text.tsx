@@ -1,0 +1,61 @@
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import type { ColorRole } from '../../constants/palette';
+import { typography, weights } from '../../constants/typography';
+import { useTheme } from '../../context/ThemeProvider';
+
+interface TextProps extends NativeTextProps {
+  variant?: keyof typeof typography;
+  color?: ColorRole;
+  /** For the system face. Figures, titles and subtitles come in one weight. */
+  weight?: keyof typeof weights;
+  align?: 'center' | 'right';
+  /** Digits of equal width, for money and counts. */
+  tabular?: boolean;
+  /** Takes the room that is left in a row. */
+  fill?: boolean;
+  heading?: 1 | 2 | 3;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  weight,
+  align,
+  tabular,
+  fill,
+  heading,
+  style,
+  ...props
+}: TextProps) {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      role={heading && 'heading'}
+      aria-level={heading}
+      {...props}
+      style={[
+        styles.wrapping,
+        variants[variant],
+        { color: colors[color] },
+        weight && { fontWeight: weights[weight] },
+        align && { textAlign: align },
+        tabular && styles.tabular,
+        fill && styles.fill,
+        style,
+      ]}
+    />
+  );
+}
+
+/** Small supporting text: the second line of a row, a hint, a count. */
+export const Caption = (props: TextProps) => (
+  <Text variant="caption" color="supporting" {...props} />
+);
+
+const variants = StyleSheet.create(typography);
+
+const styles = StyleSheet.create({
+  wrapping: { flexShrink: 1, minWidth: 0 },
+  tabular: { fontVariant: ['tabular-nums'] },
+  fill: { flex: 1 },
+});

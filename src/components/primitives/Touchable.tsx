@@ -1,0 +1,54 @@
+import type { Ref } from 'react';
+import {
+  Pressable,
+  type PressableProps,
+  type Role,
+  type StyleProp,
+  type View,
+  type ViewStyle,
+} from 'react-native';
+import { motion } from '../../constants/tokens';
+import { themedStyles } from '../../hooks/themedStyles';
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  ref?: Ref<View>;
+  style?: StyleProp<ViewStyle>;
+  onPress?: () => void;
+}
+
+// Browsers press a button on Space by themselves, but not these.
+const PRESSED_BY_SPACE: readonly Role[] = ['checkbox', 'radio', 'switch', 'tab'];
+
+/** The base of everything that can be pressed: it shrinks, shows hover and rings on focus. */
+export function Touchable({ role = 'button', style, onPress, ...props }: TouchableProps) {
+  const styles = useStyles();
+  return (
+    <Pressable
+      role={role}
+      onPress={() => onPress?.()}
+      onKeyDown={(event) => {
+        if (event.key !== ' ' || props.disabled || !PRESSED_BY_SPACE.includes(role)) return;
+        event.preventDefault();
+        onPress?.();
+      }}
+      {...props}
+      style={({ pressed, hovered }) => [
+        styles.base,
+        style,
+        hovered && !props.disabled && styles.hovered,
+        pressed && styles.pressed,
+      ]}
+    />
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  base: {
+    outlineColor: colors.focus,
+    transitionProperty: 'transform',
+    transitionDuration: `${motion.pressMs}ms`,
+  },
+  // An inner shadow tints any background, or none, and follows the corners.
+  hovered: { boxShadow: `inset 0 0 0 999px ${colors.hover}` },
+  pressed: { transform: [{ scale: motion.pressScale }] },
+}));

@@ -1,0 +1,60 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { heights, space } from '../../constants/tokens';
+import { Column, Row } from '../primitives/Flex';
+import type { IconName } from '../primitives/Icon';
+import { Caption, Text } from '../primitives/Text';
+import { Button } from './Button';
+import { IconTile } from './IconTile';
+
+export interface ScreenHeaderProps extends PropsWithChildren {
+  title: string;
+  caption?: string;
+  icon?: IconName;
+  /** Tags and pills after the title. */
+  badges?: ReactNode;
+  onBack?: () => void;
+  /** For a task that fills the screen. */
+  onClose?: () => void;
+}
+
+/** Children stand at the right: a count, or the screen's actions. */
+export function ScreenHeader({
+  title,
+  caption,
+  icon,
+  badges,
+  onBack,
+  onClose,
+  children,
+}: ScreenHeaderProps) {
+  const { t } = useTranslation();
+  const exit = { variant: 'quiet', iconOnly: true } as const;
+  return (
+    <Row gap="md" style={styles.header}>
+      {onBack && (
+        <Button {...exit} icon="chevron-back" label={t('common.actions.back')} onPress={onBack} />
+      )}
+      {onClose && (
+        <Button {...exit} icon="close" label={t('common.actions.close')} onPress={onClose} />
+      )}
+      {icon && !onBack && !onClose && <IconTile icon={icon} size={40} />}
+      <Column fill>
+        <Row wrap style={styles.titles}>
+          <Text variant="title" heading={1} numberOfLines={2}>
+            {title}
+          </Text>
+          {badges}
+        </Row>
+        {caption ? <Caption numberOfLines={2}>{caption}</Caption> : null}
+      </Column>
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: heights.control },
+  titles: { columnGap: space.sm, rowGap: space.xxs },
+});

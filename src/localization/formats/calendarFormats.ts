@@ -1,0 +1,66 @@
+import type { TFunction } from 'i18next';
+import { daysBetween, toLocalNoon } from '../../../domain/calendar';
+import { wallClock } from '../../../domain/zones';
+
+type Instant = Date | string | number;
+
+const NEARBY_DAYS = ['yesterday', 'today', 'tomorrow'] as const;
+
+const yearOf = (date: string) => date.slice(0, 4);
+const hourOf = (time: string) => Number(time.slice(0, 2));
+const dialHour = (time: string) => hourOf(time) % 12 || 12;
+const dial = (time: string) => `${dialHour(time)}:${time.slice(3)}`;
+
+/** Dates are YYYY-MM-DD and times HH:MM. Instants are shown on the clock of `timeZone`. */
+export function calendarFormats(locale: string, t: TFunction, timeZone: string) {
+  function dateIn(options: Intl.DateTimeFormatOptions) {
+    const format = new Intl.DateTimeFormat(locale, options);
+    return (date: string) => format.format(toLocalNoon(date));
+  }
+  const monthAndDay = { month: 'short', day: 'numeric' } as const;
+  const today = () => wallClock(Date.now(), timeZone).date;
+
+  function withYearUnlessCurrent(options: Intl.DateTimeFormatOptions) {
+    const [bare, withYear] = [dateIn(options), dateIn({ ...options, year: 'numeric' })];
+    return (date: string) => (yearOf(date) === yearOf(today()) ? bare(date) : withYear(date));
+  }
+  const shortDate = withYearUnlessCurrent(monthAndDay);
+  const date = withYearUnlessCurrent({ weekday: 'short', ...monthAndDay });
+
+  const halfOfDay = (at: string) => t(`common.calendar.${hourOf(at) < 12 ? 'am' : 'pm'}`);
+  const time = (at: string) => `${dial(at)} ${halfOfDay(at)}`;
+
+  return {
+    /** May 13 */
+    shortDate,
+    /** Thu, May 13 */
+    date,
+    /** Thu, May 13, 2027 */
+    fullDate: dateIn({ weekday: 'short', ...monthAndDay, year: 'numeric' }),
+    /** Thu */
+    weekday: dateIn({ weekday: 'short' }),
+    /** Yesterday, Today, Tomorrow, or else the date. */
+    day(day: string): string {
+      const nearby = NEARBY_DAYS[daysBetween(today(), day) + 1];
+      return nearby ? t(`common.calendar.${nearby}`) : date(day);
+    },
+    /** May 13 – May 15 */
+    dateRange: (from: string, to: string) =>
+      from === to ? shortDate(from) : `${shortDate(from)} – ${shortDate(to)}`,
+    /** 8:00 AM */
+    time,
+    /** 8 AM */
+    hour: (at: string) => `${dialHour(at)} ${halfOfDay(at)}`,
+    /** 8:00 – 11:30 AM, or 8:00 AM – 12:00 PM */
+    window(start: string, end: string) {
+      const withinHalfDay = start <= end && halfOfDay(start) === halfOfDay(end);
+      return `${withinHalfDay ? dial(start) : time(start)} – ${time(end)}`;
+    },
+    /** 8:06 AM if it was today, or else May 10, 8:06 AM */
+    timestamp(instant: Instant) {
+      const clock = wallClock(instant, timeZone);
+      if (clock.date === today()) return time(clock.time);
+      return `${shortDate(clock.date)}, ${time(clock.time)}`;
+    },
+  };
+}
