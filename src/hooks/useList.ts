@@ -1,0 +1,62 @@
+import { useMemo, useState } from 'react';
+import { LIMITS } from '../../domain/limits';
+import { listRead, type Listing } from '../sync/reads/listRead';
+import type { Rows, Subject } from '../sync/records';
+import type { ListResult } from './results';
+import { useKeyed } from './useKeyed';
+import { useSelection, useWatch, useWorkspace } from './useWorkspace';
+
+export interface ListOptions {
+  everyPage?: boolean;
+  /** False fetches nothing and gives no rows, as for a role that may not read the list. */
+  enabled?: boolean;
+}
+
+const NO_ROWS: never[] = [];
+
+export function useList<S extends Subject, Filter extends { q?: string }>(
+  listingOf: (filter: Filter) => Listing<S>,
+  filter: Filter,
+  { everyPage = false, enabled = true }: ListOptions = {},
+): ListResult<Rows[S]> {
+  const { reads, views } = useWorkspace();
+  const q = filter.q?.trim().slice(0, LIMITS.nameLength) || undefined;
+  const read = useKeyed(listRead(listingOf({ ...filter, q }), everyPage));
+  useWatch(enabled ? read : null);
+
+  const view = useMemo(() => views.list(read), [views, read]);
+  const { rows, awaited, failure, hasMore, loadingMore } = useSelection(({ cache, feed }) => {
+    const stored = cache.get('list', read.key);
+    const failed = reads.failureOf(read.key);
+    const offline = failed !== null || !feed.online;
+    const found = enabled ? view(offline) : NO_ROWS;
+    const blank = enabled && !stored && found.length === 0;
+    return {
+      rows: found,
+      awaited: blank && !failed,
+      failure: blank ? failed : null,
+      hasMore: enabled && !offline && Boolean(stored?.nextCursor),
+      loadingMore: reads.isFetchingMore(read.key),
+    };
+  });
+
+  // The last rows stay in view while a search that the device cannot answer is on its way.
+  const [lastRows, setLastRows] = useState(rows);
+  const items = awaited && q ? lastRows : rows;
+  if (items !== lastRows) setLastRows(items);
+
+  const actions = useMemo(
+    () => ({
+      refresh: () => reads.run(read.key),
+      loadMore() {
+        if (hasMore && !reads.isFetchingMore(read.key)) void reads.run(read.key, 'fetchMore');
+      },
+    }),
+    [reads, read, hasMore],
+  );
+  const loading = awaited && items.length === 0;
+  return useMemo(
+    () => ({ items, loading, failure, hasMore, loadingMore, ...actions }),
+    [items, loading, failure, hasMore, loadingMore, actions],
+  );
+}

@@ -1,0 +1,20 @@
+import type { Subject } from '../records';
+import { customerEdits } from './customerEdits';
+import type { EditKind } from './define';
+import { estimateEdits } from './estimateEdits';
+import { jobEdits } from './jobEdits';
+
+const KINDS: { [S in Subject]: EditKind<S>[] } = {
+  customer: Object.values(customerEdits),
+  estimate: Object.values(estimateEdits),
+  job: Object.values(jobEdits),
+};
+
+export const isKnownKind = (subject: Subject, name: string): boolean =>
+  KINDS[subject].some((kind) => kind.name === name);
+
+export function kindOf<S extends Subject>(subject: S, name: string): EditKind<S> {
+  const kind = KINDS[subject].find((each) => each.name === name);
+  if (!kind) throw new Error(`No ${subject} write is named ${name}.`);
+  return kind;
+}

@@ -1,0 +1,46 @@
+import { z } from 'zod';
+import { ifPossible } from '../failure';
+import { Shelf, type Locker } from '../storage/Shelf';
+
+const stepSchema = z.object({
+  recordId: z.string(),
+  from: z.number(),
+  to: z.number(),
+  at: z.string(),
+});
+type Step = z.infer<typeof stepSchema>;
+
+const STEPS_KEPT = 50;
+
+const nameOf = ({ recordId, from }: Pick<Step, 'recordId' | 'from'>) => `${recordId}.${from}`;
+
+/**
+ * The versions that this user's own edits produced. A later edit moves up along them and no further,
+ * so edits made in a row never conflict with each other, and always do with someone else's.
+ */
+export class Lineage {
+  readonly shelf: Shelf<Step>;
+  /** Holds on to a step that a full disk would not take. */
+  private readonly thisRun = new Map<string, Step>();
+
+  constructor(locker: Locker) {
+    this.shelf = new Shelf(locker, 'versions', stepSchema);
+  }
+
+  latest(recordId: string, from: number): number {
+    const name = nameOf({ recordId, from });
+    const step = this.thisRun.get(name) ?? this.shelf.get(name);
+    return step ? this.latest(recordId, step.to) : from;
+  }
+
+  async add(step: Step, isNeeded: (recordId: string) => boolean): Promise<void> {
+    if (!(step.to > step.from)) return;
+    this.thisRun.set(nameOf(step), step);
+    await ifPossible(this.shelf.put(nameOf(step), step));
+    const oldest = this.shelf.all
+      .filter(({ recordId }) => !isNeeded(recordId))
+      .sort((a, b) => Date.parse(b.at) - Date.parse(a.at))
+      .slice(STEPS_KEPT);
+    await ifPossible(this.shelf.remove(...oldest.map(nameOf)));
+  }
+}

@@ -1,0 +1,165 @@
+import type { EditInput } from '../edits/define';
+import { kindOf } from '../edits/kindOf';
+import type { Failure } from '../failure';
+import { Shelf, type Locker } from '../storage/Shelf';
+import { Lineage } from './Lineage';
+import {
+  isCreate,
+  isDrawn,
+  isEdit,
+  isEntries,
+  isSigned,
+  writeSchema,
+  type QueuedEdit,
+  type QueuedEntries,
+  type Write,
+} from './write';
+
+const PLACE_DIGITS = 10;
+// Few enough that a scan made meanwhile hardly waits for its turn at the disk.
+const REMOVED_AT_ONCE = 25;
+
+/** Edits and field entries that the server does not have yet, one file each, oldest first. */
+export class Outbox {
+  readonly shelf: Shelf<Write>;
+  readonly lineage: Lineage;
+  /** Entries that the server has. Their files stay until the job's stored copy holds them too. */
+  private readonly delivered = new Set<string>();
+  private index?: { of: readonly Write[]; byRecord: Map<string, Write[]> };
+  private lastPlace = 0;
+
+  constructor(private readonly locker: Locker) {
+    this.shelf = new Shelf(locker, 'outbox', writeSchema);
+    this.lineage = new Lineage(locker);
+  }
+
+  get unsent(): Write[] {
+    return this.shelf.all.filter(({ id }) => !this.delivered.has(id));
+  }
+
+  /** What is laid over each record on screen. */
+  get drawn(): ReadonlyMap<string, readonly Write[]> {
+    const { all } = this.shelf;
+    if (this.index?.of === all) return this.index.byRecord;
+    const byRecord = new Map<string, Write[]>();
+    for (const write of all.filter(isDrawn)) {
+      const earlier = byRecord.get(write.recordId);
+      if (earlier) earlier.push(write);
+      else byRecord.set(write.recordId, [write]);
+    }
+    this.index = { of: all, byRecord };
+    return byRecord;
+  }
+
+  /** Each edit, and the first of each job's entries, which stands for them all. */
+  get heads(): Write[] {
+    const jobs = new Set<string>();
+    return this.unsent.filter(
+      (write) => isEdit(write) || (!jobs.has(write.recordId) && jobs.add(write.recordId)),
+    );
+  }
+
+  get deliveredIds(): string[] {
+    return [...this.delivered];
+  }
+
+  entriesOf(jobId: string): QueuedEntries[] {
+    return this.unsent.filter(isEntries).filter(({ recordId }) => recordId === jobId);
+  }
+
+  isCreating(recordId: string): boolean {
+    return this.drawn.get(recordId)?.some(isCreate) ?? false;
+  }
+
+  /** Field work keeps its turn behind an edit, but never waits for a person to settle one. */
+  blockersOf(write: Write): Write[] {
+    return this.unsent.filter((other) =>
+      isEdit(write)
+        ? write.after.includes(other.id)
+        : other.id < write.id && other.recordId === write.recordId && !this.isStuck(other),
+    );
+  }
+
+  addEdit(edit: Omit<QueuedEdit, 'id' | 'type' | 'key' | 'after'>, needs?: string): Promise<void> {
+    const beneath = this.unsent
+      .filter(({ recordId }) => recordId === edit.recordId || recordId === needs)
+      .filter(isDrawn);
+    const after = [...beneath.filter(isEdit), ...beneath.filter(isEntries).slice(-1)];
+    const key = this.locker.device.newId();
+    return this.put({ ...edit, type: 'edit', id: this.nextId(), key, after: after.map(idOf) });
+  }
+
+  addEntries(batch: Omit<QueuedEntries, 'id' | 'type'>): Promise<void> {
+    return this.put({ ...batch, type: 'entries', id: this.nextId() });
+  }
+
+  markDelivered(writes: readonly QueuedEntries[]): void {
+    for (const { id } of writes) this.delivered.add(id);
+    this.locker.changed();
+  }
+
+  async remove(ids: readonly string[]): Promise<void> {
+    for (let start = 0; start < ids.length; start += REMOVED_AT_ONCE) {
+      const some = ids.slice(start, start + REMOVED_AT_ONCE);
+      await this.shelf.remove(...some);
+      for (const id of some) this.delivered.delete(id);
+    }
+  }
+
+  /** Does nothing if the write was mended or discarded, in another tab, while it was on its way. */
+  async refuse(write: Write, refusal: Failure): Promise<void> {
+    if (this.shelf.get(write.id) === write) await this.put({ ...write, refusal });
+  }
+
+  /** Sends a refused write again. After a conflict, that is on top of the record that was shown. */
+  async retry(id: string): Promise<void> {
+    const write = this.shelf.get(id);
+    if (!write?.refusal) return;
+    const { current } = write.refusal;
+    await this.put({ ...write, ...(current && { version: current.version }), refusal: undefined });
+  }
+
+  async mend(id: string, changes: EditInput): Promise<void> {
+    const write = this.shelf.get(id);
+    if (!write?.refusal || !isEdit(write)) return;
+    const input = kindOf(write.subject, write.kind).input.parse({ ...write.input, ...changes });
+    await this.put({ ...write, input, key: this.locker.device.newId(), refusal: undefined });
+  }
+
+  canDiscard(write: Write): boolean {
+    return Boolean(write.refusal) && !this.withItsBatch(write).some(isSigned);
+  }
+
+  async discard(id: string): Promise<void> {
+    const write = this.shelf.get(id);
+    // Last first, so that being cut short leaves no gap in a job's entries.
+    if (write && this.canDiscard(write)) {
+      await this.remove(this.withItsBatch(write).map(idOf).reverse());
+    }
+  }
+
+  private isStuck(write: Write): boolean {
+    const stuck = new Set<string>();
+    for (const each of this.unsent) {
+      if (each.refusal || (isEdit(each) && each.after.some((id) => stuck.has(id)))) {
+        stuck.add(each.id);
+      }
+    }
+    return stuck.has(write.id);
+  }
+
+  private withItsBatch(write: Write): Write[] {
+    return isEdit(write) ? [write] : this.entriesOf(write.recordId);
+  }
+
+  private put(write: Write): Promise<void> {
+    return this.shelf.put(write.id, write);
+  }
+
+  private nextId(): string {
+    this.lastPlace = Math.max(this.lastPlace, parseInt(this.shelf.all.at(-1)?.id ?? '0', 10)) + 1;
+    return `${String(this.lastPlace).padStart(PLACE_DIGITS, '0')}_${this.locker.device.newId()}`;
+  }
+}
+
+const idOf = ({ id }: Write) => id;

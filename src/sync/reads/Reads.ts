@@ -1,0 +1,108 @@
+import type { ChangeFeed } from '../../../domain/changes';
+import type { Api } from '../../services/api';
+import { Unreachable } from '../../services/errors';
+import { failureOf, isFinal, type Failure } from '../failure';
+import type { Outbox } from '../outbox/Outbox';
+import type { ReadCache } from './ReadCache';
+
+export type Change = ChangeFeed['changes'][number];
+
+export interface Sources {
+  api: Api;
+  cache: ReadCache;
+  outbox: Outbox;
+}
+
+/** A way to fill one part of the cache. */
+export interface Read {
+  key: string;
+  staleAfter(change: Change): boolean;
+  fetch(sources: Sources): Promise<void>;
+  fetchMore?(sources: Sources): Promise<void>;
+}
+
+type Step = 'fetch' | 'fetchMore';
+
+interface Watched {
+  read: Read;
+  watchers: number;
+  todo: Set<Step>;
+  doing: Step | null;
+  done: Promise<void>;
+  failure: Failure | null;
+}
+
+/** Keeps fresh whatever someone is watching. Each read has at most one request under way. */
+export class Reads {
+  private readonly watched = new Map<string, Watched>();
+
+  constructor(
+    private readonly sources: Sources,
+    private readonly changed: () => void,
+  ) {}
+
+  watch(read: Read): () => void {
+    const watched: Watched = this.watched.get(read.key) ?? {
+      read,
+      watchers: 0,
+      todo: new Set(),
+      doing: null,
+      done: Promise.resolve(),
+      failure: null,
+    };
+    this.watched.set(read.key, watched);
+    if (watched.watchers++ === 0 || watched.failure) void this.run(read.key);
+    return () => {
+      if (--watched.watchers === 0) this.watched.delete(read.key);
+    };
+  }
+
+  failureOf(key: string): Failure | null {
+    return this.watched.get(key)?.failure ?? null;
+  }
+
+  isFetchingMore(key: string): boolean {
+    const watched = this.watched.get(key);
+    return watched?.doing === 'fetchMore' || Boolean(watched?.todo.has('fetchMore'));
+  }
+
+  /** Resolves once the cache has the answer or the read has failed. */
+  async run(key: string, step: Step = 'fetch'): Promise<void> {
+    const watched = this.watched.get(key);
+    if (!watched) return;
+    watched.todo.add(step);
+    if (!watched.doing) watched.done = this.work(watched);
+    this.changed();
+    await watched.done;
+  }
+
+  async refresh(changes?: readonly Change[]): Promise<void> {
+    await this.runWhere(({ read }) => !changes || changes.some(read.staleAfter));
+  }
+
+  async retryFailed(): Promise<void> {
+    await this.runWhere(({ failure, doing }) => !doing && failure !== null && !isFinal(failure));
+  }
+
+  private runWhere(wanted: (watched: Watched) => boolean): Promise<unknown> {
+    const chosen = [...this.watched.values()].filter(wanted);
+    return Promise.all(chosen.map(({ read }) => this.run(read.key)));
+  }
+
+  private async work(watched: Watched): Promise<void> {
+    // A set's iterator also visits what is added on the way.
+    for (const step of watched.todo) {
+      watched.todo.delete(step);
+      watched.doing = step;
+      try {
+        if (!this.sources.api.token) throw new Unreachable();
+        await watched.read[step]?.(this.sources);
+        watched.failure = null;
+      } catch (error) {
+        watched.failure = failureOf(error);
+      }
+    }
+    watched.doing = null;
+    this.changed();
+  }
+}

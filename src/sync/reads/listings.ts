@@ -1,0 +1,56 @@
+import type { EstimateQuery } from '../../../domain/estimates/estimate';
+import type { JobQuery } from '../../../domain/jobs/job';
+import { readLabel } from '../../../domain/jobs/labels';
+import { digitsOf, foldText } from '../../../domain/search';
+import { listCustomers } from '../../services/customers';
+import { listEstimates } from '../../services/estimates';
+import { listJobs } from '../../services/jobs';
+import type { Listing } from './listRead';
+
+export type CustomerFilter = { q?: string };
+export type EstimateFilter = Omit<EstimateQuery, 'cursor'>;
+export type JobFilter = Omit<JobQuery, 'cursor'>;
+
+const order = (a: string, b: string) => Number(a > b) - Number(a < b);
+const fits = <Value>(wanted: Value | undefined, value: Value) => (wanted ?? value) === value;
+
+/** The pieces that a row's text must all hold. Unlike the server, the device forgives no typo. */
+export function searchTerms(q: string): string[] {
+  const label = readLabel(q);
+  if (label) return [String(label.jobNumber)];
+  const isNumber = /^[\d\s#()+.-]+$/.test(q) && /\d/.test(q);
+  return isNumber ? [digitsOf(q)] : foldText(q).split(' ');
+}
+
+export const customerListing = (query: CustomerFilter): Listing<'customer'> => ({
+  subject: 'customer',
+  query,
+  getPage: (api, cursor) => listCustomers(api, { ...query, cursor }),
+  admits: () => true,
+  textOf: ({ name, phone, email }) => `${name} ${digitsOf(phone)} ${email ?? ''}`,
+  compare: (a, b) => order(foldText(a.name), foldText(b.name)),
+});
+
+export const estimateListing = (query: EstimateFilter): Listing<'estimate'> => ({
+  subject: 'estimate',
+  query,
+  getPage: (api, cursor) => listEstimates(api, { ...query, cursor }),
+  admits: ({ status, customerId }) =>
+    fits(query.status, status) && fits(query.customerId, customerId),
+  textOf: ({ customerName }) => customerName,
+  compare: (a, b) => order(b.createdAt, a.createdAt),
+});
+
+export const jobListing = (query: JobFilter): Listing<'job'> => ({
+  subject: 'job',
+  query,
+  getPage: (api, cursor) => listJobs(api, { ...query, cursor }),
+  admits: ({ status, customerId, date, crewIds }, userId) =>
+    fits(query.status, status) &&
+    fits(query.customerId, customerId) &&
+    date >= (query.from ?? date) &&
+    date <= (query.to ?? date) &&
+    (!query.mine || crewIds.includes(userId)),
+  textOf: (job) => `${job.number} ${job.customerName} ${digitsOf(job.customerPhone)}`,
+  compare: (a, b) => (order(a.date, b.date) || a.number - b.number) * (query.from ? 1 : -1),
+});

@@ -1,0 +1,23 @@
+import { getCustomer } from '../../services/customers';
+import { getEstimate } from '../../services/estimates';
+import { getJob } from '../../services/jobs';
+import { failureOf, isFinal } from '../failure';
+import type { Subject } from '../records';
+import type { Read } from './Reads';
+
+const GET = { customer: getCustomer, estimate: getEstimate, job: getJob };
+
+export const recordRead = (subject: Subject, id: string): Read => ({
+  key: `${subject}/${id}`,
+  staleAfter: (change) => change.id === id,
+  async fetch({ api, cache, outbox }) {
+    if (outbox.isCreating(id)) return;
+    const asked = cache.tick();
+    try {
+      cache.learn(subject, await GET[subject](api, id), asked);
+    } catch (error) {
+      if (isFinal(failureOf(error))) cache.forget(subject, id, asked);
+      throw error;
+    }
+  },
+});

@@ -1,0 +1,1 @@
+export const byteLength = (text: string): number => new TextEncoder().encode(text).length;
