@@ -5,7 +5,7 @@ export interface Stroke {
   points: Point[];
 }
 
-export const PEN = { minWidth: 1, maxWidth: 3, minDistance: 2 };
+export const PEN = { minWidth: 1.25, maxWidth: 3, minDistance: 2 };
 
 const PAD_SHARE = 0.9;
 

@@ -6,6 +6,7 @@ import { Camera } from './Camera';
 import { cameraPermission } from './cameraStream';
 import { chooseFile } from './chooseFile';
 import { DateTimeInput } from './DateTimeInput';
+import { loadDecoder } from './decoder';
 import { KeyboardScanner } from './KeyboardScanner';
 import { onUpdateReady } from './offlineApp';
 import { applyTheme, keepAwake, onWake } from './page';
@@ -16,6 +17,7 @@ import { SignaturePad } from './SignaturePad';
 import { createCache, createDatabase, createFiles } from './storage';
 
 const TOKEN_KEY = 'ladewell.token';
+const AFTER_FIRST_PAINT_MS = 1500;
 
 const token: TokenVault = {
   read: async () => localStorage.getItem(TOKEN_KEY),
@@ -39,6 +41,9 @@ function createTabs(): Siblings {
 }
 
 export function createBrowserDevice({ serverAddress = location.origin } = {}): Device {
+  // Loaded well before the first scan, which may come with no signal. That scan retries a failure.
+  setTimeout(() => loadDecoder().catch(() => undefined), AFTER_FIRST_PAINT_MS);
+
   const database = createDatabase();
   const files = createFiles(database);
   return {

@@ -11,22 +11,27 @@ export interface Barcode extends Pick<ReadResult, 'text' | 'format'> {
   centre: Point;
 }
 
-/** Reads barcodes off the main thread, one image at a time, so that taps stay quick. */
-export function openDecoder() {
-  const worker = new Worker(new URL('./decoderWorker', window.location.href));
-  let broken = false;
-  worker.addEventListener('error', () => (broken = true));
+let decoder: Promise<Worker> | null = null;
 
-  return {
-    read: (request: DecodeRequest) =>
-      new Promise<Barcode[]>((resolve, reject) => {
-        const fail = () => reject(new Error('The barcode decoder did not run'));
-        if (broken) return fail();
-        worker.onerror = fail;
-        worker.onmessage = ({ data }: MessageEvent<Barcode[] | null>) =>
-          data ? resolve(data) : fail();
-        worker.postMessage(request, [request.image.data.buffer]);
-      }),
-    close: () => worker.terminate(),
-  };
+/** Decoding runs off the main thread, so that taps stay quick. A failed start is tried afresh. */
+export const loadDecoder = (): Promise<Worker> =>
+  (decoder ??= new Promise((resolve, reject) => {
+    const worker = new Worker(new URL('./decoderWorker', window.location.href));
+    const fail = () => {
+      decoder = null;
+      worker.terminate();
+      reject(new Error('The barcode decoder did not load'));
+    };
+    worker.onerror = fail;
+    worker.onmessage = ({ data: loaded }: MessageEvent<boolean>) =>
+      loaded ? resolve(worker) : fail();
+  }));
+
+export async function decode(request: DecodeRequest): Promise<Barcode[]> {
+  const worker = await loadDecoder();
+  const { port1, port2 } = new MessageChannel();
+  worker.postMessage(request, [port2, request.image.data.buffer]);
+  const reply = await new Promise<MessageEvent<Barcode[]>>((heard) => (port1.onmessage = heard));
+  port1.close();
+  return reply.data;
 }

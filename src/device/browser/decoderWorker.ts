@@ -3,7 +3,10 @@ import wasmUrl from 'zxing-wasm/reader/zxing_reader.wasm';
 import type { Barcode, DecodeRequest } from './decoder';
 
 // Left alone, the library would fetch its WebAssembly from a public CDN.
-prepareZXingModule({ overrides: { locateFile: () => wasmUrl } });
+prepareZXingModule({ overrides: { locateFile: () => wasmUrl }, fireImmediately: true }).then(
+  () => self.postMessage(true),
+  () => self.postMessage(false),
+);
 
 async function decode({ image, formats }: DecodeRequest): Promise<Barcode[]> {
   const results = await readBarcodes(image, { formats, tryInvert: false, textMode: 'Plain' });
@@ -17,6 +20,6 @@ async function decode({ image, formats }: DecodeRequest): Promise<Barcode[]> {
   }));
 }
 
-self.onmessage = async ({ data }: MessageEvent<DecodeRequest>) => {
-  self.postMessage(await decode(data).catch(() => null));
+self.onmessage = async ({ data, ports: [reply] }: MessageEvent<DecodeRequest>) => {
+  reply?.postMessage(await decode(data).catch(() => []));
 };

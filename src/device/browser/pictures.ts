@@ -4,7 +4,7 @@ import type { Rect } from '../geometry';
 import { logoSize } from '../pictureSizes';
 import { drawPart, pixelsOf, toPhoto } from './canvas';
 import { chooseFile } from './chooseFile';
-import { openDecoder } from './decoder';
+import { decode } from './decoder';
 import { heldAt } from './heldBlobs';
 
 type Draw<Result> = (image: ImageBitmap, whole: Rect) => Result | Promise<Result>;
@@ -41,8 +41,7 @@ export const createPictures = (files: DeviceFiles): Pictures => ({
     const image = await withImage(heldAt(pictureUri), (picture, whole) =>
       pixelsOf(picture, whole, whole),
     );
-    const decoder = openDecoder();
-    const [barcode] = await decoder.read({ image, formats: ['PDF417'] }).finally(decoder.close);
+    const [barcode] = await decode({ image, formats: ['PDF417'] });
     return barcode?.text ?? null;
   },
   async dataUri(path, mimeType) {

@@ -3,7 +3,7 @@ import type { CameraProps } from '../Device';
 import { pixelsBehind, shrinkTo, type Rect, type Size } from '../geometry';
 import { useAim } from '../useAim';
 import { pixelsOf } from './canvas';
-import { openDecoder, type Barcode, type DecodeRequest } from './decoder';
+import { decode, type Barcode, type DecodeRequest } from './decoder';
 
 interface Search extends Pick<DecodeRequest, 'formats'> {
   longestSide: number;
@@ -51,7 +51,6 @@ export function useVideoBarcodes(
 
   useEffect(() => {
     if (!search) return;
-    const decoder = openDecoder();
     let watching = true;
 
     async function watch({ formats, longestSide, pauseMs }: Search) {
@@ -60,16 +59,16 @@ export function useVideoBarcodes(
         if (video?.videoWidth && video.clientWidth && video.clientHeight && !document.hidden) {
           const shown = videoBehind(video);
           const image = pixelsOf(video, shown, shrinkTo(shown, longestSide));
-          report(await decoder.read({ image, formats }), previewOf(video));
+          const barcodes = await decode({ image, formats });
+          if (watching) report(barcodes, previewOf(video));
         }
         await new Promise((resume) => setTimeout(resume, pauseMs));
       }
     }
-    watch(search).catch(() => fail());
+    watch(search).catch(() => watching && fail());
 
     return () => {
       watching = false;
-      decoder.close();
     };
   }, [search, videoRef]);
 }
