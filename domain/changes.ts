@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { filter } from './values';
 
 export const RECORD_KINDS = ['customer', 'estimate', 'job', 'truck', 'user', 'company'] as const;
 export type RecordKind = (typeof RECORD_KINDS)[number];
@@ -8,7 +9,7 @@ export const LONG_POLL_MS = 25_000;
 
 export const changesQuerySchema = z.object({
   /** Left out, the reply comes at once and holds only the cursor to start from. */
-  since: z.coerce.number().int().min(0).optional(),
+  since: filter(z.coerce.number().int().min(0)),
 });
 
 export const changeFeedSchema = z.object({

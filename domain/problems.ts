@@ -17,6 +17,9 @@ export const problemTexts = {
   time: 'Enter a time, such as 08:30.',
 
   email: 'Enter an e-mail address, such as name@example.com.',
+  passwordShort: 'Use {{min}} characters or more.',
+  code: 'Enter the {{length}} digits from the e-mail.',
+  timeZone: 'Choose a time zone, such as America/Chicago.',
 
   phone: 'Enter a full phone number, such as (312) 555-0142.',
 

@@ -20,3 +20,29 @@ export const foldText = (text: string): string =>
     .trim();
 
 export const digitsOf = (text: string): string => text.replace(/\D/g, '');
+
+/** What a typed search may mean. A record matches if any part does. */
+export interface SearchTerms {
+  name: string;
+  phoneDigits?: string;
+  jobNumber?: number;
+}
+
+const PHONE_LIKE = /^[\d\s().+-]+$/;
+const SHORTEST_PHONE_PART = 3;
+
+export function searchTerms(typed: string | undefined): SearchTerms | undefined {
+  const name = foldText(typed ?? '');
+  if (name === '') return undefined;
+  const digits = PHONE_LIKE.test(name) ? digitsOf(name) : '';
+  const jobNumber = /^(?:#\s*|job-)?(\d{1,9})(?:-\w{8})?$/.exec(name)?.[1];
+  return {
+    name,
+    phoneDigits: digits.length >= SHORTEST_PHONE_PART ? digits : undefined,
+    jobNumber: jobNumber ? Number(jobNumber) : undefined,
+  };
+}
+
+export const matchesCustomer = (terms: SearchTerms, customer: { name: string; phone: string }) =>
+  foldText(customer.name).includes(terms.name) ||
+  (terms.phoneDigits !== undefined && digitsOf(customer.phone).includes(terms.phoneDigits));

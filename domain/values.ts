@@ -59,10 +59,15 @@ export const cuFtSchema = decimal(0, 10_000);
 export const counterSchema = wholeNumber(1, 2 ** 31 - 1);
 export const versionedSchema = z.object({ version: counterSchema });
 
+/** In a query string, `?status=` means the same as leaving it out. */
+export const filter = <Value extends z.ZodType>(value: Value) =>
+  z.preprocess((given) => (given === '' ? undefined : given), value.optional()).optional();
+
 export const pageQuerySchema = z.object({
   q: shortTextSchema.optional(),
   cursor: text(2_000).optional(),
 });
+export type PageQuery = z.infer<typeof pageQuerySchema>;
 
 export const pageOf = <Item extends z.ZodType>(item: Item) =>
   z.object({ items: z.array(item), nextCursor: z.string().nullable() });

@@ -4,11 +4,13 @@ import { problem } from '../problems';
 import {
   hourlyRateSchema,
   lbsPerCuFtSchema,
+  nameSchema,
   noteSchema,
   shortTextSchema,
   text,
   verbatimText,
 } from '../values';
+import { isTimeZone } from '../zones';
 
 /** What the paperwork says about the company. Terms and valuation wording are its own. */
 export const carrierDetailsSchema = z.object({
@@ -49,3 +51,14 @@ export const companySchema = z
   })
   .meta({ id: 'Company' });
 export type Company = z.infer<typeof companySchema>;
+
+export const newCompanySchema = z.object({
+  name: nameSchema,
+  timeZone: nameSchema.refine(isTimeZone, problem('timeZone')),
+});
+export type NewCompany = z.infer<typeof newCompanySchema>;
+
+export const companyChangesSchema = newCompanySchema
+  .extend({ ...carrierDetailsSchema.shape, logo: logoSchema.nullable() })
+  .partial();
+export type CompanyChanges = z.infer<typeof companyChangesSchema>;

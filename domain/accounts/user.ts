@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { ROLES } from '../permissions';
+import { nameSchema } from '../values';
 
 export const roleSchema = z.enum(ROLES);
 
@@ -34,3 +35,10 @@ export type Teammate = z.infer<typeof teammateSchema>;
 
 export const signedInSchema = z.object({ token: z.string(), user: accountSchema });
 export type SignedIn = z.infer<typeof signedInSchema>;
+
+export const profileSchema = z.object({ name: nameSchema });
+
+export const teammateChangesSchema = profileSchema
+  .extend({ role: roleSchema, active: z.boolean() })
+  .partial();
+export type TeammateChanges = z.infer<typeof teammateChangesSchema>;

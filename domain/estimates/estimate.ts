@@ -8,6 +8,7 @@ import {
   decimal,
   dollarsSchema,
   hourlyRateSchema,
+  filter,
   idSchema,
   lbsPerCuFtSchema,
   nameSchema,
@@ -95,8 +96,8 @@ export const estimateEditSchema = estimateFieldsSchema.partial().extend(versione
 export type EstimateEdit = z.infer<typeof estimateEditSchema>;
 
 export const estimateQuerySchema = pageQuerySchema.extend({
-  status: z.enum(ESTIMATE_STATUSES).optional(),
-  customerId: idSchema.optional(),
+  status: filter(z.enum(ESTIMATE_STATUSES)),
+  customerId: filter(idSchema),
 });
 export type EstimateQuery = z.infer<typeof estimateQuerySchema>;
 

@@ -1,4 +1,4 @@
-import type { Item, ListedItem } from '../jobs/item';
+import { asListed, type Item, type ListedItem } from '../jobs/item';
 import { conditionKey } from './condition';
 import type { EntryOf } from './entry';
 
@@ -9,13 +9,7 @@ export type ItemEntry = EntryOf<
 const NOT_SCANNED = { scanned: false, scannedAt: null, scannedBy: null, scanMethod: null };
 
 const untouched = (item: ListedItem, addedOnSite: boolean): Item => ({
-  id: item.id,
-  label: item.label,
-  number: item.number,
-  name: item.name,
-  room: item.room,
-  cuFt: item.cuFt,
-  removed: item.removed,
+  ...asListed(item),
   addedOnSite,
   ...NOT_SCANNED,
   notPickedUpReason: null,

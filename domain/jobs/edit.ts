@@ -10,7 +10,7 @@ import {
   timeSchema,
   versionedSchema,
 } from '../values';
-import { itemFieldsSchema, listItem, nextItemNumber, type ListedItem } from './item';
+import { asListed, itemFieldsSchema, listItem, nextItemNumber, type ListedItem } from './item';
 import type { JobSummary } from './job';
 import { itemIdSchema } from './labels';
 import { jobAllows, statusByAssignment, type JobAction, type JobStatus } from './states';
@@ -107,7 +107,8 @@ export function withItemChanges(
     items.set(fields.id, old ? { ...item, label: old.label } : item);
   }
   const removed = new Set(removeItemIds);
-  return [...items.values()].map((item) =>
-    removed.has(item.id) ? { ...item, removed: true } : item,
-  );
+  return [...items.values()].map((item) => ({
+    ...asListed(item),
+    removed: item.removed || removed.has(item.id),
+  }));
 }

@@ -38,6 +38,17 @@ export const itemSchema = listedItemSchema
   .meta({ id: 'Item' });
 export type Item = z.infer<typeof itemSchema>;
 
+/** Drops whatever field work a folded item carries. */
+export const asListed = ({
+  id,
+  label,
+  number,
+  name,
+  room,
+  cuFt,
+  removed,
+}: ListedItem): ListedItem => ({ id, label, number, name, room, cuFt, removed });
+
 /** Scanned, or left behind with a reason. */
 export const isAccountedFor = (item: Item): boolean =>
   item.scanned || item.notPickedUpReason !== null;

@@ -4,7 +4,7 @@ import { filedEntrySchema } from '../field/entry';
 import { mediaSchema } from '../field/media';
 import { pickupRecordSchema } from '../field/pickupRecord';
 import { reviewSchema } from '../field/review';
-import { dateSchema, idSchema, pageQuerySchema } from '../values';
+import { dateSchema, filter, idSchema, pageQuerySchema } from '../values';
 import { conflictSchema } from './conflicts';
 import { itemSchema } from './item';
 import { JOB_STATUSES } from './states';
@@ -76,12 +76,12 @@ export const jobSchema = jobSummarySchema
 export type Job = z.infer<typeof jobSchema>;
 
 export const jobQuerySchema = pageQuerySchema.extend({
-  status: z.enum(JOB_STATUSES).optional(),
+  status: filter(z.enum(JOB_STATUSES)),
   /** With a start date the list runs forward from it; without one, the latest date comes first. */
-  from: dateSchema.optional(),
-  to: dateSchema.optional(),
-  mine: z.stringbool().optional(),
-  customerId: idSchema.optional(),
+  from: filter(dateSchema),
+  to: filter(dateSchema),
+  mine: filter(z.stringbool()),
+  customerId: filter(idSchema),
 });
 export type JobQuery = z.infer<typeof jobQuerySchema>;
 

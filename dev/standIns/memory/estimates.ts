@@ -1,0 +1,35 @@
+import { matchesCustomer } from '../../../domain/search';
+import type { EstimateRow, EstimateStore } from '../../../server/estimates/store';
+import { is, ownedBy, sliceOf } from './select';
+import type { Tables } from './tables';
+
+export function estimateStore({ customers, estimates, jobs }: Tables): EstimateStore {
+  function joined(row: EstimateRow) {
+    const [job] = jobs.where(({ estimateId }) => estimateId === row.id);
+    const customerName = customers.at(row.customerId).name;
+    return { ...row, customerName, jobId: job?.id ?? null, jobNumber: job?.number ?? null };
+  }
+
+  return {
+    async find(companyId, id) {
+      const row = ownedBy(companyId, estimates.get(id));
+      return row && joined(row);
+    },
+    async list(companyId, { status, customerId, search }, slice) {
+      const rows = estimates.where(
+        (row) =>
+          row.companyId === companyId &&
+          is(status, row.status) &&
+          is(customerId, row.customerId) &&
+          (!search || matchesCustomer(search, customers.at(row.customerId))),
+      );
+      return sliceOf(rows, (row) => [row.createdAt, row.id], -1, slice).map(joined);
+    },
+    idsOfCustomer: async (customerId) =>
+      estimates
+        .where((row) => row.customerId === customerId)
+        .map((row) => ({ estimateId: row.id, jobId: joined(row).jobId })),
+    add: async (estimate) => estimates.insert(estimate.id, estimate),
+    update: async (estimate) => estimates.put(estimate.id, estimate),
+  };
+}

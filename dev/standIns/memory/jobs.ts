@@ -1,0 +1,57 @@
+import { mediaSchema } from '../../../domain/field/media';
+import { jobSummarySchema, quoteSchema } from '../../../domain/jobs/job';
+import { matchesCustomer } from '../../../domain/search';
+import type { JobFilter, JobRow, JobStore } from '../../../server/jobs/store';
+import { is, ownedBy, sliceOf } from './select';
+import type { Tables } from './tables';
+
+export function jobStore(tables: Tables): JobStore {
+  const { jobs, customers, crewHistory, inventories, timelines } = tables;
+
+  function withCustomer(row: JobRow) {
+    const { name, phone, email } = customers.at(row.customerId);
+    return { ...row, customerName: name, customerPhone: phone, customerEmail: email };
+  }
+
+  const matches = (row: JobRow, { status, customerId, from, to, crewId, search }: JobFilter) =>
+    is(status, row.status) &&
+    is(customerId, row.customerId) &&
+    (!from || row.date >= from) &&
+    (!to || row.date <= to) &&
+    (!crewId || row.crewIds.includes(crewId)) &&
+    (!search ||
+      search.jobNumber === row.number ||
+      matchesCustomer(search, customers.at(row.customerId)));
+
+  return {
+    async find(companyId, id) {
+      const row = ownedBy(companyId, jobs.get(id));
+      if (!row) return undefined;
+      const quote = quoteSchema.parse(tables.estimates.at(row.estimateId));
+      const stored = tables.media
+        .where((file) => file.jobId === id)
+        .map((file) => mediaSchema.parse({ ...file, uploaded: true }));
+      return {
+        job: { ...withCustomer(row), quote, timeline: timelines.at(id) },
+        file: { listed: inventories.at(id), entries: tables.entries.get(id) ?? [], stored },
+      };
+    },
+    async list(companyId, filter, slice) {
+      const rows = jobs.where((row) => row.companyId === companyId && matches(row, filter));
+      return sliceOf(rows, (row) => [row.date, row.number], filter.from ? 1 : -1, slice).map(
+        (row) => jobSummarySchema.parse(withCustomer(row)),
+      );
+    },
+    slotsBetween: async (companyId, from, to) =>
+      jobs.where((row) => row.companyId === companyId && matches(row, { from, to })),
+    add: async (job) => jobs.put(job.id, job),
+    update: async (job) => jobs.put(job.id, { ...job, conflicts: jobs.at(job.id).conflicts }),
+    setConflicts: async (id, conflicts) => jobs.patch(id, { conflicts }),
+    setInventory: async (id, listed) => inventories.put(id, listed),
+    addToTimeline: async (id, event) => timelines.put(id, [...(timelines.get(id) ?? []), event]),
+    crewOf: async (id) => jobs.at(id).crewIds,
+    rememberCrew: async (id, userIds) =>
+      crewHistory.put(id, [...(crewHistory.get(id) ?? []), ...userIds]),
+    wasEverOnCrew: async (id, userId) => crewHistory.get(id)?.includes(userId) ?? false,
+  };
+}

@@ -1,0 +1,75 @@
+import { OpenAPIHono } from '@hono/zod-openapi';
+import { compress } from 'hono/compress';
+import { authRoutes } from './auth/routes';
+import { ChangeWatch } from './changes/ChangeWatch';
+import { changeRoutes } from './changes/routes';
+import { companyRoutes } from './companies/routes';
+import { customerRoutes } from './customers/routes';
+import { entryRoutes } from './entries/routes';
+import { notFound } from './errors';
+import { estimateRoutes } from './estimates/routes';
+import { healthRoutes } from './health/routes';
+import { answerError } from './http/answerError';
+import { jsonLimit } from './http/jsonLimit';
+import type { Listener } from './http/listen';
+import type { Env } from './http/router';
+import { jobRoutes } from './jobs/routes';
+import { mediaRoutes } from './media/routes';
+import type { Parts } from './parts';
+import { taskHandlers } from './tasks/handlers';
+import { truckRoutes } from './trucks/routes';
+import { userRoutes } from './users/routes';
+
+export interface Server {
+  app: OpenAPIHono<Env>;
+  /** Lets requests and tasks under way finish, then releases the parts. */
+  stop(listener: Listener): Promise<void>;
+}
+
+export async function createServer(parts: Parts): Promise<Server> {
+  const watch = new ChangeWatch(parts.database);
+  const app = new OpenAPIHono<Env>();
+
+  app.use((c, next) => {
+    c.set('parts', parts);
+    c.header('Cache-Control', 'no-store');
+    return next();
+  });
+  app.on(['POST', 'PATCH', 'PUT'], '*', jsonLimit);
+  // A whole job is large and repetitive, and crews fetch it over weak signal.
+  app.use('/jobs/:id/*', compress());
+  app.onError(answerError);
+  app.notFound((c) => answerError(notFound('route'), c));
+
+  for (const routes of [
+    authRoutes,
+    changeRoutes(watch),
+    companyRoutes,
+    customerRoutes,
+    entryRoutes,
+    estimateRoutes,
+    healthRoutes,
+    jobRoutes,
+    mediaRoutes,
+    truckRoutes,
+    userRoutes,
+  ]) {
+    app.route('/', routes);
+  }
+
+  app.openAPIRegistry.registerComponent('securitySchemes', 'session', {
+    type: 'http',
+    scheme: 'bearer',
+  });
+  app.doc31('/openapi.json', { openapi: '3.1.0', info: { title: 'Ladewell', version: '1' } });
+
+  await parts.tasks.start(taskHandlers(parts));
+  return {
+    app,
+    async stop(listener) {
+      watch.close();
+      await Promise.all([listener.close(), parts.tasks.stop()]);
+      await Promise.all([parts.printer.close(), parts.database.close()]);
+    },
+  };
+}

@@ -1,0 +1,28 @@
+import { and, eq, like, sql, type Column, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
+
+export type Db = NodePgDatabase;
+
+export const first = async <Row>(rows: Promise<Row[]>): Promise<Row | undefined> => (await rows)[0];
+
+export const wroteRow = async (result: Promise<{ rowCount: number | null }>): Promise<boolean> =>
+  (await result).rowCount === 1;
+
+type Value = string | SQLWrapper;
+
+/** Every look-up by id also names the company, so that no id reaches into another. */
+export const ownRow = (table: { companyId: Column; id: Column }, companyId: Value, id: Value) =>
+  and(eq(table.companyId, companyId), eq(table.id, id));
+
+/** A condition for a filter that may be absent. */
+export const given = <Filter>(
+  filter: Filter | undefined,
+  condition: (value: Filter) => SQL | undefined,
+) => (filter === undefined ? undefined : condition(filter));
+
+export const contains = (column: Column, text: string): SQL =>
+  like(column, `%${text.replace(/[\\%_]/g, '\\$&')}%`);
+
+/** Compares columns with a sort key as one row, which an index on them can serve. */
+export const keyset = (columns: Column[], side: '<' | '>', key: readonly unknown[] | undefined) =>
+  given(key, (values) => sql`${columns} ${sql.raw(side)} ${values}`);

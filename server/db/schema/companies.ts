@@ -1,0 +1,34 @@
+import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { cents, exactNumber } from '../columns';
+
+export const companies = pgTable('companies', {
+  id: uuid().primaryKey(),
+  name: text().notNull(),
+  timeZone: text().notNull(),
+  defaultHourlyRate: cents('default_hourly_rate_cents').notNull(),
+  lbsPerCuFt: exactNumber().notNull(),
+  nextJobNumber: integer().notNull(),
+  legalName: text().notNull(),
+  address: text().notNull(),
+  phone: text().notNull(),
+  usdotNumber: text().notNull(),
+  stateNumber: text().notNull(),
+  paymentForms: text().notNull(),
+  terms: text().notNull(),
+  valuationStatement: text().notNull(),
+  logo: text(),
+});
+
+export const companyRef = () => uuid().references(() => companies.id);
+
+export const trucks = pgTable(
+  'trucks',
+  {
+    id: uuid().primaryKey(),
+    companyId: companyRef().notNull(),
+    name: text().notNull(),
+    capacityCuFt: exactNumber().notNull(),
+    active: boolean().notNull(),
+  },
+  (table) => [index('trucks_by_company').on(table.companyId)],
+);

@@ -1,0 +1,71 @@
+import { boolean, date, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  ESTIMATE_STATUSES,
+  MOVE_TYPES,
+  type EstimateLine,
+} from '../../../domain/estimates/estimate';
+import { cents, exactNumber, instant } from '../columns';
+import { userRef } from './accounts';
+import { companyRef } from './companies';
+
+export const customers = pgTable(
+  'customers',
+  {
+    id: uuid().primaryKey(),
+    companyId: companyRef().notNull(),
+    name: text().notNull(),
+    phone: text().notNull(),
+    email: text(),
+    notes: text().notNull(),
+    createdAt: instant().notNull(),
+    version: integer().notNull(),
+    foldedName: text().notNull(),
+    phoneDigits: text().notNull(),
+  },
+  (table) => [
+    index('customers_by_name').on(table.companyId, table.foldedName, table.id),
+    index('customers_name_search').using('gin', table.foldedName.op('gin_trgm_ops')),
+    index('customers_phone_search').using('gin', table.phoneDigits.op('gin_trgm_ops')),
+  ],
+);
+
+export const estimates = pgTable(
+  'estimates',
+  {
+    id: uuid().primaryKey(),
+    companyId: companyRef().notNull(),
+    customerId: uuid()
+      .notNull()
+      .references(() => customers.id),
+    originAddress: text().notNull(),
+    destAddress: text().notNull(),
+    originAccess: text().notNull(),
+    destAccess: text().notNull(),
+    moveDate: date().notNull(),
+    moveType: text({ enum: MOVE_TYPES }).notNull(),
+    lines: jsonb().$type<EstimateLine[]>().notNull(),
+    hourlyRate: cents('hourly_rate_cents').notNull(),
+    hours: exactNumber().notNull(),
+    crewSize: integer().notNull(),
+    flatFees: cents('flat_fees_cents').notNull(),
+    discountPct: exactNumber().notNull(),
+    lbsPerCuFt: exactNumber().notNull(),
+    binding: boolean().notNull(),
+    totalCuFt: exactNumber().notNull(),
+    weightLbs: exactNumber().notNull(),
+    total: cents('total_cents').notNull(),
+    status: text({ enum: ESTIMATE_STATUSES }).notNull(),
+    declineReason: text().notNull(),
+    createdBy: userRef().notNull(),
+    createdAt: instant().notNull(),
+    updatedAt: instant().notNull(),
+    sentAt: instant(),
+    answeredAt: instant(),
+    version: integer().notNull(),
+  },
+  (table) => [
+    index('estimates_by_age').on(table.companyId, table.createdAt, table.id),
+    index('estimates_by_status').on(table.companyId, table.status, table.createdAt, table.id),
+    index('estimates_by_customer').on(table.customerId),
+  ],
+);

@@ -1,0 +1,32 @@
+import { challengeQueries, sessionQueries } from '../auth/queries';
+import { changeQueries } from '../changes/queries';
+import { companyQueries } from '../companies/queries';
+import { customerQueries } from '../customers/queries';
+import { entryQueries } from '../entries/queries';
+import { estimateQueries } from '../estimates/queries';
+import { jobQueries } from '../jobs/queries';
+import { mailQueries } from '../mail/queries';
+import { mediaQueries } from '../media/queries';
+import type { Stores } from '../stores';
+import { taskQueries } from '../tasks/queries';
+import { truckQueries } from '../trucks/queries';
+import { userQueries } from '../users/queries';
+import { receiptQueries } from '../writes/queries';
+import type { Db } from './drizzle';
+
+export const storesOn = (db: Db): Stores => ({
+  challenges: challengeQueries(db),
+  changes: changeQueries(db),
+  companies: companyQueries(db),
+  customers: customerQueries(db),
+  entries: entryQueries(db),
+  estimates: estimateQueries(db),
+  jobs: jobQueries(db),
+  mails: mailQueries(db),
+  media: mediaQueries(db),
+  receipts: receiptQueries(db),
+  sessions: sessionQueries(db),
+  tasks: taskQueries(db),
+  trucks: truckQueries(db),
+  users: userQueries(db),
+});

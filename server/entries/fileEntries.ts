@@ -1,0 +1,47 @@
+import type { User } from '../../domain/accounts/user';
+import type { Entry, HoldReason } from '../../domain/field/entry';
+import { withEntries } from '../../domain/field/foldJob';
+import type { EntriesReceipt, Job } from '../../domain/jobs/job';
+import { canReadJob, canWorkJob } from '../../domain/permissions';
+import { notAllowed } from '../errors';
+import { assertItemsFit, holdJob, saveJob } from '../jobs/revise';
+import type { Work } from '../writes/work';
+import { milestonesBetween } from './milestones';
+
+/** Entries are facts, so they are stored whatever has become of the job or of its crew. */
+export async function fileEntries(
+  work: Work,
+  jobId: string,
+  entries: readonly Entry[],
+): Promise<EntriesReceipt> {
+  const { stores, user, now } = work;
+  const before = await holdJob(work, jobId);
+  if (!(await stores.jobs.wasEverOnCrew(jobId, user.id))) throw notAllowed();
+
+  const filing = {
+    userId: user.id,
+    receivedAt: now,
+    heldFor: holdReason(user, before),
+    verdict: null,
+  };
+  let job = withEntries(
+    before,
+    entries.map((entry) => ({ ...entry, ...filing })),
+  );
+  const fresh = job.entries.slice(before.entries.length);
+  if (fresh.length > 0) {
+    const grew = everListed(job) > everListed(before);
+    if (grew) assertItemsFit(job, 'entries');
+    const version = before.version + (grew || job.status !== before.status ? 1 : 0);
+    await stores.entries.append(jobId, fresh);
+    job = await saveJob(work, { ...job, version }, milestonesBetween(before, job));
+  }
+  return { acceptedIds: entries.map(({ id }) => id), job: canReadJob(user, job) ? job : undefined };
+}
+
+const everListed = (job: Job) => job.items.length + job.removedItems.length;
+
+function holdReason(user: User, job: Job): HoldReason | null {
+  if (job.status === 'cancelled') return 'job_cancelled';
+  return canWorkJob(user, job) ? null : 'taken_off';
+}

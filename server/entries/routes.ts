@@ -1,0 +1,43 @@
+import { entryBatchSchema } from '../../domain/field/entry';
+import { reviewDecisionSchema } from '../../domain/field/review';
+import { entriesReceiptSchema, jobSchema } from '../../domain/jobs/job';
+import { forStaff } from '../http/guards';
+import { answers, byId, jsonBody, router, write } from '../http/router';
+import { readJob } from '../jobs/readJobs';
+import { keyHeader, writesOnce } from '../writes/writesOnce';
+import { fileEntries } from './fileEntries';
+import { settleReview } from './settleReview';
+
+export const entryRoutes = router();
+const once = writesOnce(readJob);
+
+entryRoutes.openapi(
+  {
+    method: 'post',
+    path: '/jobs/{id}/entries',
+    summary: 'Append field entries; repeats are ignored',
+    ...forStaff(),
+    request: { params: byId, body: jsonBody(entryBatchSchema) },
+    responses: answers(entriesReceiptSchema),
+  },
+  async (c) => {
+    const { id } = c.req.valid('param');
+    const { entries } = c.req.valid('json');
+    return c.json(await write(c, (work) => fileEntries(work, id, entries)), 200);
+  },
+);
+
+entryRoutes.openapi(
+  {
+    method: 'post',
+    path: '/jobs/{id}/review',
+    summary: 'Accept or set aside the work that needs review',
+    ...forStaff('settleReview'),
+    request: { params: byId, headers: keyHeader, body: jsonBody(reviewDecisionSchema) },
+    responses: answers(jobSchema),
+  },
+  async (c) => {
+    const { id } = c.req.valid('param');
+    return c.json(await once(c, (work) => settleReview(work, id, c.req.valid('json'))), 200);
+  },
+);

@@ -1,0 +1,50 @@
+import type { ApiErrorBody, ErrorCode } from '../domain/apiError';
+import { problemInEnglish } from '../domain/problems';
+
+/** A request that the server understood and will not carry out. */
+export class Refusal extends Error {
+  constructor(
+    readonly code: ErrorCode,
+    message: string,
+    private readonly details: { fields?: Record<string, string>; current?: unknown } = {},
+  ) {
+    super(message);
+  }
+
+  get body(): ApiErrorBody {
+    const { fields, current } = this.details;
+    return { error: { code: this.code, message: this.message, fields }, current };
+  }
+}
+
+export const notAllowed = () => new Refusal('forbidden', 'You are not allowed to do this.');
+
+export const notFound = (what: string) => new Refusal('not_found', `There is no such ${what}.`);
+
+export const invalidState = (message: string) => new Refusal('invalid_state', message);
+
+export const tooLarge = (what: string, maxBytes: number) =>
+  new Refusal('too_large', `${what} can be at most ${maxBytes / 1024 / 1024} MB.`);
+
+/** Takes a message, or a packed problem, for each field at fault. */
+export function invalidInput(problems: Record<string, string>): Refusal {
+  const worded = Object.entries(problems).map(
+    ([field, message]) => [field, problemInEnglish(message)] as const,
+  );
+  const summary = worded.slice(0, 3).map(([field, message]) => `${field}: ${message}`);
+  return new Refusal('invalid_input', summary.join(' '), { fields: Object.fromEntries(worded) });
+}
+
+export function found<Found>(record: Found | undefined, what: string): Found {
+  if (record === undefined) throw notFound(what);
+  return record;
+}
+
+export function assertVersion(current: { version: number }, version: number): void {
+  if (current.version === version) return;
+  throw new Refusal('version_conflict', 'Someone else changed this first.', { current });
+}
+
+/** For an id that a client chose and that is in use. Another company's record stays unseen. */
+export const idTaken = (ownRecord: object | undefined, what: string) =>
+  ownRecord ? invalidState(`This ${what} exists already.`) : notFound(what);

@@ -1,0 +1,51 @@
+import { and, desc, eq, getTableColumns } from 'drizzle-orm';
+import { customerMatches } from '../customers/queries';
+import { first, given, keyset, ownRow, wroteRow, type Db } from '../db/drizzle';
+import { jobs } from '../db/schema/jobs';
+import { customers, estimates } from '../db/schema/sales';
+import type { EstimateStore } from './store';
+
+export function estimateQueries(db: Db): EstimateStore {
+  const select = () =>
+    db
+      .select({
+        ...getTableColumns(estimates),
+        customerName: customers.name,
+        jobId: jobs.id,
+        jobNumber: jobs.number,
+      })
+      .from(estimates)
+      .innerJoin(customers, eq(customers.id, estimates.customerId))
+      .leftJoin(jobs, eq(jobs.estimateId, estimates.id));
+
+  return {
+    find: (companyId, id) => first(select().where(ownRow(estimates, companyId, id))),
+
+    list: (companyId, filter, { after, limit }) =>
+      select()
+        .where(
+          and(
+            eq(estimates.companyId, companyId),
+            given(filter.status, (status) => eq(estimates.status, status)),
+            given(filter.customerId, (id) => eq(estimates.customerId, id)),
+            given(filter.search, customerMatches),
+            keyset([estimates.createdAt, estimates.id], '<', after),
+          ),
+        )
+        .orderBy(desc(estimates.createdAt), desc(estimates.id))
+        .limit(limit),
+
+    idsOfCustomer: (customerId) =>
+      db
+        .select({ estimateId: estimates.id, jobId: jobs.id })
+        .from(estimates)
+        .leftJoin(jobs, eq(jobs.estimateId, estimates.id))
+        .where(eq(estimates.customerId, customerId)),
+
+    add: (estimate) => wroteRow(db.insert(estimates).values(estimate).onConflictDoNothing()),
+
+    async update(estimate) {
+      await db.update(estimates).set(estimate).where(eq(estimates.id, estimate.id));
+    },
+  };
+}

@@ -1,0 +1,44 @@
+import { applyEdit } from '../../domain/jobs/applyEdit';
+import { ACTION_OF, ASSIGNMENT_FIELDS, windowProblem, type JobEdit } from '../../domain/jobs/edit';
+import type { Job } from '../../domain/jobs/job';
+import { can } from '../../domain/permissions';
+import { assertVersion, invalidInput, invalidState, notAllowed } from '../errors';
+import type { Work } from '../writes/work';
+import { assertAssignable } from './assertAssignable';
+import { assertItemsFit, assertJobAllows, byCaller, saveJob } from './revise';
+import { rescheduling } from './schedule';
+
+export const editJob = (work: Work, id: string, { version, ...changes }: JobEdit): Promise<Job> =>
+  rescheduling(work, id, async (before) => {
+    const assigns = ASSIGNMENT_FIELDS.some((field) => field in changes);
+    if (assigns && !can(work.user, 'assignJobs')) throw notAllowed();
+    assertVersion(before, version);
+
+    const { job, listed, changedFields, happenings } = applyEdit(before, changes);
+    for (const field of changedFields) {
+      assertJobAllows(before, ACTION_OF[field], `its ${field} can no longer change`);
+    }
+    const badWindow = windowProblem(job);
+    if (badWindow) throw invalidInput({ windowEnd: badWindow });
+
+    if (assigns) {
+      await assertAssignable(work, before, changes);
+      await work.stores.jobs.rememberCrew(id, job.crewIds);
+    }
+    if (changes.putItems || changes.removeItemIds) {
+      assertJobAllows(before, 'editScope', 'its items can no longer change');
+      assertItemsFit(job, 'putItems');
+      assertNoneLoaded(before, new Set(changes.removeItemIds));
+      await work.stores.jobs.setInventory(id, listed);
+    }
+    return saveJob(
+      work,
+      job,
+      happenings.map((happening) => byCaller(work, happening)),
+    );
+  });
+
+function assertNoneLoaded(job: Job, itemIds: ReadonlySet<string>): void {
+  const loaded = job.items.find((item) => item.scanned && itemIds.has(item.id));
+  if (loaded) throw invalidState(`Item ${loaded.number} is on the truck, so it cannot be removed.`);
+}

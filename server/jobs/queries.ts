@@ -1,0 +1,104 @@
+import { and, arrayContains, asc, between, desc, eq, gte, lte, or, sql } from 'drizzle-orm';
+import type { SearchTerms } from '../../domain/search';
+import { customerMatches } from '../customers/queries';
+import { first, given, keyset, ownRow, type Db } from '../db/drizzle';
+import { crewHistory, inventories, jobs, timeline } from '../db/schema/jobs';
+import { customers, estimates } from '../db/schema/sales';
+import { summarySelection, wholeJobSelection } from './selections';
+import type { JobStore } from './store';
+
+const jobMatches = (search: SearchTerms) =>
+  or(
+    customerMatches(search),
+    given(search.jobNumber, (number) => eq(jobs.number, number)),
+  );
+
+export function jobQueries(db: Db): JobStore {
+  const wholeJob = db
+    .select(wholeJobSelection)
+    .from(jobs)
+    .innerJoin(customers, eq(customers.id, jobs.customerId))
+    .innerJoin(estimates, eq(estimates.id, jobs.estimateId))
+    .innerJoin(inventories, eq(inventories.jobId, jobs.id))
+    .where(ownRow(jobs, sql.placeholder('companyId'), sql.placeholder('id')))
+    .prepare('whole_job');
+
+  return {
+    async find(companyId, id) {
+      const row = await first(wholeJob.execute({ companyId, id }));
+      return row && { job: { ...row.job, quote: row.quote }, file: row.file };
+    },
+
+    list(companyId, filter, { after, limit }) {
+      const sortKey = [jobs.date, jobs.number];
+      return db
+        .select(summarySelection)
+        .from(jobs)
+        .innerJoin(customers, eq(customers.id, jobs.customerId))
+        .where(
+          and(
+            eq(jobs.companyId, companyId),
+            given(filter.status, (status) => eq(jobs.status, status)),
+            given(filter.from, (from) => gte(jobs.date, from)),
+            given(filter.to, (to) => lte(jobs.date, to)),
+            given(filter.customerId, (id) => eq(jobs.customerId, id)),
+            given(filter.crewId, (id) => arrayContains(jobs.crewIds, [id])),
+            given(filter.search, jobMatches),
+            keyset(sortKey, filter.from ? '>' : '<', after),
+          ),
+        )
+        .orderBy(...sortKey.map(filter.from ? asc : desc))
+        .limit(limit);
+    },
+
+    slotsBetween: (companyId, from, to) =>
+      db
+        .select()
+        .from(jobs)
+        .where(and(eq(jobs.companyId, companyId), between(jobs.date, from, to))),
+
+    async add(job) {
+      await db.insert(jobs).values(job);
+    },
+
+    async update(job) {
+      await db
+        .update(jobs)
+        .set({ ...job, conflicts: undefined })
+        .where(eq(jobs.id, job.id));
+    },
+
+    async setConflicts(id, conflicts) {
+      await db.update(jobs).set({ conflicts }).where(eq(jobs.id, id));
+    },
+
+    async setInventory(jobId, listed) {
+      await db
+        .insert(inventories)
+        .values({ jobId, listed })
+        .onConflictDoUpdate({ target: inventories.jobId, set: { listed: sql`excluded.listed` } });
+    },
+
+    async addToTimeline(jobId, event) {
+      await db.insert(timeline).values({ jobId, event });
+    },
+
+    async crewOf(id) {
+      const [job] = await db.select({ crewIds: jobs.crewIds }).from(jobs).where(eq(jobs.id, id));
+      return job?.crewIds ?? [];
+    },
+
+    async rememberCrew(jobId, userIds) {
+      if (userIds.length === 0) return;
+      await db
+        .insert(crewHistory)
+        .values(userIds.map((userId) => ({ jobId, userId })))
+        .onConflictDoNothing();
+    },
+
+    async wasEverOnCrew(jobId, userId) {
+      const onCrew = and(eq(crewHistory.jobId, jobId), eq(crewHistory.userId, userId));
+      return (await db.$count(crewHistory, onCrew)) > 0;
+    },
+  };
+}

@@ -1,0 +1,40 @@
+import type { Job } from '../../domain/jobs/job';
+import { jobAllows, type JobAction } from '../../domain/jobs/states';
+import type { Happening, TimelineEvent } from '../../domain/jobs/timeline';
+import { LIMITS } from '../../domain/limits';
+import { problem } from '../../domain/problems';
+import { invalidInput, invalidState } from '../errors';
+import type { CompanyWork, Work } from '../writes/work';
+import { loadJob } from './readJobs';
+
+export async function holdJob(work: CompanyWork, id: string): Promise<Job> {
+  await work.hold(id);
+  return loadJob(work.stores, work.companyId, id);
+}
+
+export function assertJobAllows(job: Job, action: JobAction, consequence: string): void {
+  if (jobAllows(job.status, action)) return;
+  throw invalidState(`Job #${job.number} is ${job.status.replace('_', ' ')}, so ${consequence}.`);
+}
+
+export const byCaller = ({ user, now }: Work, happening: Happening): TimelineEvent => ({
+  ...happening,
+  userId: user.id,
+  at: now,
+});
+
+export async function saveJob(
+  work: CompanyWork,
+  job: Job,
+  events: readonly TimelineEvent[] = [],
+): Promise<Job> {
+  await work.stores.jobs.update(job);
+  for (const event of events) await work.stores.jobs.addToTimeline(job.id, event);
+  work.changed('job', job.id);
+  return { ...job, timeline: [...job.timeline, ...events] };
+}
+
+export function assertItemsFit(job: Job, field: string): void {
+  const max = LIMITS.jobItems;
+  if (job.itemCount > max) throw invalidInput({ [field]: problem('tooManyItems', { max }) });
+}

@@ -1,0 +1,72 @@
+import { getTableColumns, sql } from 'drizzle-orm';
+import type { FiledEntry } from '../../domain/field/entry';
+import type { Media } from '../../domain/field/media';
+import type { TimelineEvent } from '../../domain/jobs/timeline';
+import { entries, media } from '../db/schema/field';
+import { inventories, jobs, timeline } from '../db/schema/jobs';
+import { customers, estimates } from '../db/schema/sales';
+
+const {
+  originAccess,
+  destAccess,
+  moveType,
+  notes,
+  closedAt,
+  scopeVersion,
+  reviewedVersion,
+  ...listed
+} = getTableColumns(jobs);
+
+export const summarySelection = {
+  ...listed,
+  customerName: customers.name,
+  customerPhone: customers.phone,
+};
+
+/** One statement, so that all parts of a job are read from the same moment. */
+export const wholeJobSelection = {
+  job: {
+    ...summarySelection,
+    customerEmail: customers.email,
+    originAccess,
+    destAccess,
+    moveType,
+    notes,
+    closedAt,
+    scopeVersion,
+    reviewedVersion,
+    timeline: sql<TimelineEvent[]>`(
+      select coalesce(json_agg(${timeline.event} order by ${timeline.position}), '[]')
+      from ${timeline} where ${timeline.jobId} = ${jobs.id})`,
+  },
+  quote: {
+    hourlyRate: estimates.hourlyRate,
+    hours: estimates.hours,
+    crewSize: estimates.crewSize,
+    flatFees: estimates.flatFees,
+    discountPct: estimates.discountPct,
+    lbsPerCuFt: estimates.lbsPerCuFt,
+    binding: estimates.binding,
+    totalCuFt: estimates.totalCuFt,
+    weightLbs: estimates.weightLbs,
+    total: estimates.total,
+  },
+  file: {
+    listed: inventories.listed,
+    entries: sql<FiledEntry[]>`(
+      select coalesce(json_agg(${entries.entry} order by ${entries.position}), '[]')
+      from ${entries} where ${entries.jobId} = ${jobs.id})`,
+    stored: sql<Media[]>`(
+      select coalesce(json_agg(json_build_object(
+        'id', ${media.id},
+        'jobId', ${media.jobId},
+        'kind', ${media.kind},
+        'storageKey', ${media.storageKey},
+        'itemId', ${media.itemId},
+        'uploaded', true,
+        'createdAt', to_char(${media.createdAt} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
+        'takenBy', ${media.takenBy}
+      ) order by ${media.createdAt}, ${media.id}), '[]')
+      from ${media} where ${media.jobId} = ${jobs.id})`,
+  },
+};

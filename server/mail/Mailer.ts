@@ -1,0 +1,13 @@
+export interface Letter {
+  /** Shown as the sender, beside the server's own address. */
+  fromName: string;
+  replyTo?: string;
+  subject: string;
+  text: string;
+  attachments?: { filename: string; content: Buffer }[];
+}
+
+export interface Mailer {
+  /** Every try with the same `id` carries the same Message-ID. */
+  send(mail: Letter & { id: string; to: string }): Promise<void>;
+}

@@ -1,0 +1,52 @@
+import { createReadStream } from 'node:fs';
+import { buffer } from 'node:stream/consumers';
+import pLimit from 'p-limit';
+import sharp from 'sharp';
+import type { MediaKind } from '../../domain/field/media';
+import { Refusal } from '../errors';
+import type { Upload } from '../http/upload';
+
+export interface Inspected {
+  contentType: string;
+  extension: string;
+  thumbnail: Buffer | null;
+}
+
+const THUMBNAIL_PX = 480;
+
+// Each upload is read once.
+sharp.cache(false);
+
+// Decoding is what takes memory, so a burst of uploads queues for it.
+const inTurn = pLimit(2);
+
+/** Judges a file by its bytes, never by its name or declared type. */
+export const inspectFile = (upload: Upload, kind: MediaKind): Promise<Inspected> =>
+  kind === 'document_pdf' ? inspectPdf(upload) : inTurn(() => inspectImage(upload));
+
+async function inspectImage({ path }: Upload): Promise<Inspected> {
+  const refuse = () => {
+    throw new Refusal('invalid_file', 'The file is not a whole JPEG or PNG image.');
+  };
+  const image = sharp(path, { failOn: 'error' });
+  const { format } = await image.metadata().catch(refuse);
+  if (format !== 'jpeg' && format !== 'png') refuse();
+  // Only decoding shows that an image is whole, and it gives the thumbnail too.
+  const thumbnail = await image
+    .autoOrient()
+    .resize(THUMBNAIL_PX, THUMBNAIL_PX, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .jpeg()
+    .toBuffer()
+    .catch(refuse);
+  return { contentType: `image/${format}`, extension: format === 'png' ? 'png' : 'jpg', thumbnail };
+}
+
+async function inspectPdf({ path, bytes }: Upload): Promise<Inspected> {
+  const head = await buffer(createReadStream(path, { end: 4 }));
+  const tail = await buffer(createReadStream(path, { start: Math.max(0, bytes - 1024) }));
+  if (!head.includes('%PDF-') || !tail.includes('%%EOF')) {
+    throw new Refusal('invalid_file', 'The file is not a whole PDF document.');
+  }
+  return { contentType: 'application/pdf', extension: 'pdf', thumbnail: null };
+}

@@ -1,0 +1,58 @@
+import { randomUUID } from 'node:crypto';
+import { createReadStream } from 'node:fs';
+import type { User } from '../../domain/accounts/user';
+import type { Uploaded, UploadFields } from '../../domain/field/media';
+import { found, invalidState, notAllowed, Refusal } from '../errors';
+import { bodyOf } from '../files/FileStore';
+import type { Upload } from '../http/upload';
+import type { Parts } from '../parts';
+import { transact, type View } from '../writes/work';
+import { attachMedia } from './attachMedia';
+import { inspectFile } from './inspectFile';
+import { thumbnailKey, type MediaRow } from './store';
+
+/** Asked before the body is read, so that a stranger's bytes never reach the disk. */
+export async function assertMayUpload({ stores, user }: View, jobId: string): Promise<void> {
+  if (await stores.jobs.wasEverOnCrew(jobId, user.id)) return;
+  found(await stores.jobs.find(user.companyId, jobId), 'job');
+  throw notAllowed();
+}
+
+export async function storeUpload(
+  parts: Parts,
+  user: User,
+  jobId: string,
+  { mediaId: id = randomUUID(), kind, itemId }: UploadFields,
+  upload: Upload,
+): Promise<Uploaded> {
+  const { files, database, clock } = parts;
+  const { companyId } = user;
+  const { path, bytes, sha256 } = upload;
+  const acknowledge = (stored: MediaRow): Uploaded => {
+    if (stored.jobId !== jobId || stored.kind !== kind || stored.sha256 !== sha256) {
+      throw invalidState('Another file is already stored under this mediaId.');
+    }
+    return { mediaId: id, storageKey: stored.storageKey };
+  };
+
+  const earlier = await database.stores.media.find(companyId, id);
+  if (earlier) return acknowledge(earlier);
+
+  const { contentType, extension, thumbnail } = await inspectFile(upload, kind);
+  // With kind and hash in the key, a rival upload under the same id cannot overwrite this one.
+  const storageKey = `${companyId}/${jobId}/${kind}-${id}-${sha256.slice(0, 16)}.${extension}`;
+  await files.put(storageKey, { stream: createReadStream(path), bytes });
+  if (thumbnail) await files.put(thumbnailKey(storageKey), bodyOf(thumbnail));
+
+  const taken = { itemId: itemId ?? null, createdAt: clock().toISOString(), takenBy: user.id };
+  const row = { id, companyId, jobId, kind, storageKey, contentType, bytes, sha256, ...taken };
+  try {
+    return acknowledge(await transact(parts, companyId, (work) => attachMedia(work, row)));
+  } catch (error) {
+    // After any other failure the row may have been committed, and the device will try again.
+    if (error instanceof Refusal) {
+      await Promise.all([files.remove(storageKey), files.remove(thumbnailKey(storageKey))]);
+    }
+    throw error;
+  }
+}

@@ -1,0 +1,37 @@
+import { existsSync } from 'node:fs';
+import { z } from 'zod';
+import { StartupError } from './startup';
+
+const url = (protocol: RegExp, example: string) =>
+  z.url({ protocol, error: `must be an address such as ${example}` });
+
+const PORT_RULE = 'must be a whole number from 1 to 65535';
+
+export const settingsSchema = z.object({
+  DATABASE_URL: url(/^postgres(ql)?$/, 'postgres://user:password@localhost:5432/ladewell'),
+  PORT: z.coerce
+    .number(PORT_RULE)
+    .int(PORT_RULE)
+    .min(1, PORT_RULE)
+    .max(65_535, PORT_RULE)
+    .default(3000),
+  HOST: z.string().default('127.0.0.1'),
+  PUBLIC_URL: url(/^https?$/, 'https://moves.example.com').optional(),
+  SMTP_URL: url(/^smtps?$/, 'smtp://user:password@mail.example.com:587'),
+  MAIL_FROM: z
+    .string('must be an e-mail address such as moves@example.com')
+    .includes('@', 'must be an e-mail address such as moves@example.com'),
+  MEDIA_DIR: z.string().default('.data/media'),
+  CHROMIUM_PATH: z.string().optional(),
+  OPEN_SIGNUP: z.stringbool('must be true or false').default(false),
+});
+
+/** The environment wins over `.env`. An empty value counts as not given. */
+export function readSettings<Settings>(schema: z.ZodType<Settings>): Settings {
+  if (existsSync('.env')) process.loadEnvFile();
+  const given = Object.entries(process.env).filter(([, value]) => value?.trim());
+  const { data, error } = schema.safeParse(Object.fromEntries(given));
+  if (!error) return data;
+  const mistakes = error.issues.map(({ path, message }) => `${path.join('.')} ${message}`);
+  throw new StartupError([...new Set(mistakes)].join('\n'));
+}

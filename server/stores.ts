@@ -1,0 +1,44 @@
+import type { ChallengeStore, SessionStore } from './auth/store';
+import type { ChangeStore } from './changes/store';
+import type { CompanyStore } from './companies/store';
+import type { CustomerStore } from './customers/store';
+import type { EntryStore } from './entries/store';
+import type { EstimateStore } from './estimates/store';
+import type { JobStore } from './jobs/store';
+import type { MailStore } from './mail/store';
+import type { MediaStore } from './media/store';
+import type { TaskStore } from './tasks/store';
+import type { TruckStore } from './trucks/store';
+import type { UserStore } from './users/store';
+import type { ReceiptStore } from './writes/store';
+
+export interface Stores {
+  challenges: ChallengeStore;
+  changes: ChangeStore;
+  companies: CompanyStore;
+  customers: CustomerStore;
+  entries: EntryStore;
+  estimates: EstimateStore;
+  jobs: JobStore;
+  mails: MailStore;
+  media: MediaStore;
+  receipts: ReceiptStore;
+  sessions: SessionStore;
+  tasks: TaskStore;
+  trucks: TruckStore;
+  users: UserStore;
+}
+
+export interface Transaction extends Stores {
+  /** Waits until no other transaction holds `name`, then holds it to the end of this one. */
+  lock(name: string): Promise<void>;
+}
+
+export interface Database {
+  stores: Stores;
+  transaction<Result>(work: (stores: Transaction) => Promise<Result>): Promise<Result>;
+  /** Tells of commits by any process. Null means that some may have been missed. */
+  onChange(listener: (companyId: string | null) => void): void;
+  ping(): Promise<void>;
+  close(): Promise<void>;
+}

@@ -1,0 +1,31 @@
+import type { Teammate, TeammateChanges } from '../../domain/accounts/user';
+import { found, invalidState } from '../errors';
+import type { Work } from '../writes/work';
+
+const runsCompany = ({ role, active, signsIn }: Teammate) => role === 'admin' && active && signsIn;
+
+export async function changeTeammate(
+  work: Work,
+  id: string,
+  changes: TeammateChanges,
+): Promise<Teammate> {
+  // The whole team is held, or two admins could remove each other at once.
+  await work.hold('team');
+  const team = await work.stores.users.list(work.companyId);
+  const changed = {
+    ...found(
+      team.find((person) => person.id === id),
+      'user',
+    ),
+    ...changes,
+  };
+  if (!team.some((person) => runsCompany(person.id === id ? changed : person))) {
+    throw invalidState('A company needs at least one active admin.');
+  }
+
+  const { name, role, active } = changed;
+  await work.stores.users.update(id, { name, role, active });
+  if (!active) await work.stores.sessions.removeAllOf(id);
+  work.changed('user', id);
+  return changed;
+}

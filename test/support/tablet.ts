@@ -1,0 +1,129 @@
+import { randomUUID } from 'node:crypto';
+import sharp from 'sharp';
+import { basisOf } from '../../domain/field/basis';
+import { asUnsent } from '../../domain/field/entry';
+import { withEntries } from '../../domain/field/foldJob';
+import { signedFact } from '../../domain/field/signing';
+import { nextItemNumber } from '../../domain/jobs/item';
+import { itemIdFrom, labelFor } from '../../domain/jobs/labels';
+
+/** Makes a job's entries as one tablet would, seeing only its own until it sends them. */
+export function tabletFor(person, job) {
+  const deviceId = randomUUID();
+  let seq = 0;
+
+  const tablet = {
+    job,
+    unsent: [],
+
+    record(fact) {
+      const stamp = {
+        id: randomUUID(),
+        phase: 'pickup',
+        deviceId,
+        seq: ++seq,
+        at: new Date().toISOString(),
+        seenVersion: tablet.job.version,
+      };
+      const entry = asUnsent({ ...stamp, ...fact }, person.id);
+      tablet.unsent.push(entry);
+      tablet.job = withEntries(tablet.job, [entry]);
+      return tablet;
+    },
+
+    arrive: () => tablet.record({ type: 'arrived' }),
+
+    showId: () =>
+      tablet
+        .record({ type: 'id_image', side: 'front', mediaId: randomUUID() })
+        .record({ type: 'id_name', name: job.customerName }),
+
+    scan(items = tablet.job.items) {
+      for (const { id } of items) tablet.record({ type: 'scanned', itemId: id, method: 'camera' });
+      return tablet;
+    },
+
+    add(name, fields = {}) {
+      const itemId = itemIdFrom(randomUUID());
+      const item = {
+        itemId,
+        label: labelFor(job.number, itemId),
+        number: nextItemNumber(tablet.job.items),
+      };
+      return tablet.record({
+        type: 'item_added',
+        ...item,
+        name,
+        room: '',
+        cuFt: 3,
+        method: 'camera',
+        ...fields,
+      });
+    },
+
+    scratch: ({ id }) =>
+      tablet.record({
+        type: 'condition',
+        itemId: id,
+        condition: {
+          exceptions: [{ damage: ['SC'], locations: ['top'] }],
+          packing: [],
+          note: '',
+          highValue: false,
+        },
+      }),
+
+    sign(signers = ['customer', 'crew']) {
+      const snapshot = JSON.stringify({ items: tablet.job.items.map(({ id }) => id) });
+      for (const signer of signers) {
+        tablet.record(
+          signedFact(tablet.job, {
+            signer,
+            name: `The ${signer}`,
+            mediaId: randomUUID(),
+            snapshot,
+          }),
+        );
+      }
+      return tablet;
+    },
+
+    finish: (stamp = {}) =>
+      tablet.record({ type: 'finished', basis: basisOf(tablet.job), ...stamp }),
+
+    /** All that Finish needs. */
+    prepare: () => tablet.arrive().showId().scan().sign(),
+
+    async send() {
+      const receipt = await person.post(`/jobs/${job.id}/entries`, {
+        entries: tablet.unsent.splice(0),
+      });
+      tablet.job = receipt.job ?? tablet.job;
+      return receipt;
+    },
+
+    /** Uploads a picture for each file that the job still waits for. */
+    async uploadAll() {
+      for (const { id, kind, itemId } of tablet.job.media.filter((file) => !file.uploaded)) {
+        const file = await picture(kind === 'signature' ? 'png' : 'jpeg');
+        await person.post(
+          `/jobs/${job.id}/media`,
+          uploadForm(file, { mediaId: id, kind, itemId: itemId ?? '' }),
+        );
+      }
+    },
+  };
+  return tablet;
+}
+
+export const picture = (format = 'jpeg', background = 'tan') =>
+  sharp({ create: { width: 800, height: 600, channels: 3, background } })
+    .toFormat(format)
+    .toBuffer();
+
+export function uploadForm(bytes, fields) {
+  const form = new FormData();
+  form.append('file', new Blob([bytes]), 'upload');
+  for (const [name, value] of Object.entries(fields)) form.append(name, value);
+  return form;
+}
