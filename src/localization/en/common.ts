@@ -96,6 +96,5 @@ export const common = {
       title: 'Something went wrong',
       message: 'Everything you saved is still on this device.',
     },
-    moreFailed: 'The rest of the list could not be loaded.',
   },
 } as const;

@@ -32,7 +32,7 @@ export const navigation = {
   syncState: {
     upToDate: 'Up to date',
     offline: 'Offline',
-    waiting: '{{number}} to send',
+    waiting: '{{count}} to send',
     refused_one: '{{count}} needs you',
     refused_other: '{{count}} need you',
   },

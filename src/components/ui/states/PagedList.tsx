@@ -1,0 +1,91 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { useState, type ComponentType, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { space, type Space } from '../../../constants/tokens';
+import { useTheme } from '../../../context/ThemeProvider';
+import type { ListResult } from '../../../hooks/results';
+import { ErrorState } from './ErrorState';
+import { CardBones, Skeleton } from './Skeleton';
+
+interface PagedListProps<Item> extends Pick<FlashListProps<Item>, 'getItemType'> {
+  list: ListResult<Item>;
+  /** Rows are recycled, so they must keep no state. `previous` is for starting a new group. */
+  renderItem: (item: Item, previous: Item | undefined) => ReactElement;
+  empty: ReactElement;
+  /** Scrolls away with the rows, and stays through every state. */
+  header?: ReactElement;
+  /** The shape of one row while the list loads. */
+  Bones?: ComponentType;
+  gap?: Space;
+}
+
+const SKELETON_ROWS = 5;
+
+export function PagedList<Item extends { id: string }>({
+  list,
+  renderItem,
+  empty,
+  header,
+  Bones = CardBones,
+  gap = 'md',
+  getItemType,
+}: PagedListProps<Item>) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const [refreshing, setRefreshing] = useState(false);
+  const spaced = { gap: space[gap], paddingBottom: space[gap] };
+
+  function pullToRefresh() {
+    setRefreshing(true);
+    void list.refresh().finally(() => setRefreshing(false));
+  }
+
+  function withoutRows() {
+    if (list.failure) return <ErrorState failure={list.failure} onRetry={list.refresh} />;
+    if (!list.loading) return empty;
+    return (
+      <Skeleton>
+        {Array.from({ length: SKELETON_ROWS }, (_, row) => (
+          <Bones key={row} />
+        ))}
+      </Skeleton>
+    );
+  }
+
+  return (
+    <FlashList
+      data={list.items}
+      keyExtractor={(item) => item.id}
+      getItemType={getItemType}
+      renderItem={({ item, index }) => (
+        <View style={spaced}>{renderItem(item, list.items[index - 1])}</View>
+      )}
+      ListHeaderComponent={header && <View style={spaced}>{header}</View>}
+      ListEmptyComponent={<View style={styles.withoutRows}>{withoutRows()}</View>}
+      ListFooterComponent={
+        list.loadingMore ? (
+          <ActivityIndicator
+            aria-label={t('common.states.loading')}
+            color={colors.brand}
+            style={styles.more}
+          />
+        ) : null
+      }
+      onEndReached={list.hasMore ? list.loadMore : undefined}
+      onEndReachedThreshold={2}
+      refreshing={refreshing}
+      onRefresh={pullToRefresh}
+      // Or a row added at the top would arrive out of sight.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.lg, paddingVertical: space.xs },
+  withoutRows: { minHeight: 380 },
+  more: { padding: space.lg },
+});

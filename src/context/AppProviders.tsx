@@ -1,0 +1,46 @@
+import { useState, type PropsWithChildren } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { ErrorBoundary } from '../components/ui/states/ErrorBoundary';
+import type { Device } from '../device/Device';
+import { createI18n } from '../localization/createI18n';
+import { DeviceProvider } from './DeviceProvider';
+import { DialogProvider } from './DialogProvider';
+import { FormatProvider } from './FormatProvider';
+import { OverlayProvider } from './OverlayProvider';
+import { PreferencesProvider } from './PreferencesProvider';
+import { SessionProvider } from './SessionProvider';
+import { ThemeProvider } from './ThemeProvider';
+import { ToastProvider } from './ToastProvider';
+
+/** Outermost first: each may use those before it. */
+const LAYERS = [
+  GestureHandlerRootView,
+  PreferencesProvider,
+  ThemeProvider,
+  ErrorBoundary,
+  OverlayProvider,
+  ToastProvider,
+  DialogProvider,
+  SessionProvider,
+  FormatProvider,
+];
+
+export function AppProviders({ device, children }: PropsWithChildren<{ device: Device }>) {
+  const [i18n] = useState(createI18n);
+  return (
+    <DeviceProvider device={device}>
+      <I18nextProvider i18n={i18n}>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          {LAYERS.reduceRight(
+            (inner, Layer) => (
+              <Layer>{inner}</Layer>
+            ),
+            children,
+          )}
+        </SafeAreaProvider>
+      </I18nextProvider>
+    </DeviceProvider>
+  );
+}

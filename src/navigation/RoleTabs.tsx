@@ -1,0 +1,69 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useNavigationState } from '@react-navigation/native';
+import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Pane } from '../components/primitives/Pane';
+import { useLayout } from '../hooks/useLayout';
+import { useUser } from '../hooks/useSession';
+import { CustomersScreen } from '../screens/customers/CustomersScreen';
+import { DispatchScreen } from '../screens/dispatch/DispatchScreen';
+import { EstimateEditorScreen } from '../screens/estimates/EstimateEditorScreen';
+import { EstimatesScreen } from '../screens/estimates/EstimatesScreen';
+import { JobsScreen } from '../screens/jobs/JobsScreen';
+import { MyJobsScreen } from '../screens/jobs/MyJobsScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { TabBar } from './bars/TabBar';
+import { rememberSelections } from './rememberSelections';
+import type { TabParams, TabRoute } from './routes';
+import { Scene } from './Scene';
+import { tabHolds, tabsFor, type Tab } from './tabs';
+
+const { Navigator, Screen } = createBottomTabNavigator<TabParams>();
+
+/** Every route is there for every role, so that a link to a forbidden one can say so. */
+export function RoleTabs() {
+  const { t } = useTranslation();
+  const { isWide } = useLayout();
+  const { bottom } = useSafeAreaInsets();
+  const tabs = tabsFor(useUser().role);
+
+  return (
+    <Navigator
+      initialRouteName={tabs[0]?.name}
+      backBehavior="fullHistory"
+      UNSTABLE_router={rememberSelections}
+      tabBar={(bar) => <TabBar {...bar} tabs={tabs} />}
+      screenOptions={({ route }) => ({
+        title: t(`navigation.routes.${route.name}`),
+        headerShown: false,
+        tabBarPosition: isWide ? 'left' : 'bottom',
+        sceneStyle: { paddingBottom: isWide ? bottom : 0 },
+      })}
+      screenLayout={({ route, children }) => (
+        <TabScene route={route.name} tab={tabs.find((tab) => tabHolds(tab, route.name))}>
+          {children}
+        </TabScene>
+      )}
+    >
+      <Screen name="Customers" component={CustomersScreen} />
+      <Screen name="Estimates" component={EstimatesScreen} />
+      <Screen name="EstimateEditor" component={EstimateEditorScreen} />
+      <Screen name="Jobs" component={JobsScreen} />
+      <Screen name="Dispatch" component={DispatchScreen} />
+      <Screen name="MyJobs" component={MyJobsScreen} />
+      <Screen name="Settings" component={SettingsScreen} />
+    </Navigator>
+  );
+}
+
+function TabScene({ route, tab, children }: PropsWithChildren<{ route: TabRoute; tab?: Tab }>) {
+  const isOpen = useNavigationState(({ routes, index }) => routes[index]?.name === route);
+  // A tab keeps its state while another is open. A route within a tab starts afresh each time.
+  if (!isOpen && tab?.name !== route) return null;
+  return (
+    <Pane role="main" hidden={!isOpen}>
+      <Scene allowed={tab !== undefined}>{children}</Scene>
+    </Pane>
+  );
+}

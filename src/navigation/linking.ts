@@ -1,0 +1,33 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import type { RootParams } from './routes';
+
+export const linking: LinkingOptions<RootParams> = {
+  prefixes: ['ladewell://'],
+  config: {
+    path: 'app',
+    screens: {
+      SignIn: 'sign-in',
+      SignUp: 'sign-up',
+      Verify: 'verify',
+      Join: 'join',
+      Forgot: 'forgot',
+      Reset: 'reset',
+      CreateCompany: 'create-company',
+      Tabs: {
+        screens: {
+          Customers: 'customers/:customerId?',
+          Estimates: 'estimates',
+          EstimateEditor: 'estimates/:estimateId',
+          Jobs: 'jobs/:jobId?',
+          Dispatch: 'dispatch',
+          MyJobs: 'my-jobs/:jobId?',
+          Settings: 'settings/:section?',
+        },
+      },
+      Labels: 'jobs/:jobId/labels',
+      Pickup: 'pickup/:jobId/:step?',
+      Sync: 'sync',
+      NotFound: '*',
+    },
+  },
+};
