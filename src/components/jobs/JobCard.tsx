@@ -1,0 +1,67 @@
+import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { JobSummary } from '../../../domain/jobs/job';
+import { useFormat } from '../../context/FormatProvider';
+import { Column, Row } from '../primitives/Flex';
+import { Icon } from '../primitives/Icon';
+import { Caption, Text } from '../primitives/Text';
+import { Card } from '../ui/Card';
+import { NumberTag } from '../ui/NumberTag';
+import { Pill } from '../ui/Pill';
+import { StatusPill } from '../ui/StatusPill';
+
+/** The top line of every card of a job. */
+export const JobTags = ({ job }: { job: Pick<JobSummary, 'number' | 'status'> }) => (
+  <Row wrap gap="sm" justify="between">
+    <NumberTag value={job.number} />
+    <StatusPill status={job.status} />
+  </Row>
+);
+
+interface JobCardProps extends PropsWithChildren {
+  job: JobSummary;
+  /** For a list that is not grouped by day. */
+  showDate?: boolean;
+  selected?: boolean;
+  onPress: () => void;
+}
+
+/** A job in an office list. The whole card is one button, so its children must hold no other. */
+export function JobCard({ job, showDate, selected, onPress, children }: JobCardProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const when = showDate ? format.date(job.date) : job.windowStart && format.time(job.windowStart);
+  const clashes = job.conflicts.length > 0;
+
+  return (
+    <Card gap="sm" selected={selected} onPress={onPress}>
+      <JobTags job={job} />
+      <Column gap="xxs">
+        <Row gap="sm" align="baseline">
+          <Text fill variant="subtitle" numberOfLines={2}>
+            {job.customerName}
+          </Text>
+          {when ? (
+            <Caption color="text" weight="medium" tabular>
+              {when}
+            </Caption>
+          ) : null}
+        </Row>
+        <Row gap="xs">
+          <Caption numberOfLines={1}>{job.origin}</Caption>
+          <Icon name="arrow-forward" size={13} />
+          <Caption numberOfLines={1}>{job.dest}</Caption>
+        </Row>
+      </Column>
+      {(job.needsReview || clashes) && (
+        <Row wrap gap="sm">
+          {job.needsReview && (
+            <Pill tone="warning" icon="flag-outline" label={t('jobs.card.needsReview')} />
+          )}
+          {clashes && <Pill tone="danger" icon="warning-outline" label={t('jobs.card.conflict')} />}
+        </Row>
+      )}
+      {children}
+    </Card>
+  );
+}
