@@ -6,6 +6,10 @@ import { withEntries } from '../../domain/field/foldJob';
 import { signedFact } from '../../domain/field/signing';
 import { nextItemNumber } from '../../domain/jobs/item';
 import { itemIdFrom, labelFor } from '../../domain/jobs/labels';
+import { billOfLading } from '../../domain/paperwork/billOfLading';
+import { startingCompany } from '../../server/companies/createCompany';
+
+const PLAIN_COMPANY = startingCompany({ name: 'Prairie Van Lines', timeZone: 'America/Chicago' });
 
 /** Makes a job's entries as one tablet would, seeing only its own until it sends them. */
 export function tabletFor(person, job) {
@@ -73,8 +77,10 @@ export function tabletFor(person, job) {
         },
       }),
 
-    sign(signers = ['customer', 'crew']) {
-      const snapshot = JSON.stringify({ items: tablet.job.items.map(({ id }) => id) });
+    /** `known` may give the `company`, `team` and `trucks` that the document is filled in from. */
+    sign(signers = ['customer', 'crew'], known = {}) {
+      const sources = { company: PLAIN_COMPANY, team: [person], trucks: [], ...known };
+      const snapshot = billOfLading({ ...sources, job: tablet.job });
       for (const signer of signers) {
         tablet.record(
           signedFact(tablet.job, {

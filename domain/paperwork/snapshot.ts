@@ -1,0 +1,81 @@
+import { z } from 'zod';
+import type { Company } from '../accounts/company';
+import { isTimeZone } from '../zones';
+
+export const SNAPSHOT_FORMAT = 1;
+
+const letterheadSchema = z.object({
+  name: z.string(),
+  legalName: z.string(),
+  address: z.string(),
+  phone: z.string(),
+  usdotNumber: z.string(),
+  stateNumber: z.string(),
+});
+export type Letterhead = z.infer<typeof letterheadSchema>;
+
+const statedSchema = z.object({
+  label: z.string(),
+  value: z.string(),
+  /** The pre-filled value, if it was changed on site. */
+  was: z.string().optional(),
+});
+export type Stated = z.infer<typeof statedSchema>;
+
+const part = <Type extends string, Shape extends z.ZodRawShape>(type: Type, shape: Shape) =>
+  z.object({ type: z.literal(type), title: z.string(), ...shape });
+
+const partSchema = z.discriminatedUnion('type', [
+  part('fields', { fields: z.array(statedSchema) }),
+  // Each row starts with the item's number and its name.
+  part('items', { columns: z.array(z.string()), rows: z.array(z.array(z.string())) }),
+  part('legend', { fields: z.array(statedSchema) }),
+  part('text', { text: z.string() }),
+]);
+export type Part = z.infer<typeof partSchema>;
+export type PartOf<Type extends Part['type']> = Extract<Part, { type: Type }>;
+
+/**
+ * A document as it was shown for signing. It carries its own headings and wording, so that no later
+ * change to the job, the company or this program alters what it says.
+ */
+const snapshotSchema = z.object({
+  format: z.literal(SNAPSHOT_FORMAT),
+  title: z.string(),
+  jobNumber: z.number(),
+  timeZone: z.string().refine(isTimeZone),
+  letterhead: letterheadSchema,
+  parts: z.array(partSchema),
+  /** What a signature means. */
+  statement: z.string(),
+  /** What each signer agrees to before the pad opens. */
+  consent: z.string(),
+});
+export type Snapshot = z.infer<typeof snapshotSchema>;
+
+const CONSENT = 'I agree to sign this document electronically and to get my copy electronically.';
+
+type Contents = Pick<Snapshot, 'title' | 'jobNumber' | 'parts' | 'statement'>;
+
+const isBlank = (each: Part): boolean =>
+  ('rows' in each ? each.rows : 'fields' in each ? each.fields : each.text).length === 0;
+
+/** The text that is signed and hashed. Parts with nothing to say are left out. */
+export const writeSnapshot = (company: Company, contents: Contents): string =>
+  JSON.stringify({
+    format: SNAPSHOT_FORMAT,
+    timeZone: company.timeZone,
+    letterhead: letterheadSchema.parse(company),
+    ...contents,
+    parts: contents.parts.filter((each) => !isBlank(each)),
+    consent: CONSENT,
+  } satisfies Snapshot);
+
+/** Null for text in a format that this program does not know. */
+export function readSnapshot(text: string): Snapshot | null {
+  try {
+    return snapshotSchema.parse(JSON.parse(text));
+  } catch {
+    return null;
+  }
+}
