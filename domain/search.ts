@@ -21,6 +21,11 @@ export const foldText = (text: string): string =>
 
 export const digitsOf = (text: string): string => text.replace(/\D/g, '');
 
+export const nameWords = (name: string): string[] =>
+  foldText(name)
+    .split(/[\s.,;:&/()"“”‐-―-]+/)
+    .filter(Boolean);
+
 /** What a typed search may mean. A record matches if any part does. */
 export interface SearchTerms {
   name: string;

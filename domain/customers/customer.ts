@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { problem } from '../problems';
-import { digitsOf } from '../search';
 import {
   emailSchema,
   idSchema,
@@ -9,13 +8,9 @@ import {
   requiredText,
   versionedSchema,
 } from '../values';
+import { isFullPhone } from './phone';
 
-const SHORTEST_PHONE = 7;
-
-export const phoneSchema = requiredText(50).refine(
-  (phone) => digitsOf(phone).length >= SHORTEST_PHONE,
-  problem('phone'),
-);
+export const phoneSchema = requiredText(50).refine(isFullPhone, problem('phone'));
 
 const optionalEmailSchema = z
   .string()
@@ -53,3 +48,10 @@ export const customerSchema = customerFieldsSchema
   })
   .meta({ id: 'Customer' });
 export type Customer = z.infer<typeof customerSchema>;
+
+/** Puts what was searched for into the field that it belongs in, to start a new customer from. */
+export function fieldsFromSearch(search: string): CustomerChanges {
+  const typed = search.trim();
+  if (typed.includes('@')) return { email: typed };
+  return /^[\d\s().+-]+$/.test(typed) ? { phone: typed } : { name: typed };
+}

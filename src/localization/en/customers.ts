@@ -1,1 +1,57 @@
-export const customers = {} as const;
+export const customers = {
+  search: 'Name, phone or e-mail',
+  newCustomer: 'New customer',
+  moreActions: 'Import and export',
+  jobCount_zero: 'No jobs',
+  jobCount_one: '{{count}} job',
+  jobCount_other: '{{count}} jobs',
+  empty: {
+    title: 'No customers yet',
+    message: 'Add your first customer, or bring in the list you already have.',
+  },
+  noMatches: {
+    title: 'No customer matches',
+    message: 'Check the spelling, or try part of the phone number.',
+  },
+  invitation: {
+    title: 'Choose a customer',
+    message: 'Their contact details, estimates and jobs show here.',
+  },
+  form: {
+    editTitle: 'Edit customer',
+    name: 'Name',
+    phone: 'Phone',
+    email: 'E-mail',
+    emailHint: 'Estimates and signed paperwork go here.',
+    notes: 'Notes',
+    notStored: 'This device could not store the customer. Free some space and save again.',
+  },
+  duplicate: {
+    title: 'This may be a customer already',
+    phone: 'Same phone: {{phone}}',
+    email: 'Same e-mail: {{email}}',
+    name: 'Similar name: {{phone}}',
+    use: 'Use',
+    useNamed: 'Use {{name}} instead',
+  },
+  picker: {
+    label: 'Customer',
+    placeholder: 'Find or add a customer',
+    addNamed: 'Add “{{typed}}” as a new customer',
+  },
+  contact: {
+    call: 'Call {{name}}',
+    text: 'Text {{name}}',
+    email: 'E-mail {{name}}',
+    noApp: 'No app on this device can do that.',
+  },
+  detail: {
+    since: 'Customer since {{date}}',
+    noEmail: 'None given',
+    newEstimate: 'New estimate',
+    estimates: 'Estimates',
+    noEstimates: 'No estimates for this customer yet.',
+    jobs: 'Jobs',
+    noJobs: 'A job appears here once an estimate is accepted.',
+  },
+} as const;
