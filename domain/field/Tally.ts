@@ -1,38 +1,36 @@
-import { asListed, type Item, type ListedItem } from '../jobs/item';
+import type { ListedItem } from '../jobs/item';
 import { conditionKey } from './condition';
 import type { EntryOf } from './entry';
+import { NOT_SCANNED, UNHANDLED } from './handling';
+import { workItem, type WorkItem } from './work';
 
-export type ItemEntry = EntryOf<
-  'scanned' | 'unscanned' | 'item_added' | 'item_withdrawn' | 'not_picked_up' | 'condition'
+type ItemEntry = EntryOf<
+  | 'scanned'
+  | 'unscanned'
+  | 'item_added'
+  | 'item_withdrawn'
+  | 'not_picked_up'
+  | 'missing'
+  | 'condition'
 >;
-
-const NOT_SCANNED = { scanned: false, scannedAt: null, scannedBy: null, scanMethod: null };
-
-const untouched = (item: ListedItem, addedOnSite: boolean): Item => ({
-  ...asListed(item),
-  addedOnSite,
-  ...NOT_SCANNED,
-  notPickedUpReason: null,
-  condition: null,
-  photoIds: [],
-});
 
 /** The fold's working copy of the inventory. */
 export class Tally {
+  private readonly items: WorkItem[] = [];
   /** Also holds the id of a second add of a label, which leads to the item of the first. */
-  private readonly byId = new Map<string, Item>();
-  private readonly byLabel = new Map<string, Item>();
+  private readonly byId = new Map<string, WorkItem>();
+  private readonly byLabel = new Map<string, WorkItem>();
   private readonly numbers = new Set<number>();
 
   constructor(listed: readonly ListedItem[]) {
-    for (const item of listed) this.enter(untouched(item, false));
+    for (const item of listed) this.enter(workItem(item, false, UNHANDLED));
   }
 
-  get all(): Item[] {
-    return [...this.byLabel.values()].sort((a, b) => a.number - b.number);
+  get all(): WorkItem[] {
+    return [...this.items].sort((a, b) => a.number - b.number);
   }
 
-  find(itemId: string | null): Item | undefined {
+  find(itemId: string | null): WorkItem | undefined {
     return itemId === null ? undefined : this.byId.get(itemId);
   }
 
@@ -48,7 +46,7 @@ export class Tally {
           scannedAt: entry.at,
           scannedBy: entry.userId,
           scanMethod: entry.method,
-          notPickedUpReason: null,
+          absentReason: null,
           removed: item.removed && !item.addedOnSite,
         });
       case 'unscanned':
@@ -59,9 +57,10 @@ export class Tally {
         return change(item, item.scanned || removed !== item.removed, { ...NOT_SCANNED, removed });
       }
       case 'not_picked_up':
-        return change(item, item.notPickedUpReason !== entry.reason, {
+      case 'missing':
+        return change(item, item.absentReason !== entry.reason, {
           ...NOT_SCANNED,
-          notPickedUpReason: entry.reason,
+          absentReason: entry.reason,
         });
       case 'condition':
         return change(item, conditionKey(item.condition) !== conditionKey(entry.condition), {
@@ -70,7 +69,7 @@ export class Tally {
     }
   }
 
-  private add(entry: EntryOf<'item_added'>): Item {
+  private add(entry: EntryOf<'item_added'>): WorkItem {
     const known = this.byId.get(entry.itemId) ?? this.byLabel.get(entry.label);
     if (known) {
       this.byId.set(entry.itemId, known);
@@ -79,10 +78,12 @@ export class Tally {
     // Two tablets with no signal can both take the next number.
     let { number } = entry;
     while (this.numbers.has(number)) number += 1;
-    return this.enter(untouched({ ...entry, id: entry.itemId, number, removed: false }, true));
+    const added = { ...entry, id: entry.itemId, number, removed: false };
+    return this.enter(workItem(added, true, UNHANDLED));
   }
 
-  private enter(item: Item): Item {
+  private enter(item: WorkItem): WorkItem {
+    this.items.push(item);
     this.byId.set(item.id, item);
     this.byLabel.set(item.label, item);
     this.numbers.add(item.number);
@@ -90,10 +91,11 @@ export class Tally {
   }
 }
 
-function change(item: Item, differs: boolean, values: Partial<Item>): boolean {
+function change(item: WorkItem, differs: boolean, values: Partial<WorkItem>): boolean {
   if (differs) Object.assign(item, values);
   return differs;
 }
 
 /** What is on the truck stays on the job, even if the office took it off the list meanwhile. */
-export const isOnJob = (item: Item): boolean => !item.removed || item.scanned;
+export const isOnJob = (item: Pick<WorkItem, 'removed' | 'scanned'>): boolean =>
+  !item.removed || item.scanned;

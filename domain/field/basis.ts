@@ -1,14 +1,14 @@
-import type { Item } from '../jobs/item';
-import { isCounted, type Basis, type FiledEntry } from './entry';
+import { isCounted, type Basis, type FiledEntry, type Phase } from './entry';
+import { workOf, type WorkedJob } from './work';
 
 /** Names all that the device knows of a job, for its Finish to be judged on. */
-export function basisOf(job: { items: readonly Item[]; entries: readonly FiledEntry[] }): Basis {
+export function basisOf(job: WorkedJob & { entries: readonly FiledEntry[] }, phase: Phase): Basis {
   const last = new Map<string, number>();
   for (const { deviceId, seq } of job.entries) {
     last.set(deviceId, Math.max(seq, last.get(deviceId) ?? seq));
   }
   return {
-    itemIds: job.items.map((item) => item.id),
+    itemIds: workOf(job, phase).items.map((item) => item.id),
     lastEntries: [...last].map(([deviceId, seq]) => ({ deviceId, seq })),
     skippedIds: job.entries.filter((entry) => !isCounted(entry)).map((entry) => entry.id),
   };

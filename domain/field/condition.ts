@@ -98,3 +98,6 @@ export const conditionCodes = ({ packing, exceptions }: Condition): string[] => 
 /** Equal for conditions that say the same, in whatever order their parts were tapped or stored. */
 export const conditionKey = (condition: Condition | null): string =>
   condition ? JSON.stringify([conditionCodes(condition), condition.note, condition.highValue]) : '';
+
+export const hasDamage = (condition: Condition | null): boolean =>
+  condition !== null && condition.exceptions.length > 0;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { sha256Hex } from '../hash';
-import { itemFieldsSchema, SCAN_METHODS } from '../jobs/item';
+import { itemFieldsSchema } from '../jobs/item';
 import { itemIdSchema } from '../jobs/labels';
 import { LIMITS } from '../limits';
 import { problem } from '../problems';
@@ -15,6 +15,8 @@ import {
   verbatimText,
 } from '../values';
 import { conditionSchema } from './condition';
+import { SCAN_METHODS } from './handling';
+import { workedHoursSchema } from './hours';
 
 export const PHASES = ['pickup', 'delivery'] as const;
 export type Phase = (typeof PHASES)[number];
@@ -51,6 +53,7 @@ const fact = <Type extends string, Shape extends z.ZodRawShape>(type: Type, shap
 
 const ofItem = { itemId: itemIdSchema };
 const method = z.enum(SCAN_METHODS);
+const reason = requiredText(LIMITS.noteLength).nullable();
 
 /** A null or empty value undoes the earlier entry of its type. */
 export const entrySchema = z
@@ -67,7 +70,8 @@ export const entrySchema = z
       method,
     }),
     fact('item_withdrawn', ofItem),
-    fact('not_picked_up', { ...ofItem, reason: requiredText(LIMITS.noteLength).nullable() }),
+    fact('not_picked_up', { ...ofItem, reason }),
+    fact('missing', { ...ofItem, reason }),
     fact('condition', { ...ofItem, condition: conditionSchema.nullable() }),
     fact('photo', { mediaId: idSchema, itemId: itemIdSchema.nullable() }),
     fact('photo_removed', { mediaId: idSchema }),
@@ -78,6 +82,9 @@ export const entrySchema = z
       value: noteSchema.nullable(),
     }),
     fact('form_checked', {}),
+    fact('break_started', {}),
+    fact('break_ended', {}),
+    fact('hours_confirmed', { suggested: workedHoursSchema, actual: workedHoursSchema }),
     fact('signed', {
       signer: z.enum(SIGNERS),
       name: nameSchema,

@@ -1,22 +1,24 @@
-import { isAccountedFor, type Item } from '../jobs/item';
-import type { PickupRecord } from './pickupRecord';
+import type { Phase } from './entry';
+import { isAccountedFor } from './handling';
+import type { FieldWork } from './work';
 
-export interface FieldWork {
-  pickup: PickupRecord;
-  items: readonly Item[];
-}
-
-const REQUIREMENTS = {
-  arrival: ({ pickup }) => pickup.arrivedAt !== null,
-  idFront: ({ pickup }) => pickup.idFrontId !== null,
-  idName: ({ pickup }) => pickup.idName !== '',
+const IS_MET = {
+  arrival: ({ record }) => record.arrivedAt !== null,
+  idFront: ({ record }) => record.idFrontId !== null,
+  idName: ({ record }) => record.idName !== '',
   items: ({ items }) => items.every(isAccountedFor),
-  customerSignature: ({ pickup }) => pickup.customerSigId !== null,
-  crewSignature: ({ pickup }) => pickup.crewSigId !== null,
+  hours: ({ record }) => record.hours !== null,
+  customerSignature: ({ record }) => record.customerSigId !== null,
+  crewSignature: ({ record }) => record.crewSigId !== null,
 } satisfies Record<string, (work: FieldWork) => boolean>;
 
-export type Blocker = keyof typeof REQUIREMENTS;
+export type Blocker = keyof typeof IS_MET;
+
+export const REQUIREMENTS: Record<Phase, readonly Blocker[]> = {
+  pickup: ['arrival', 'idFront', 'idName', 'items', 'customerSignature', 'crewSignature'],
+  delivery: ['arrival', 'items', 'hours', 'customerSignature', 'crewSignature'],
+};
 
 /** What Finish still needs, in the wizard's order. The wizard and the server both ask this. */
 export const finishBlockers = (work: FieldWork): Blocker[] =>
-  (Object.keys(REQUIREMENTS) as Blocker[]).filter((blocker) => !REQUIREMENTS[blocker](work));
+  REQUIREMENTS[work.phase].filter((blocker) => !IS_MET[blocker](work));

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { versionedSchema } from '../values';
 import { HOLD_REASONS, type FiledEntry } from './entry';
-import type { FoldedPickup } from './foldPickup';
+import type { FoldedPhase } from './foldPhase';
 
 export const REVIEW_REASONS = [...HOLD_REASONS, 'unseen_work', 'unseen_edit'] as const;
 export type ReviewReason = (typeof REVIEW_REASONS)[number];
@@ -21,13 +21,14 @@ export type ReviewDecision = z.infer<typeof reviewDecisionSchema>;
 export function reviewOf(
   job: { scopeVersion: number; reviewedVersion: number },
   entries: readonly FiledEntry[],
-  { finish, addenda }: FoldedPickup,
+  phases: readonly FoldedPhase[],
 ): Review {
+  const addenda = phases.flatMap((phase) => phase.addenda);
+  const missedAnEdit = ({ finish }: FoldedPhase) =>
+    finish !== null && job.scopeVersion > Math.max(finish.seenVersion, job.reviewedVersion);
   const held = entries.filter((entry) => entry.heldFor !== null && entry.verdict === null);
   const reasons = new Set<ReviewReason>(held.flatMap((entry) => entry.heldFor ?? []));
   if (addenda.length > 0) reasons.add('unseen_work');
-  if (finish && job.scopeVersion > Math.max(finish.seenVersion, job.reviewedVersion)) {
-    reasons.add('unseen_edit');
-  }
+  if (phases.some(missedAnEdit)) reasons.add('unseen_edit');
   return { reasons: [...reasons], entryIds: [...held, ...addenda].map((entry) => entry.id) };
 }

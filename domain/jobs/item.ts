@@ -1,10 +1,7 @@
 import { z } from 'zod';
-import { conditionSchema } from '../field/condition';
+import { handlingSchema } from '../field/handling';
 import { cuFtSchema, nameSchema, shortTextSchema } from '../values';
 import { itemIdFrom, labelFor } from './labels';
-
-export const SCAN_METHODS = ['camera', 'typed', 'manual'] as const;
-export type ScanMethod = (typeof SCAN_METHODS)[number];
 
 export const itemFieldsSchema = z.object({
   name: nameSchema,
@@ -24,16 +21,14 @@ export const listedItemSchema = itemFieldsSchema.extend({
 });
 export type ListedItem = z.infer<typeof listedItemSchema>;
 
+/** The pickup's handling stands on the item itself. */
 export const itemSchema = listedItemSchema
   .extend({
     addedOnSite: z.boolean(),
-    scanned: z.boolean(),
-    scannedAt: z.string().nullable(),
-    scannedBy: z.string().nullable(),
-    scanMethod: z.enum(SCAN_METHODS).nullable(),
+    ...handlingSchema.omit({ absentReason: true }).shape,
     notPickedUpReason: z.string().nullable(),
-    condition: conditionSchema.nullable(),
-    photoIds: z.array(z.string()),
+    /** Null until the delivery begins, and for an item that was never on the truck. */
+    delivery: handlingSchema.nullable(),
   })
   .meta({ id: 'Item' });
 export type Item = z.infer<typeof itemSchema>;
@@ -48,10 +43,6 @@ export const asListed = ({
   cuFt,
   removed,
 }: ListedItem): ListedItem => ({ id, label, number, name, room, cuFt, removed });
-
-/** Scanned, or left behind with a reason. */
-export const isAccountedFor = (item: Item): boolean =>
-  item.scanned || item.notPickedUpReason !== null;
 
 export const nextItemNumber = (items: readonly Pick<Item, 'number'>[]): number =>
   items.reduce((highest, item) => Math.max(highest, item.number), 0) + 1;

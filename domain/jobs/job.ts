@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { MOVE_TYPES, priceTermsSchema, totalsSchema } from '../estimates/estimate';
 import { filedEntrySchema } from '../field/entry';
 import { mediaSchema } from '../field/media';
-import { pickupRecordSchema } from '../field/pickupRecord';
+import { phaseRecordSchema } from '../field/phaseRecord';
 import { reviewSchema } from '../field/review';
 import { dateSchema, filter, idSchema, pageQuerySchema } from '../values';
 import { conflictSchema } from './conflicts';
@@ -39,6 +39,15 @@ export const jobSummarySchema = z
     arrivedAt: z.string().nullable(),
     signed: z.boolean(),
     pickedUpAt: z.string().nullable(),
+    deliveryArrivedAt: z.string().nullable(),
+    /** When the crew finished the delivery. Null if the office marked the job delivered. */
+    deliveredAt: z.string().nullable(),
+    unloadedCount: z.number(),
+    missingCount: z.number(),
+    newDamageCount: z.number(),
+    /** As confirmed on the signed receipt, and as the clock had suggested. */
+    actualHours: z.number().nullable(),
+    suggestedHours: z.number().nullable(),
     pendingUploads: z.number(),
     needsReview: z.boolean(),
     conflicts: z.array(conflictSchema),
@@ -66,7 +75,8 @@ export const jobSchema = jobSummarySchema
     closedAt: z.string().nullable(),
     items: z.array(itemSchema),
     removedItems: z.array(itemSchema),
-    pickup: pickupRecordSchema,
+    pickup: phaseRecordSchema,
+    delivery: phaseRecordSchema,
     entries: z.array(filedEntrySchema),
     media: z.array(mediaSchema),
     review: reviewSchema,

@@ -5,7 +5,9 @@ const changeSchema = z.object({ field: z.string(), from: valueSchema, to: valueS
 export type FieldChange = z.infer<typeof changeSchema>;
 
 const happeningSchema = z.discriminatedUnion('type', [
-  z.object({ type: z.enum(['booked', 'arrived', 'picked_up']) }),
+  z.object({
+    type: z.enum(['booked', 'arrived', 'picked_up', 'delivery_arrived', 'delivery_finished']),
+  }),
   z.object({ type: z.enum(['edited', 'assigned']), changes: z.array(changeSchema) }),
   z.object({
     type: z.literal('items_edited'),

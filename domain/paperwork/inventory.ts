@@ -1,5 +1,6 @@
 import { conditionCodes, DAMAGE, LOCATIONS, PACKING, type Condition } from '../field/condition';
-import type { Item, ScanMethod } from '../jobs/item';
+import type { ScanMethod } from '../field/handling';
+import type { Item } from '../jobs/item';
 import { printed } from './printed';
 import type { Part } from './snapshot';
 

@@ -9,7 +9,7 @@ import type { Slice } from '../http/paging';
 /** A job without the parts that only the fold gives. */
 export type UnfoldedJob = Omit<
   Job,
-  'items' | 'removedItems' | 'pickup' | 'entries' | 'media' | 'review'
+  'items' | 'removedItems' | 'pickup' | 'delivery' | 'entries' | 'media' | 'review'
 >;
 
 export type JobRow = Omit<

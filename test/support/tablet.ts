@@ -4,6 +4,7 @@ import { basisOf } from '../../domain/field/basis';
 import { asUnsent } from '../../domain/field/entry';
 import { withEntries } from '../../domain/field/foldJob';
 import { signedFact } from '../../domain/field/signing';
+import { workOf } from '../../domain/field/work';
 import { nextItemNumber } from '../../domain/jobs/item';
 import { itemIdFrom, labelFor } from '../../domain/jobs/labels';
 import { billOfLading } from '../../domain/paperwork/billOfLading';
@@ -18,12 +19,13 @@ export function tabletFor(person, job) {
 
   const tablet = {
     job,
+    phase: 'pickup',
     unsent: [],
 
     record(fact) {
       const stamp = {
         id: randomUUID(),
-        phase: 'pickup',
+        phase: tablet.phase,
         deviceId,
         seq: ++seq,
         at: new Date().toISOString(),
@@ -42,7 +44,7 @@ export function tabletFor(person, job) {
         .record({ type: 'id_image', side: 'front', mediaId: randomUUID() })
         .record({ type: 'id_name', name: job.customerName }),
 
-    scan(items = tablet.job.items) {
+    scan(items = workOf(tablet.job, tablet.phase).items) {
       for (const { id } of items) tablet.record({ type: 'scanned', itemId: id, method: 'camera' });
       return tablet;
     },
@@ -83,7 +85,7 @@ export function tabletFor(person, job) {
       const snapshot = billOfLading({ ...sources, job: tablet.job });
       for (const signer of signers) {
         tablet.record(
-          signedFact(tablet.job, {
+          signedFact(tablet.job, tablet.phase, {
             signer,
             name: `The ${signer}`,
             mediaId: randomUUID(),
@@ -95,10 +97,19 @@ export function tabletFor(person, job) {
     },
 
     finish: (stamp = {}) =>
-      tablet.record({ type: 'finished', basis: basisOf(tablet.job), ...stamp }),
+      tablet.record({ type: 'finished', basis: basisOf(tablet.job, tablet.phase), ...stamp }),
 
     /** All that Finish needs. */
     prepare: () => tablet.arrive().showId().scan().sign(),
+
+    /** What it records from here on belongs to the delivery. */
+    atDelivery: () => Object.assign(tablet, { phase: 'delivery' }),
+
+    confirmHours: (actual = 4, suggested = actual) =>
+      tablet.record({ type: 'hours_confirmed', suggested, actual }),
+
+    /** All that the delivery's Finish needs. */
+    prepareDelivery: () => tablet.atDelivery().arrive().scan().confirmHours().sign(),
 
     async send() {
       const receipt = await person.post(`/jobs/${job.id}/entries`, {

@@ -1,19 +1,35 @@
 import type { ListedItem } from '../jobs/item';
-import type { EntryOf, FiledEntry } from './entry';
-import type { FieldWork } from './finishRule';
-import { blankPickup, ID_IMAGE_FIELD, SIGNATURE_FIELD, type PickupRecord } from './pickupRecord';
+import type { EntryOf, FiledEntry, Phase } from './entry';
+import {
+  blankRecord,
+  breaksEndedAt,
+  ID_IMAGE_FIELD,
+  openBreak,
+  SIGNATURE_FIELD,
+  type PhaseRecord,
+} from './phaseRecord';
 import { fingerprint } from './signing';
 import { isOnJob, Tally } from './Tally';
+import type { FieldWork } from './work';
 
-/** The fold's working copy of a pickup: entries are played onto it one by one. */
-export class PickupSheet {
+/** One end of a job, and the items that the crew should find there. */
+export interface Stop {
+  jobId: string;
+  phase: Phase;
+  listed: readonly ListedItem[];
+}
+
+/** The fold's working copy of a phase: entries are played onto it one by one. */
+export class PhaseSheet {
   readonly tally: Tally;
-  private readonly record: PickupRecord;
+  private readonly phase: Phase;
+  private readonly record: PhaseRecord;
   private signatures: EntryOf<'signed'>[] = [];
 
-  constructor(jobId: string, listed: readonly ListedItem[], entries: readonly FiledEntry[]) {
+  constructor({ jobId, phase, listed }: Stop, entries: readonly FiledEntry[]) {
     this.tally = new Tally(listed);
-    this.record = blankPickup(jobId);
+    this.phase = phase;
+    this.record = blankRecord(jobId);
     for (const entry of entries) {
       if (this.apply(entry)) this.signatures = [];
     }
@@ -37,6 +53,19 @@ export class PickupSheet {
         return false;
       case 'form_field':
         return this.fillIn(entry);
+      case 'break_started':
+        if (!openBreak(record)) {
+          record.breaks = [...record.breaks, { startedAt: entry.at, endedAt: null }];
+        }
+        return false;
+      case 'break_ended':
+        record.breaks = breaksEndedAt(record, entry.at);
+        return false;
+      case 'hours_confirmed': {
+        const differs = record.hours?.actual !== entry.actual;
+        if (differs) record.hours = { suggested: entry.suggested, actual: entry.actual };
+        return differs;
+      }
       case 'signed':
         // Both must sign one and the same document.
         this.signatures = this.signatures
@@ -54,12 +83,12 @@ export class PickupSheet {
 
   /** The work so far. Signatures given before the job's `scopeVersion` no longer stand. */
   read(scopeVersion = 0): FieldWork {
-    const pickup = { ...this.record, formFields: { ...this.record.formFields } };
-    const work = { pickup, items: this.tally.all.filter(isOnJob) };
+    const record = { ...this.record, formFields: { ...this.record.formFields } };
+    const work = { phase: this.phase, record, items: this.tally.all.filter(isOnJob) };
     const shown = this.signatures.length > 0 && fingerprint(work);
     for (const { signer, mediaId, covers, seenVersion } of this.signatures) {
       if (covers === shown && seenVersion >= scopeVersion)
-        pickup[SIGNATURE_FIELD[signer]] = mediaId;
+        record[SIGNATURE_FIELD[signer]] = mediaId;
     }
     return work;
   }

@@ -1,19 +1,12 @@
-import type { ListedItem } from '../jobs/item';
 import { seenBy } from './basis';
 import type { EntryOf, FiledEntry } from './entry';
 import { finishBlockers } from './finishRule';
-import type { PickupRecord } from './pickupRecord';
-import { PickupSheet } from './PickupSheet';
+import { breaksEndedAt, type PhaseRecord } from './phaseRecord';
+import { PhaseSheet, type Stop } from './PhaseSheet';
 import type { Tally } from './Tally';
 
-interface Booking {
-  id: string;
-  listed: readonly ListedItem[];
-  scopeVersion: number;
-}
-
-export interface FoldedPickup {
-  pickup: PickupRecord;
+export interface FoldedPhase {
+  record: PhaseRecord;
   tally: Tally;
   finish: EntryOf<'finished'> | null;
   /** Entries that Finish did not see and that would change the signed record. */
@@ -21,25 +14,29 @@ export interface FoldedPickup {
 }
 
 /** Plays the counted entries, in fold order. The first Finish that holds on its own basis seals. */
-export function foldPickup(booking: Booking, entries: readonly FiledEntry[]): FoldedPickup {
+export function foldPhase(
+  stop: Stop,
+  scopeVersion: number,
+  entries: readonly FiledEntry[],
+): FoldedPhase {
   for (const entry of entries) {
-    const sealed = entry.type === 'finished' && seal(booking, entries, entry);
+    const sealed = entry.type === 'finished' && seal(stop, entries, entry);
     if (sealed) return sealed;
   }
-  const sheet = new PickupSheet(booking.id, booking.listed, entries);
-  const { pickup } = sheet.read(booking.scopeVersion);
-  return { pickup, tally: sheet.tally, finish: null, addenda: [] };
+  const sheet = new PhaseSheet(stop, entries);
+  const { record } = sheet.read(scopeVersion);
+  return { record, tally: sheet.tally, finish: null, addenda: [] };
 }
 
 function seal(
-  { id, listed }: Booking,
+  stop: Stop,
   entries: readonly FiledEntry[],
   finish: EntryOf<'finished'>,
-): FoldedPickup | null {
+): FoldedPhase | null {
   const saw = seenBy(finish.basis);
   const sawItem = new Set(finish.basis.itemIds);
-  const listedThen = listed.map((item) => ({ ...item, removed: !sawItem.has(item.id) }));
-  const asFinishSawIt = () => new PickupSheet(id, listedThen, entries.filter(saw));
+  const listed = stop.listed.map((item) => ({ ...item, removed: !sawItem.has(item.id) }));
+  const asFinishSawIt = () => new PhaseSheet({ ...stop, listed }, entries.filter(saw));
 
   const sheet = asFinishSawIt();
   const signed = sheet.read();
@@ -48,20 +45,21 @@ function seal(
   const unseen = entries.filter((entry) => !saw(entry) && entry !== finish);
   const accepted = unseen.filter((entry) => entry.verdict === 'accepted');
   const undecided = unseen.filter((entry) => entry.verdict === null);
-  const withAccepted = (base: PickupSheet) => {
+  const withAccepted = (base: PhaseSheet) => {
     for (const entry of accepted) base.apply(entry);
     return base;
   };
 
-  const { formFields } = accepted.length > 0 ? withAccepted(sheet).read().pickup : signed.pickup;
+  const { formFields, hours } = (accepted.length > 0 ? withAccepted(sheet).read() : signed).record;
+  const breaks = breaksEndedAt(signed.record, finish.at);
   // What the office added behind the crew's back is still on the job, unscanned.
-  for (const item of listed) {
+  for (const item of stop.listed) {
     const tallied = sheet.tally.find(item.id);
     if (tallied && !sawItem.has(item.id)) tallied.removed = item.removed;
   }
   const trial = undecided.length > 0 ? withAccepted(asFinishSawIt()) : null;
   return {
-    pickup: { ...signed.pickup, formFields, finishedAt: finish.at },
+    record: { ...signed.record, formFields, hours, breaks, finishedAt: finish.at },
     tally: sheet.tally,
     finish,
     addenda: undecided.filter((entry) => trial?.apply(entry)),

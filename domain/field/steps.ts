@@ -1,0 +1,17 @@
+import type { Phase } from './entry';
+
+export const STEPS = [
+  'arrival',
+  'id',
+  'scan',
+  'photos',
+  'paperwork',
+  'signatures',
+  'review',
+] as const;
+export type Step = (typeof STEPS)[number];
+
+export const STEPS_OF: Record<Phase, readonly Step[]> = {
+  pickup: STEPS,
+  delivery: STEPS.filter((step) => step !== 'id'),
+};
