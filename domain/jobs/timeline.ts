@@ -16,11 +16,18 @@ const happeningSchema = z.discriminatedUnion('type', [
     changed: z.array(z.string()),
   }),
   z.object({ type: z.enum(['cancelled', 'delivered']), reason: z.string() }),
+  z.object({ type: z.literal('noted'), id: z.string(), text: z.string() }),
   z.object({ type: z.literal('reviewed'), decision: z.enum(['accept', 'set_aside']) }),
 ]);
 export type Happening = z.infer<typeof happeningSchema>;
 
 export const timelineEventSchema = happeningSchema.and(
-  z.object({ userId: z.string(), at: z.string() }),
+  z.object({
+    userId: z.string(),
+    at: z.string(),
+    /** The job's version once this was saved. */
+    version: z.number().optional(),
+  }),
 );
 export type TimelineEvent = z.infer<typeof timelineEventSchema>;
+export type EventOf<Type extends TimelineEvent['type']> = TimelineEvent & { type: Type };

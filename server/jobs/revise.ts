@@ -29,9 +29,10 @@ export async function saveJob(
   events: readonly TimelineEvent[] = [],
 ): Promise<Job> {
   await work.stores.jobs.update(job);
-  for (const event of events) await work.stores.jobs.addToTimeline(job.id, event);
+  const dated = events.map((event) => ({ ...event, version: job.version }));
+  for (const event of dated) await work.stores.jobs.addToTimeline(job.id, event);
   work.changed('job', job.id);
-  return { ...job, timeline: [...job.timeline, ...events] };
+  return { ...job, timeline: [...job.timeline, ...dated] };
 }
 
 export function assertItemsFit(job: Job, field: string): void {

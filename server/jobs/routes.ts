@@ -1,9 +1,11 @@
 import { jobEditSchema } from '../../domain/jobs/edit';
 import { jobQuerySchema, jobSchema, jobSummarySchema } from '../../domain/jobs/job';
+import { newNoteSchema } from '../../domain/jobs/notes';
 import { pageOf, withReasonSchema } from '../../domain/values';
 import { forStaff } from '../http/guards';
 import { answers, byId, jsonBody, router, viewOf } from '../http/router';
 import { keyHeader, writesOnce } from '../writes/writesOnce';
+import { addNote } from './addNote';
 import { closeJob } from './closeJob';
 import { editJob } from './editJob';
 import { listJobs, readJob } from './readJobs';
@@ -47,6 +49,21 @@ jobRoutes.openapi(
   async (c) => {
     const { id } = c.req.valid('param');
     return c.json(await once(c, (work) => editJob(work, id, c.req.valid('json'))), 200);
+  },
+);
+
+jobRoutes.openapi(
+  {
+    method: 'post',
+    path: '/jobs/{id}/notes',
+    summary: "Add a dated note to a job's timeline",
+    ...forStaff('editJobs'),
+    request: { params: byId, headers: keyHeader, body: jsonBody(newNoteSchema) },
+    responses: answers(jobSchema),
+  },
+  async (c) => {
+    const { id } = c.req.valid('param');
+    return c.json(await once(c, (work) => addNote(work, id, c.req.valid('json'))), 200);
   },
 );
 

@@ -3,8 +3,9 @@ import type { Entry } from '../../domain/field/entry';
 import type { ReviewDecision } from '../../domain/field/review';
 import type { JobChanges } from '../../domain/jobs/edit';
 import type { EntriesReceipt, Job, JobQuery, JobSummary } from '../../domain/jobs/job';
+import type { NewNote } from '../../domain/jobs/notes';
 import { call, echoOf, getPage, type Api } from './api';
-import { act, patch, timeoutFor, type Target } from './write';
+import { act, patch, timeoutFor, write, type Target } from './write';
 
 export const listJobs = (api: Api, query: JobQuery) => getPage<JobSummary>(api, '/jobs', query);
 
@@ -22,6 +23,16 @@ export const deliverJob = (api: Api, target: Target, details: { reason: string }
 
 export const reviewJob = (api: Api, target: Target, details: Pick<ReviewDecision, 'decision'>) =>
   act<Job>(api, target, `/jobs/${target.id}/review`, details);
+
+/** A note produces no version, so an edit queued behind it must not move past someone else's. */
+export const addJobNote = async (api: Api, target: Target, note: Required<NewNote>) => ({
+  ...(await write<Job>(api, target, {
+    method: 'POST',
+    url: `/jobs/${target.id}/notes`,
+    data: note,
+  })),
+  producedVersion: target.version,
+});
 
 export function sendEntries(api: Api, jobId: string, entries: Entry[]) {
   const echo = z.object({ acceptedIds: z.array(z.string()) }).refine(({ acceptedIds }) => {

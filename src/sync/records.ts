@@ -26,7 +26,9 @@ export const isWholeJob = (record: object): record is Job => 'entries' in record
 export const progressOf = (record: Rows[Subject]): number =>
   record.version +
   (isWholeJob(record)
-    ? record.entries.length + record.media.filter((file) => file.uploaded).length
+    ? record.entries.length +
+      record.timeline.length +
+      record.media.filter((file) => file.uploaded).length
     : 0);
 
 /** Accepted on this device, and still waiting for the server to give the job its number. */

@@ -8,10 +8,12 @@ import {
   type JobChanges,
 } from '../../../domain/jobs/edit';
 import type { JobSummary } from '../../../domain/jobs/job';
+import { hasNote, newNoteSchema } from '../../../domain/jobs/notes';
+import { withVerdict } from '../../../domain/jobs/reviewCase';
 import { LIMITS } from '../../../domain/limits';
 import { problem } from '../../../domain/problems';
 import { withReasonSchema } from '../../../domain/values';
-import { cancelJob, deliverJob, editJob, reviewJob } from '../../services/jobs';
+import { addJobNote, cancelJob, deliverJob, editJob, reviewJob } from '../../services/jobs';
 import { isWholeJob } from '../records';
 import { defineChange } from './define';
 
@@ -41,6 +43,17 @@ export const jobEdits = {
     change: edited,
   }),
 
+  note: defineChange({
+    name: 'noteJob',
+    subject: 'job',
+    input: newNoteSchema.required(),
+    send: addJobNote,
+    change: (job, note, { user, at }) =>
+      isWholeJob(job) && !hasNote(job, note.id)
+        ? { timeline: [...job.timeline, { type: 'noted' as const, ...note, userId: user.id, at }] }
+        : {},
+  }),
+
   cancel: defineChange({
     name: 'cancelJob',
     subject: 'job',
@@ -62,6 +75,9 @@ export const jobEdits = {
     subject: 'job',
     input: reviewDecisionSchema.pick({ decision: true }),
     send: reviewJob,
-    change: () => ({ needsReview: false, review: { reasons: [], entryIds: [] } }),
+    change: (job, { decision }) =>
+      isWholeJob(job)
+        ? { ...withVerdict(job, decision).job, version: job.version }
+        : { needsReview: false },
   }),
 };
