@@ -3,6 +3,10 @@ const MB = 1024 * 1024;
 /** The app checks these before it queues anything, and the server again on arrival. */
 export const LIMITS = {
   estimateLines: 500,
+  lineQuantity: 999,
+  namedFees: 20,
+  cubeSheetRooms: 50,
+  cubeSheetItems: 1_000,
   jobItems: 5_000,
   crew: 30,
   nameLength: 200,

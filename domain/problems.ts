@@ -25,6 +25,11 @@ export const problemTexts = {
 
   tooManyItems: 'A job holds at most {{max}} items.',
   feesMismatch: 'The named fees must add up to the flat fees.',
+  feesTooHigh: 'The fees must add up to $1,000,000 or less.',
+  dollarsOnly: 'Enter dollars here, not a percentage.',
+  percentOnly: 'Enter a percentage here, not dollars.',
+  nameRepeated: 'This name is on the list already.',
+  crewRepeated: 'This crew size has a rate already.',
 
   windowOrder: 'The window must end after it starts.',
   windowIncomplete: 'Give both a start and an end.',

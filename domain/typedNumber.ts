@@ -10,7 +10,11 @@ export const typedNumber = (rule: z.ZodType<number, number>, whenBlank?: number)
   z
     .string()
     .transform((typed, context) => {
-      const digits = typed.replace(/^\s*\$|%\s*$/g, '').trim();
+      const digits = typed
+        .replace(/\s+/g, ' ')
+        .replace(/^ ?\$|% ?$/g, '')
+        .replace(/ ?([.,]) ?/g, '$1')
+        .trim();
       if (PLAIN.test(digits) || GROUPED.test(digits)) return Number(digits.replace(/[,\s]/g, ''));
       if (digits === '' && whenBlank !== undefined) return whenBlank;
       context.addIssue({ code: 'custom', message: whyUnreadable(digits) });

@@ -4,6 +4,7 @@ import { authRoutes } from './auth/routes';
 import { ChangeWatch } from './changes/ChangeWatch';
 import { changeRoutes } from './changes/routes';
 import { companyRoutes } from './companies/routes';
+import { cubeSheetRoutes } from './cubeSheet/routes';
 import { customerRoutes } from './customers/routes';
 import { entryRoutes } from './entries/routes';
 import { notFound } from './errors';
@@ -45,6 +46,7 @@ export async function createServer(parts: Parts): Promise<Server> {
     authRoutes,
     changeRoutes(watch),
     companyRoutes,
+    cubeSheetRoutes,
     customerRoutes,
     entryRoutes,
     estimateRoutes,

@@ -1,6 +1,7 @@
 import type { ChallengeStore, SessionStore } from './auth/store';
 import type { ChangeStore } from './changes/store';
 import type { CompanyStore } from './companies/store';
+import type { CubeSheetStore } from './cubeSheet/store';
 import type { CustomerStore } from './customers/store';
 import type { EntryStore } from './entries/store';
 import type { EstimateStore } from './estimates/store';
@@ -16,6 +17,7 @@ export interface Stores {
   challenges: ChallengeStore;
   changes: ChangeStore;
   companies: CompanyStore;
+  cubeSheets: CubeSheetStore;
   customers: CustomerStore;
   entries: EntryStore;
   estimates: EstimateStore;

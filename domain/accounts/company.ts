@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { crewRatesSchema, paceSchema, STARTING_PACE } from '../estimates/rates';
 import { LIMITS } from '../limits';
 import { problem } from '../problems';
 import {
@@ -32,11 +33,21 @@ export const logoSchema = verbatimText(200_000).regex(
 );
 
 export const ratesSchema = z
-  .object({ defaultHourlyRate: hourlyRateSchema, lbsPerCuFt: lbsPerCuFtSchema })
+  .object({
+    defaultHourlyRate: hourlyRateSchema,
+    lbsPerCuFt: lbsPerCuFtSchema,
+    crewRates: crewRatesSchema,
+    ...paceSchema.shape,
+  })
   .meta({ id: 'Rates' });
 export type Rates = z.infer<typeof ratesSchema>;
 
-export const STARTING_RATES: Rates = { defaultHourlyRate: 150, lbsPerCuFt: 7 };
+export const STARTING_RATES: Rates = {
+  defaultHourlyRate: 150,
+  lbsPerCuFt: 7,
+  crewRates: [],
+  ...STARTING_PACE,
+};
 export const FIRST_JOB_NUMBER = 1001;
 
 export const companySchema = z

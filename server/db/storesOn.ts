@@ -1,6 +1,7 @@
 import { challengeQueries, sessionQueries } from '../auth/queries';
 import { changeQueries } from '../changes/queries';
 import { companyQueries } from '../companies/queries';
+import { cubeSheetQueries } from '../cubeSheet/queries';
 import { customerQueries } from '../customers/queries';
 import { entryQueries } from '../entries/queries';
 import { estimateQueries } from '../estimates/queries';
@@ -18,6 +19,7 @@ export const storesOn = (db: Db): Stores => ({
   challenges: challengeQueries(db),
   changes: changeQueries(db),
   companies: companyQueries(db),
+  cubeSheets: cubeSheetQueries(db),
   customers: customerQueries(db),
   entries: entryQueries(db),
   estimates: estimateQueries(db),

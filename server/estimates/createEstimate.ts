@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Estimate, NewEstimate } from '../../domain/estimates/estimate';
+import { settleFees } from '../../domain/estimates/fees';
 import { readCompany } from '../companies/readCompany';
 import { idTaken } from '../errors';
 import type { Work } from '../writes/work';
@@ -11,7 +12,7 @@ export async function createEstimate(
 ): Promise<Estimate> {
   const { stores, companyId, user, now } = work;
   const { defaultHourlyRate, lbsPerCuFt } = await readCompany(work);
-  const fields = { hourlyRate: defaultHourlyRate, lbsPerCuFt, ...given };
+  const fields = { hourlyRate: defaultHourlyRate, lbsPerCuFt, ...given, ...settleFees(given) };
   const estimate: Estimate = {
     id,
     companyId,

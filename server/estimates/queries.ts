@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns } from 'drizzle-orm';
+import { and, count, desc, eq, getTableColumns, gte, inArray, sql } from 'drizzle-orm';
 import { customerMatches } from '../customers/queries';
 import { first, given, keyset, ownRow, wroteRow, type Db } from '../db/drizzle';
 import { jobs } from '../db/schema/jobs';
@@ -41,6 +41,25 @@ export function estimateQueries(db: Db): EstimateStore {
         .from(estimates)
         .leftJoin(jobs, eq(jobs.estimateId, estimates.id))
         .where(eq(estimates.customerId, customerId)),
+
+    async tally(companyId, statuses, answeredSince) {
+      const [tally] = await db
+        .select({
+          count: count(),
+          total: sql`coalesce(sum(${estimates.total}), 0)`.mapWith(estimates.total),
+        })
+        .from(estimates)
+        .where(
+          and(
+            eq(estimates.companyId, companyId),
+            inArray(estimates.status, statuses),
+            given(answeredSince, ({ date, timeZone }) =>
+              gte(estimates.answeredAt, sql`${date}::timestamp at time zone ${timeZone}`),
+            ),
+          ),
+        );
+      return tally ?? { count: 0, total: 0 };
+    },
 
     add: (estimate) => wroteRow(db.insert(estimates).values(estimate).onConflictDoNothing()),
 

@@ -4,6 +4,7 @@ import {
   estimateSchema,
   newEstimateSchema,
 } from '../../domain/estimates/estimate';
+import { pipelineSchema } from '../../domain/estimates/pipeline';
 import { jobSchema } from '../../domain/jobs/job';
 import { pageOf, versionedSchema, withReasonSchema } from '../../domain/values';
 import { forStaff } from '../http/guards';
@@ -15,6 +16,7 @@ import { createEstimate } from './createEstimate';
 import { declineEstimate } from './declineEstimate';
 import { editEstimate } from './editEstimate';
 import { listEstimates, readEstimate } from './readEstimates';
+import { readPipeline } from './readPipeline';
 import { sendEstimate } from './sendEstimate';
 
 export const estimateRoutes = router();
@@ -31,6 +33,17 @@ estimateRoutes.openapi(
     responses: answers(pageOf(estimateSchema)),
   },
   async (c) => c.json(await listEstimates(viewOf(c), c.req.valid('query')), 200),
+);
+
+estimateRoutes.openapi(
+  {
+    method: 'get',
+    path: '/pipeline',
+    summary: "Read the open value, this month's bookings and the win rate",
+    ...forStaff('readEstimates'),
+    responses: answers(pipelineSchema),
+  },
+  async (c) => c.json(await readPipeline(viewOf(c), c.get('parts').clock()), 200),
 );
 
 estimateRoutes.openapi(

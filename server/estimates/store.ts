@@ -1,4 +1,4 @@
-import type { Estimate, EstimateQuery } from '../../domain/estimates/estimate';
+import type { Estimate, EstimateQuery, EstimateStatus } from '../../domain/estimates/estimate';
 import type { SearchTerms } from '../../domain/search';
 import type { Slice } from '../http/paging';
 
@@ -14,6 +14,12 @@ export interface EstimateStore {
   /** The newest first. */
   list(companyId: string, filter: EstimateFilter, slice: Slice<EstimateKey>): Promise<Estimate[]>;
   idsOfCustomer(customerId: string): Promise<{ estimateId: string; jobId: string | null }[]>;
+  /** How many have one of the statuses, and what they come to. */
+  tally(
+    companyId: string,
+    statuses: EstimateStatus[],
+    answeredSince?: { date: string; timeZone: string },
+  ): Promise<{ count: number; total: number }>;
   /** False if the id is taken. */
   add(estimate: EstimateRow): Promise<boolean>;
   update(estimate: EstimateRow): Promise<void>;

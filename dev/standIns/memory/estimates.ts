@@ -1,4 +1,6 @@
+import { sumExactly } from '../../../domain/money';
 import { matchesCustomer } from '../../../domain/search';
+import { wallClock } from '../../../domain/zones';
 import type { EstimateRow, EstimateStore } from '../../../server/estimates/store';
 import { is, ownedBy, sliceOf } from './select';
 import type { Tables } from './tables';
@@ -29,6 +31,14 @@ export function estimateStore({ customers, estimates, jobs }: Tables): EstimateS
       estimates
         .where((row) => row.customerId === customerId)
         .map((row) => ({ estimateId: row.id, jobId: joined(row).jobId })),
+    async tally(companyId, statuses, since) {
+      const rows = estimates
+        .where((row) => row.companyId === companyId && statuses.includes(row.status))
+        .filter(
+          (row) => !since || wallClock(row.answeredAt ?? 0, since.timeZone).date >= since.date,
+        );
+      return { count: rows.length, total: sumExactly(rows.map((row) => row.total)) };
+    },
     add: async (estimate) => estimates.insert(estimate.id, estimate),
     update: async (estimate) => estimates.put(estimate.id, estimate),
   };

@@ -5,6 +5,7 @@ import type { Database, Stores } from '../../../server/stores';
 import { inProcessTasks } from '../inProcessTasks';
 import { challengeStore, sessionStore, userStore } from './accounts';
 import { companyStore, truckStore } from './companies';
+import { cubeSheetStore } from './cubeSheets';
 import { customerStore } from './customers';
 import { estimateStore } from './estimates';
 import { entryStore, mediaStore } from './field';
@@ -26,6 +27,7 @@ export function openMemory(log: Logger): Pick<Parts, 'database' | 'tasks'> {
     challenges: challengeStore(tables),
     changes: changeStore(tables, (id) => onCommit(() => listeners.forEach((tell) => tell(id)))),
     companies: companyStore(tables),
+    cubeSheets: cubeSheetStore(tables),
     customers: customerStore(tables),
     entries: entryStore(tables),
     estimates: estimateStore(tables),

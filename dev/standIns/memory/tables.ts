@@ -1,5 +1,6 @@
 import type { Company } from '../../../domain/accounts/company';
 import type { Truck } from '../../../domain/accounts/truck';
+import type { CubeSheet } from '../../../domain/cubeSheet/cubeSheet';
 import type { FiledEntry } from '../../../domain/field/entry';
 import type { ListedItem } from '../../../domain/jobs/item';
 import type { TimelineEvent } from '../../../domain/jobs/timeline';
@@ -20,6 +21,7 @@ export const emptyTables = () => ({
   companies: new Table<Company>(),
   counters: new Table<number>(),
   crewHistory: new Table<string[]>(),
+  cubeSheets: new Table<CubeSheet>(),
   customers: new Table<CustomerRow>(),
   entries: new Table<FiledEntry[]>(),
   estimates: new Table<EstimateRow>(),

@@ -32,6 +32,12 @@ CREATE TABLE "companies" (
 	"time_zone" text NOT NULL,
 	"default_hourly_rate_cents" bigint NOT NULL,
 	"lbs_per_cu_ft" numeric NOT NULL,
+	"crew_rates" jsonb NOT NULL,
+	"smallest_crew" integer NOT NULL,
+	"cu_ft_per_mover" integer NOT NULL,
+	"cu_ft_per_mover_hour" integer NOT NULL,
+	"travel_hours" numeric NOT NULL,
+	"truck_fill_pct" integer NOT NULL,
 	"next_job_number" integer NOT NULL,
 	"legal_name" text NOT NULL,
 	"address" text NOT NULL,
@@ -50,6 +56,12 @@ CREATE TABLE "trucks" (
 	"name" text NOT NULL,
 	"capacity_cu_ft" numeric NOT NULL,
 	"active" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "cube_sheets" (
+	"company_id" uuid PRIMARY KEY NOT NULL,
+	"rooms" jsonb NOT NULL,
+	"version" integer NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "entries" (
@@ -176,6 +188,7 @@ CREATE TABLE "estimates" (
 	"hours" numeric NOT NULL,
 	"crew_size" integer NOT NULL,
 	"flat_fees_cents" bigint NOT NULL,
+	"fees" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"discount_pct" numeric NOT NULL,
 	"lbs_per_cu_ft" numeric NOT NULL,
 	"binding" boolean NOT NULL,
@@ -218,6 +231,7 @@ CREATE TABLE "receipts" (
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trucks" ADD CONSTRAINT "trucks_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cube_sheets" ADD CONSTRAINT "cube_sheets_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entries" ADD CONSTRAINT "entries_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -254,5 +268,6 @@ CREATE INDEX "customers_name_search" ON "customers" USING gin ("folded_name" gin
 CREATE INDEX "customers_phone_search" ON "customers" USING gin ("phone_digits" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "estimates_by_age" ON "estimates" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "estimates_by_status" ON "estimates" USING btree ("company_id","status","created_at","id");--> statement-breakpoint
+CREATE INDEX "estimates_by_answer" ON "estimates" USING btree ("company_id","status","answered_at");--> statement-breakpoint
 CREATE INDEX "estimates_by_customer" ON "estimates" USING btree ("customer_id");--> statement-breakpoint
 CREATE INDEX "changes_by_counter" ON "changes" USING btree ("company_id","counter");

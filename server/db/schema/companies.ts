@@ -1,4 +1,5 @@
-import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import type { CrewRate } from '../../../domain/estimates/rates';
 import { cents, exactNumber } from '../columns';
 
 export const companies = pgTable('companies', {
@@ -7,6 +8,12 @@ export const companies = pgTable('companies', {
   timeZone: text().notNull(),
   defaultHourlyRate: cents('default_hourly_rate_cents').notNull(),
   lbsPerCuFt: exactNumber().notNull(),
+  crewRates: jsonb().$type<CrewRate[]>().notNull(),
+  smallestCrew: integer().notNull(),
+  cuFtPerMover: integer().notNull(),
+  cuFtPerMoverHour: integer().notNull(),
+  travelHours: exactNumber().notNull(),
+  truckFillPct: integer().notNull(),
   nextJobNumber: integer().notNull(),
   legalName: text().notNull(),
   address: text().notNull(),

@@ -4,6 +4,7 @@ import {
   MOVE_TYPES,
   type EstimateLine,
 } from '../../../domain/estimates/estimate';
+import type { Fee } from '../../../domain/estimates/fees';
 import { cents, exactNumber, instant } from '../columns';
 import { userRef } from './accounts';
 import { companyRef } from './companies';
@@ -48,6 +49,7 @@ export const estimates = pgTable(
     hours: exactNumber().notNull(),
     crewSize: integer().notNull(),
     flatFees: cents('flat_fees_cents').notNull(),
+    fees: jsonb().$type<Fee[]>().notNull().default([]),
     discountPct: exactNumber().notNull(),
     lbsPerCuFt: exactNumber().notNull(),
     binding: boolean().notNull(),
@@ -66,6 +68,7 @@ export const estimates = pgTable(
   (table) => [
     index('estimates_by_age').on(table.companyId, table.createdAt, table.id),
     index('estimates_by_status').on(table.companyId, table.status, table.createdAt, table.id),
+    index('estimates_by_answer').on(table.companyId, table.status, table.answeredAt),
     index('estimates_by_customer').on(table.customerId),
   ],
 );

@@ -1,1 +1,4 @@
-export const estimates = {} as const;
+export const estimates = {
+  bookingPending: 'Booking pending',
+  jobNumber: 'Job #{{number}}',
+} as const;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { estimateFieldsSchema, type EstimateFields } from '../../../domain/estimates/estimate';
+import { settleFees } from '../../../domain/estimates/fees';
 import { totalsOf } from '../../../domain/estimates/price';
 import { withReasonSchema } from '../../../domain/values';
 import {
@@ -13,7 +14,7 @@ import {
 import { failureOf, isFinal } from '../failure';
 import { defineChange, defineCreate } from './define';
 
-const priced = (fields: EstimateFields) => ({
+const priced = <Fields extends EstimateFields>(fields: Fields) => ({
   ...fields,
   ...totalsOf(fields),
   lines: fields.lines.map((line, index) => ({ ...line, id: line.id ?? `line-${index}` })),
@@ -27,7 +28,7 @@ export const estimateEdits = {
     needs: ({ customerId }) => customerId,
     send: createEstimate,
     build: (fields, { recordId, user, at, customerName }) => ({
-      ...priced(fields),
+      ...priced({ ...fields, ...settleFees(fields) }),
       id: recordId,
       companyId: user.companyId,
       customerName: customerName(fields.customerId),
@@ -52,7 +53,7 @@ export const estimateEdits = {
     needs: ({ customerId }) => customerId,
     send: editEstimate,
     change: (estimate, changes, { at, customerName }) => ({
-      ...priced({ ...estimate, ...changes }),
+      ...priced({ ...estimate, ...changes, ...settleFees(changes, estimate) }),
       customerName: changes.customerId ? customerName(changes.customerId) : estimate.customerName,
       updatedAt: at,
     }),

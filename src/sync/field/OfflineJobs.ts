@@ -12,7 +12,7 @@ import { listRead } from '../reads/listRead';
 import { cacheKey, type ReadCache } from '../reads/ReadCache';
 import type { Read, Reads } from '../reads/Reads';
 import { recordRead } from '../reads/recordRead';
-import { companyRead, teamRead, trucksRead } from '../reads/values';
+import { companyRead, cubeSheetRead, teamRead, trucksRead } from '../reads/values';
 import { sameJson } from '../memo';
 import { oneAtATime } from '../storage/oneAtATime';
 import type { Shelf } from '../storage/Shelf';
@@ -21,7 +21,7 @@ import type { JobCopy } from './jobCopy';
 
 const DAYS_BACK = 7;
 const TIDY_AFTER_MS = 20_000;
-const SHARED_READS = [companyRead, teamRead, trucksRead];
+const SHARED_READS = [companyRead, cubeSheetRead, teamRead, trucksRead];
 
 interface Parts {
   user: User;

@@ -1,6 +1,7 @@
 import type { RecordKind } from '../../../domain/changes';
 import type { Api } from '../../services/api';
 import { getCompany } from '../../services/company';
+import { getCubeSheet } from '../../services/cubeSheet';
 import { listTeam } from '../../services/team';
 import { listTrucks } from '../../services/trucks';
 import type { ReadCache } from './ReadCache';
@@ -28,5 +29,6 @@ export function valueRead<Value>(
 }
 
 export const companyRead = valueRead('company', ['company'], getCompany);
+export const cubeSheetRead = valueRead('cubeSheet', ['company'], getCubeSheet);
 export const teamRead = valueRead('team', ['user'], listTeam);
 export const trucksRead = valueRead('trucks', ['truck'], listTrucks);
