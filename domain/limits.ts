@@ -9,6 +9,7 @@ export const LIMITS = {
   cubeSheetItems: 1_000,
   jobItems: 5_000,
   crew: 30,
+  scheduleDays: 31,
   nameLength: 200,
   addressLength: 500,
   noteLength: 10_000,

@@ -33,6 +33,9 @@ export const problemTexts = {
 
   windowOrder: 'The window must end after it starts.',
   windowIncomplete: 'Give both a start and an end.',
+  deliveryOrder: 'The delivery cannot come before the pickup.',
+  lastDayOrder: 'The last day cannot come before the first.',
+  tooManyDays: 'Ask for {{max}} days or fewer.',
 
   snapshotHash: 'The hash does not match the signed document.',
 } as const;

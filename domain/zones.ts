@@ -38,3 +38,37 @@ export function isTimeZone(name: string): boolean {
     return false;
   }
 }
+
+const MINUTE_MS = 60_000;
+
+export const clockAtMinute = (minute: number, timeZone: string): WallClock =>
+  wallClock(minute * MINUTE_MS, timeZone);
+
+const asIfUtc = ({ date, time }: WallClock) => Date.parse(`${date}T${time}:00Z`) / MINUTE_MS;
+const shownAt = (minute: number, timeZone: string) => asIfUtc(clockAtMinute(minute, timeZone));
+
+const offsets = new Map<string, number[]>();
+
+/** Minutes ahead of UTC a day before and a day after a date. Intl is too slow to ask each time. */
+function offsetsAround(date: string, timeZone: string): number[] {
+  const key = `${timeZone} ${date}`;
+  let found = offsets.get(key);
+  if (!found) {
+    const noon = asIfUtc({ date, time: '12:00' });
+    found = [noon - 36 * 60, noon + 36 * 60].map((minute) => shownAt(minute, timeZone) - minute);
+    offsets.set(key, found);
+  }
+  return found;
+}
+
+/** The first minute since 1970 at which the clock in `timeZone` has reached this date and time. */
+export function minuteAt(clock: WallClock, timeZone: string): number {
+  const wanted = asIfUtc(clock);
+  const [before = 0, after = 0] = offsetsAround(clock.date, timeZone);
+  let minute = wanted - Math.max(before, after);
+  // Every zone changes its clocks on a quarter hour, and by whole quarters.
+  while (before !== after && shownAt(minute, timeZone) < wanted) {
+    minute = Math.min(minute + 15 - (minute % 15), wanted - Math.min(before, after));
+  }
+  return minute;
+}

@@ -17,8 +17,11 @@ import type { Env } from './http/router';
 import { jobRoutes } from './jobs/routes';
 import { mediaRoutes } from './media/routes';
 import type { Parts } from './parts';
+import { scheduleRoutes } from './schedule/routes';
 import { taskHandlers } from './tasks/handlers';
+import { timeOffRoutes } from './timeOff/routes';
 import { truckRoutes } from './trucks/routes';
+import { helperRoutes } from './users/helperRoutes';
 import { userRoutes } from './users/routes';
 
 export interface Server {
@@ -39,6 +42,7 @@ export async function createServer(parts: Parts): Promise<Server> {
   app.on(['POST', 'PATCH', 'PUT'], '*', jsonLimit);
   // A whole job is large and repetitive, and crews fetch it over weak signal.
   app.use('/jobs/:id/*', compress());
+  app.use('/schedule', compress());
   app.onError(answerError);
   app.notFound((c) => answerError(notFound('route'), c));
 
@@ -51,8 +55,11 @@ export async function createServer(parts: Parts): Promise<Server> {
     entryRoutes,
     estimateRoutes,
     healthRoutes,
+    helperRoutes,
     jobRoutes,
     mediaRoutes,
+    scheduleRoutes,
+    timeOffRoutes,
     truckRoutes,
     userRoutes,
   ]) {

@@ -8,7 +8,9 @@ import type { EstimateStore } from './estimates/store';
 import type { JobStore } from './jobs/store';
 import type { MailStore } from './mail/store';
 import type { MediaStore } from './media/store';
+import type { ScheduleStore } from './schedule/store';
 import type { TaskStore } from './tasks/store';
+import type { TimeOffStore } from './timeOff/store';
 import type { TruckStore } from './trucks/store';
 import type { UserStore } from './users/store';
 import type { ReceiptStore } from './writes/store';
@@ -25,8 +27,10 @@ export interface Stores {
   mails: MailStore;
   media: MediaStore;
   receipts: ReceiptStore;
+  schedule: ScheduleStore;
   sessions: SessionStore;
   tasks: TaskStore;
+  timeOff: TimeOffStore;
   trucks: TruckStore;
   users: UserStore;
 }

@@ -33,6 +33,8 @@ export const teammateSchema = userSchema
   .meta({ id: 'Teammate' });
 export type Teammate = z.infer<typeof teammateSchema>;
 
+export const newHelperSchema = z.object({ name: nameSchema });
+
 export const signedInSchema = z.object({ token: z.string(), user: accountSchema });
 export type SignedIn = z.infer<typeof signedInSchema>;
 

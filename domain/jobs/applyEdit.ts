@@ -21,7 +21,9 @@ export function applyEdit(before: Job, { putItems, removeItemIds, ...fields }: J
   const items = itemsEdited(before.items, edited.items);
   const inScope = items !== null || changes.some(({ field }) => ACTION_OF[field] === 'editScope');
 
-  const assigned = changes.filter(({ field }) => ACTION_OF[field] === 'assign');
+  const assigned = changes.filter(({ field }) =>
+    ['assign', 'planDelivery'].includes(ACTION_OF[field]),
+  );
   const details = changes.filter((change) => !assigned.includes(change));
   const happenings: (Happening | null)[] = [
     details.length > 0 ? { type: 'edited', changes: details } : null,

@@ -1,7 +1,14 @@
 import { z } from 'zod';
+import { daysBetween, shiftDate } from '../calendar';
 import { MOVE_TYPES } from '../estimates/estimate';
 import { LIMITS } from '../limits';
 import { problem } from '../problems';
+import {
+  asDeliveryFields,
+  assignmentOf,
+  type Assignment,
+  type DeliveryFields,
+} from '../schedule/trips';
 import {
   addressSchema,
   dateSchema,
@@ -18,6 +25,8 @@ import { jobAllows, statusByAssignment, type JobAction, type JobStatus } from '.
 const upToLimit = <Each extends z.ZodType>(each: Each) =>
   z.array(each).max(LIMITS.jobItems, problem('tooManyItems', { max: LIMITS.jobItems }));
 
+const crewSchema = z.array(idSchema).max(LIMITS.crew, problem('tooMany', { max: LIMITS.crew }));
+
 export const jobFieldsSchema = z.object({
   origin: addressSchema,
   dest: addressSchema,
@@ -29,8 +38,14 @@ export const jobFieldsSchema = z.object({
   windowStart: timeSchema.nullable(),
   windowEnd: timeSchema.nullable(),
   truckId: idSchema.nullable(),
-  crewIds: z.array(idSchema).max(LIMITS.crew, problem('tooMany', { max: LIMITS.crew })),
+  crewIds: crewSchema,
   leadId: idSchema.nullable(),
+  deliveryDate: dateSchema.nullable(),
+  deliveryWindowStart: timeSchema.nullable(),
+  deliveryWindowEnd: timeSchema.nullable(),
+  deliveryTruckId: idSchema.nullable(),
+  deliveryCrewIds: crewSchema,
+  deliveryLeadId: idSchema.nullable(),
 });
 export type JobFields = z.infer<typeof jobFieldsSchema>;
 
@@ -59,13 +74,27 @@ export const ACTION_OF: Record<keyof JobChanges, JobAction> = {
   truckId: 'assign',
   crewIds: 'assign',
   leadId: 'assign',
+  deliveryDate: 'planDelivery',
+  deliveryWindowStart: 'planDelivery',
+  deliveryWindowEnd: 'planDelivery',
+  deliveryTruckId: 'planDelivery',
+  deliveryCrewIds: 'planDelivery',
+  deliveryLeadId: 'planDelivery',
   originAccess: 'editNotes',
   destAccess: 'editNotes',
   notes: 'editNotes',
 };
 
 /** Anyone in the office may promise a window, but these are dispatch's to set. */
-export const ASSIGNMENT_FIELDS = ['truckId', 'crewIds', 'leadId'] as const;
+export const ASSIGNMENT_FIELDS = [
+  'truckId',
+  'crewIds',
+  'leadId',
+  'deliveryDate',
+  'deliveryTruckId',
+  'deliveryCrewIds',
+  'deliveryLeadId',
+] as const;
 
 export const isEditable = (status: JobStatus, field: keyof JobChanges): boolean =>
   jobAllows(status, ACTION_OF[field]);
@@ -78,17 +107,54 @@ export function windowProblem({ windowStart, windowEnd }: Window): string | null
   return windowEnd > windowStart ? null : problem('windowOrder');
 }
 
-type Assignable = Pick<JobSummary, 'status' | 'truckId' | 'crewIds' | 'leadId'>;
+type Assignable = Assignment & DeliveryFields & Pick<JobSummary, 'status'>;
 
-/** Keeps the status true to the assignment, and the lead among the crew. */
+/** What is wrong with a job's days and windows taken together, by field. */
+export function scheduleProblems(job: Assignment & DeliveryFields): Record<string, string> {
+  const delivery = assignmentOf(job, 'delivery');
+  const earlierThatDay =
+    delivery.date === job.date && (delivery.windowStart ?? '24:00') < (job.windowStart ?? '');
+  const found = {
+    windowEnd: windowProblem(job),
+    deliveryDate: delivery.date < job.date && problem('deliveryOrder'),
+    deliveryWindowStart: earlierThatDay && problem('deliveryOrder'),
+    deliveryWindowEnd: job.deliveryDate && windowProblem(delivery),
+  };
+  return Object.fromEntries(
+    Object.entries(found).flatMap(([field, message]) => (message ? [[field, message]] : [])),
+  );
+}
+
+function withLead(assignment: Assignment): Assignment {
+  const crewIds = [...new Set(assignment.crewIds)];
+  const leadId = crewIds.find((id) => id === assignment.leadId) ?? crewIds[0] ?? null;
+  return { ...assignment, crewIds, leadId };
+}
+
+function deliveryDateAfter(job: Assignable, fields: Partial<JobFields>): string | null {
+  if (fields.deliveryDate !== undefined) return fields.deliveryDate;
+  const { date = job.date } = fields;
+  if (job.deliveryDate === null) {
+    return fields.deliveryTruckId || fields.deliveryCrewIds?.length ? date : null;
+  }
+  // A pickup put off until after its delivery takes the delivery along.
+  if (date > job.deliveryDate) return shiftDate(job.deliveryDate, daysBetween(job.date, date));
+  return job.deliveryDate;
+}
+
+/** Keeps the status true to the assignment, and each lead among their crew. */
 export function withFields<Edited extends Assignable>(
   job: Edited,
   fields: Partial<JobFields>,
 ): Edited {
-  const edited = { ...job, ...fields };
-  const crewIds = [...new Set(edited.crewIds)];
-  const leadId = crewIds.find((id) => id === edited.leadId) ?? crewIds[0] ?? null;
-  return { ...edited, crewIds, leadId, status: statusByAssignment(edited) };
+  const edited = { ...job, ...fields, deliveryDate: deliveryDateAfter(job, fields) };
+  const delivery = edited.deliveryDate === null ? null : withLead(assignmentOf(edited, 'delivery'));
+  return {
+    ...edited,
+    ...withLead(assignmentOf(edited, 'pickup')),
+    ...asDeliveryFields(delivery),
+    status: statusByAssignment(edited),
+  };
 }
 
 /** `taken` holds every item that has a number, the crew's additions included. */

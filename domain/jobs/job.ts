@@ -4,8 +4,8 @@ import { filedEntrySchema } from '../field/entry';
 import { mediaSchema } from '../field/media';
 import { phaseRecordSchema } from '../field/phaseRecord';
 import { reviewSchema } from '../field/review';
+import { conflictSchema } from '../schedule/conflicts';
 import { dateSchema, filter, idSchema, pageQuerySchema } from '../values';
-import { conflictSchema } from './conflicts';
 import { itemSchema } from './item';
 import { JOB_STATUSES } from './states';
 import { timelineEventSchema } from './timeline';
@@ -28,6 +28,13 @@ export const jobSummarySchema = z
     truckId: z.string().nullable(),
     crewIds: z.array(z.string()),
     leadId: z.string().nullable(),
+    /** Null unless dispatch has given the delivery a trip of its own. */
+    deliveryDate: z.string().nullable(),
+    deliveryWindowStart: z.string().nullable(),
+    deliveryWindowEnd: z.string().nullable(),
+    deliveryTruckId: z.string().nullable(),
+    deliveryCrewIds: z.array(z.string()),
+    deliveryLeadId: z.string().nullable(),
     /** As estimated. */
     hours: z.number(),
     crewSize: z.number(),

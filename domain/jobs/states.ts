@@ -15,6 +15,7 @@ const ALLOWED_IN = {
   reschedule: BEFORE_ARRIVAL,
   editScope: BEFORE_PICKED_UP,
   assign: BEFORE_PICKED_UP,
+  planDelivery: [...BEFORE_PICKED_UP, 'picked_up'],
   cancel: BEFORE_PICKED_UP,
   runPickup: ['assigned', 'in_progress'],
   deliver: ['picked_up'],

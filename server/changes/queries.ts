@@ -21,6 +21,7 @@ export function changeQueries(db: Db): ChangeStore {
       id: changes.id,
       counter: changes.counter,
       crewIds: sql<string[]>`coalesce(${jobs.crewIds}, '{}')`,
+      deliveryCrewIds: sql<string[]>`coalesce(${jobs.deliveryCrewIds}, '{}')`,
       everCrewIds: sql<string[]>`array(
         select ${crewHistory.userId} from ${crewHistory} where ${crewHistory.jobId} = ${jobs.id})`,
     })

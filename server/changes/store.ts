@@ -6,6 +6,7 @@ export interface Change {
   counter: number;
   /** For a job: who is on it, and who ever was. */
   crewIds: string[];
+  deliveryCrewIds: string[];
   everCrewIds: string[];
 }
 

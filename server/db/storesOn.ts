@@ -8,8 +8,10 @@ import { estimateQueries } from '../estimates/queries';
 import { jobQueries } from '../jobs/queries';
 import { mailQueries } from '../mail/queries';
 import { mediaQueries } from '../media/queries';
+import { scheduleQueries } from '../schedule/queries';
 import type { Stores } from '../stores';
 import { taskQueries } from '../tasks/queries';
+import { timeOffQueries } from '../timeOff/queries';
 import { truckQueries } from '../trucks/queries';
 import { userQueries } from '../users/queries';
 import { receiptQueries } from '../writes/queries';
@@ -27,8 +29,10 @@ export const storesOn = (db: Db): Stores => ({
   mails: mailQueries(db),
   media: mediaQueries(db),
   receipts: receiptQueries(db),
+  schedule: scheduleQueries(db),
   sessions: sessionQueries(db),
   tasks: taskQueries(db),
+  timeOff: timeOffQueries(db),
   trucks: truckQueries(db),
   users: userQueries(db),
 });

@@ -2,7 +2,7 @@ import type { User } from '../../domain/accounts/user';
 import type { Entry, HoldReason } from '../../domain/field/entry';
 import { withEntries } from '../../domain/field/foldJob';
 import type { EntriesReceipt, Job } from '../../domain/jobs/job';
-import { canReadJob, canWorkJob } from '../../domain/permissions';
+import { canReadJob, canWorkPhase } from '../../domain/permissions';
 import { notAllowed } from '../errors';
 import { assertItemsFit, holdJob, saveJob } from '../jobs/revise';
 import type { Work } from '../writes/work';
@@ -21,12 +21,11 @@ export async function fileEntries(
   const filing = {
     userId: user.id,
     receivedAt: now,
-    heldFor: holdReason(user, before),
     verdict: null,
   };
   let job = withEntries(
     before,
-    entries.map((entry) => ({ ...entry, ...filing })),
+    entries.map((entry) => ({ ...entry, ...filing, heldFor: holdReason(user, before, entry) })),
   );
   const fresh = job.entries.slice(before.entries.length);
   if (fresh.length > 0) {
@@ -41,7 +40,7 @@ export async function fileEntries(
 
 const everListed = (job: Job) => job.items.length + job.removedItems.length;
 
-function holdReason(user: User, job: Job): HoldReason | null {
+function holdReason(user: User, job: Job, { phase }: Entry): HoldReason | null {
   if (job.status === 'cancelled') return 'job_cancelled';
-  return canWorkJob(user, job) ? null : 'taken_off';
+  return canWorkPhase(user, job, phase) ? null : 'taken_off';
 }

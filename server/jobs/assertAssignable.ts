@@ -5,29 +5,37 @@ import { found, invalidInput } from '../errors';
 import { readTruck } from '../trucks/readTrucks';
 import type { View } from '../writes/work';
 
+const FIELDS_OF_TRIPS = [
+  { truck: 'truckId', crew: 'crewIds', lead: 'leadId' },
+  { truck: 'deliveryTruckId', crew: 'deliveryCrewIds', lead: 'deliveryLeadId' },
+] as const;
+
 /** Checks only what is new on the job, so that someone who has since left blocks no other change. */
 export async function assertAssignable(
   view: View,
   before: Job,
-  { truckId, crewIds = before.crewIds, leadId }: JobChanges,
+  changes: JobChanges,
 ): Promise<void> {
-  if (truckId && truckId !== before.truckId) {
-    const truck = await readTruck(view, truckId);
-    if (!truck.active) throw invalidInput({ truckId: `${truck.name} is retired.` });
-  }
-
   const team = await view.stores.users.list(view.user.companyId);
   const teammate = (id: string) =>
     found(
       team.find((person) => person.id === id),
       'user',
     );
-  for (const person of crewIds.filter((id) => !before.crewIds.includes(id)).map(teammate)) {
-    if (!person.active || !can(person, 'joinCrew')) {
-      throw invalidInput({ crewIds: `${person.name} cannot be put on a crew.` });
+
+  for (const { truck, crew, lead } of FIELDS_OF_TRIPS) {
+    const { [truck]: truckId, [crew]: crewIds = before[crew], [lead]: leadId } = changes;
+    if (truckId && truckId !== before[truck]) {
+      const { name, active } = await readTruck(view, truckId);
+      if (!active) throw invalidInput({ [truck]: `${name} is retired.` });
     }
-  }
-  if (leadId && !crewIds.includes(teammate(leadId).id)) {
-    throw invalidInput({ leadId: 'The crew lead must be on the crew.' });
+    for (const person of crewIds.filter((id) => !before[crew].includes(id)).map(teammate)) {
+      if (!person.active || !can(person, 'joinCrew')) {
+        throw invalidInput({ [crew]: `${person.name} cannot be put on a crew.` });
+      }
+    }
+    if (leadId && !crewIds.includes(teammate(leadId).id)) {
+      throw invalidInput({ [lead]: 'The crew lead must be on the crew.' });
+    }
   }
 }

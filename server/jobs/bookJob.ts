@@ -3,6 +3,7 @@ import type { Estimate } from '../../domain/estimates/estimate';
 import { foldJob } from '../../domain/field/foldJob';
 import { itemsFromLines } from '../../domain/jobs/item';
 import type { Job } from '../../domain/jobs/job';
+import { asDeliveryFields } from '../../domain/schedule/trips';
 import { found } from '../errors';
 import type { Work } from '../writes/work';
 import { readJob } from './readJobs';
@@ -30,6 +31,7 @@ export async function bookJob(work: Work, estimate: Estimate): Promise<Job> {
     truckId: null,
     crewIds: [],
     leadId: null,
+    ...asDeliveryFields(null),
     hours: estimate.hours,
     crewSize: estimate.crewSize,
     status: 'booked' as const,

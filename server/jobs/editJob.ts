@@ -1,5 +1,10 @@
 import { applyEdit } from '../../domain/jobs/applyEdit';
-import { ACTION_OF, ASSIGNMENT_FIELDS, windowProblem, type JobEdit } from '../../domain/jobs/edit';
+import {
+  ACTION_OF,
+  ASSIGNMENT_FIELDS,
+  scheduleProblems,
+  type JobEdit,
+} from '../../domain/jobs/edit';
 import type { Job } from '../../domain/jobs/job';
 import { can } from '../../domain/permissions';
 import { assertVersion, invalidInput, invalidState, notAllowed } from '../errors';
@@ -18,12 +23,12 @@ export const editJob = (work: Work, id: string, { version, ...changes }: JobEdit
     for (const field of changedFields) {
       assertJobAllows(before, ACTION_OF[field], `its ${field} can no longer change`);
     }
-    const badWindow = windowProblem(job);
-    if (badWindow) throw invalidInput({ windowEnd: badWindow });
+    const problems = scheduleProblems(job);
+    if (Object.keys(problems).length > 0) throw invalidInput(problems);
 
     if (assigns) {
       await assertAssignable(work, before, changes);
-      await work.stores.jobs.rememberCrew(id, job.crewIds);
+      await work.stores.jobs.rememberCrew(id, [...job.crewIds, ...job.deliveryCrewIds]);
     }
     if (changes.putItems || changes.removeItemIds) {
       assertJobAllows(before, 'editScope', 'its items can no longer change');

@@ -1,11 +1,18 @@
-import { and, arrayContains, asc, between, desc, eq, gte, lte, or, sql } from 'drizzle-orm';
+import { and, asc, desc, eq, gte, lte, or, sql, type Column } from 'drizzle-orm';
 import type { SearchTerms } from '../../domain/search';
 import { customerMatches } from '../customers/queries';
 import { first, given, keyset, ownRow, type Db } from '../db/drizzle';
 import { crewHistory, inventories, jobs, timeline } from '../db/schema/jobs';
 import { customers, estimates } from '../db/schema/sales';
+import { onEitherCrew } from '../schedule/queries';
 import { summarySelection, wholeJobSelection } from './selections';
-import type { JobStore } from './store';
+import type { JobFilter, JobStore } from './store';
+
+const dayInRange = (day: Column, { from, to }: JobFilter) =>
+  and(
+    given(from, (start) => gte(day, start)),
+    given(to, (end) => lte(day, end)),
+  );
 
 const jobMatches = (search: SearchTerms) =>
   or(
@@ -39,10 +46,12 @@ export function jobQueries(db: Db): JobStore {
           and(
             eq(jobs.companyId, companyId),
             given(filter.status, (status) => eq(jobs.status, status)),
-            given(filter.from, (from) => gte(jobs.date, from)),
-            given(filter.to, (to) => lte(jobs.date, to)),
+            or(
+              dayInRange(jobs.date, filter),
+              given(filter.crewId, () => dayInRange(jobs.deliveryDate, filter)),
+            ),
             given(filter.customerId, (id) => eq(jobs.customerId, id)),
-            given(filter.crewId, (id) => arrayContains(jobs.crewIds, [id])),
+            given(filter.crewId, onEitherCrew),
             given(filter.search, jobMatches),
             keyset(sortKey, filter.from ? '>' : '<', after),
           ),
@@ -50,12 +59,6 @@ export function jobQueries(db: Db): JobStore {
         .orderBy(...sortKey.map(filter.from ? asc : desc))
         .limit(limit);
     },
-
-    slotsBetween: (companyId, from, to) =>
-      db
-        .select()
-        .from(jobs)
-        .where(and(eq(jobs.companyId, companyId), between(jobs.date, from, to))),
 
     async add(job) {
       await db.insert(jobs).values(job);
@@ -84,8 +87,9 @@ export function jobQueries(db: Db): JobStore {
     },
 
     async crewOf(id) {
-      const [job] = await db.select({ crewIds: jobs.crewIds }).from(jobs).where(eq(jobs.id, id));
-      return job?.crewIds ?? [];
+      const { crewIds, deliveryCrewIds } = jobs;
+      const [job] = await db.select({ crewIds, deliveryCrewIds }).from(jobs).where(eq(jobs.id, id));
+      return job ?? { crewIds: [], deliveryCrewIds: [] };
     },
 
     async rememberCrew(jobId, userIds) {

@@ -1,9 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
-import { daysBetween, shiftDate } from '../../domain/calendar';
-import { conflictsOf, type Conflict } from '../../domain/jobs/conflicts';
+import { shiftDate } from '../../domain/calendar';
 import type { Job } from '../../domain/jobs/job';
+import { Diary, REACH_DAYS, type Conflict } from '../../domain/schedule/conflicts';
+import { asAssignment, tripsOf, tripsOfAll } from '../../domain/schedule/trips';
+import { readCompany } from '../companies/readCompany';
 import type { Work } from '../writes/work';
 import { holdJob } from './revise';
+import type { Slot } from '../schedule/store';
 
 /**
  * For a write that can move a job in the schedule. Such writes take turns, so that two dispatchers
@@ -17,27 +20,46 @@ export async function rescheduling(
   await work.hold('schedule');
   const before = await holdJob(work, id);
   const after = await change(before);
-  if (before.date !== after.date) await recheckAround(work, before.date);
-  const conflicts = await recheckAround(work, after.date);
-  return { ...after, conflicts: conflicts.get(id) ?? [] };
+  if (isDeepStrictEqual(placeOf(before), placeOf(after))) return after;
+  return { ...after, conflicts: await recheck(work, before, after) };
 }
 
-async function recheckAround(work: Work, date: string): Promise<Map<string, Conflict[]>> {
-  // The days next to this one can be affected, and their own neighbours are needed to judge them.
-  const slots = await work.stores.jobs.slotsBetween(
-    work.companyId,
-    shiftDate(date, -2),
-    shiftDate(date, 2),
-  );
-  slots.sort((a, b) => a.number - b.number);
+const placeOf = (job: Job) => (job.status === 'cancelled' ? [] : tripsOf(job).map(asAssignment));
 
-  const checked = new Map<string, Conflict[]>();
-  for (const slot of slots.filter((each) => Math.abs(daysBetween(date, each.date)) <= 1)) {
-    const conflicts = conflictsOf(slot, slots);
-    checked.set(slot.id, conflicts);
-    if (isDeepStrictEqual(conflicts, slot.conflicts)) continue;
-    await work.stores.jobs.setConflicts(slot.id, conflicts);
-    work.changed('job', slot.id);
+/** Stores the job's conflicts on both sides, and gives its own. */
+async function recheck(work: Work, before: Job, after: Job): Promise<Conflict[]> {
+  const { timeZone } = await readCompany(work);
+  const neighbours = await neighboursOf(work, before, after);
+  const trips = tripsOf(after);
+
+  const moved = new Diary(trips, timeZone);
+  for (const neighbour of neighbours) {
+    await storeConflicts(work, neighbour, [
+      ...neighbour.conflicts.filter(({ jobId }) => jobId !== after.id),
+      ...tripsOf(neighbour).flatMap((trip) => moved.conflictsOf(trip)),
+    ]);
   }
-  return checked;
+
+  const diary = new Diary(tripsOfAll([...neighbours, after]), timeZone);
+  const conflicts = trips.flatMap((trip) => diary.conflictsOf(trip));
+  await storeConflicts(work, before, conflicts);
+  return conflicts;
+}
+
+async function neighboursOf(work: Work, before: Job, after: Job): Promise<Slot[]> {
+  const dates = new Set([before, after].flatMap(tripsOf).map(({ date }) => date));
+  const slots = new Map<string, Slot>();
+  for (const date of dates) {
+    const range = { from: shiftDate(date, -REACH_DAYS), to: shiftDate(date, REACH_DAYS) };
+    for (const slot of await work.stores.schedule.slots(work.companyId, range)) {
+      if (slot.id !== after.id) slots.set(slot.id, slot);
+    }
+  }
+  return [...slots.values()];
+}
+
+async function storeConflicts(work: Work, slot: Slot, conflicts: Conflict[]): Promise<void> {
+  if (isDeepStrictEqual(conflicts, slot.conflicts)) return;
+  await work.stores.jobs.setConflicts(slot.id, conflicts);
+  work.changed('job', slot.id);
 }

@@ -1,8 +1,9 @@
 import type { FieldFile } from '../../domain/field/foldJob';
-import type { Conflict, Slot } from '../../domain/jobs/conflicts';
 import type { ListedItem } from '../../domain/jobs/item';
 import type { Job, JobQuery, JobSummary } from '../../domain/jobs/job';
 import type { TimelineEvent } from '../../domain/jobs/timeline';
+import type { Staffed } from '../../domain/permissions';
+import type { Conflict } from '../../domain/schedule/conflicts';
 import type { SearchTerms } from '../../domain/search';
 import type { Slice } from '../http/paging';
 
@@ -20,6 +21,7 @@ export type JobRow = Omit<
 export type JobKey = [date: string, number: number];
 
 export interface JobFilter extends Omit<JobQuery, 'q' | 'cursor' | 'mine'> {
+  /** On either trip. The dates then match a delivery's too. */
   crewId?: string;
   search?: SearchTerms;
 }
@@ -28,18 +30,13 @@ export interface JobStore {
   find(companyId: string, id: string): Promise<{ job: UnfoldedJob; file: FieldFile } | undefined>;
   /** Runs forward from `filter.from`, or else backward from the latest date. */
   list(companyId: string, filter: JobFilter, slice: Slice<JobKey>): Promise<JobSummary[]>;
-  slotsBetween(
-    companyId: string,
-    from: string,
-    to: string,
-  ): Promise<(Slot & { conflicts: Conflict[] })[]>;
   add(job: JobRow): Promise<void>;
   /** Leaves `conflicts` alone, which a write to a neighbouring job may have changed. */
   update(job: JobRow): Promise<void>;
   setConflicts(id: string, conflicts: Conflict[]): Promise<void>;
   setInventory(id: string, listed: readonly ListedItem[]): Promise<void>;
   addToTimeline(id: string, event: TimelineEvent): Promise<void>;
-  crewOf(id: string): Promise<string[]>;
+  crewOf(id: string): Promise<Staffed>;
   rememberCrew(id: string, userIds: readonly string[]): Promise<void>;
   wasEverOnCrew(id: string, userId: string): Promise<boolean>;
 }

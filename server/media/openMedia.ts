@@ -14,7 +14,7 @@ export async function openMedia(
     await stores.media.find(user.companyId, id),
     'file',
   );
-  if (!canOpenMedia(user, { crewIds: await stores.jobs.crewOf(jobId) })) throw notAllowed();
+  if (!canOpenMedia(user, await stores.jobs.crewOf(jobId))) throw notAllowed();
 
   const body = found(await files.open(asThumbnail ? thumbnailKey(storageKey) : storageKey), 'file');
   return { ...body, kind, contentType: asThumbnail ? 'image/jpeg' : contentType };

@@ -1,5 +1,7 @@
 import type { Teammate, TeammateChanges } from '../../domain/accounts/user';
+import { can } from '../../domain/permissions';
 import { found, invalidState } from '../errors';
+import { takeOffComingJobs } from '../schedule/takeOffComingJobs';
 import type { Work } from '../writes/work';
 
 const runsCompany = ({ role, active, signsIn }: Teammate) => role === 'admin' && active && signsIn;
@@ -26,6 +28,7 @@ export async function changeTeammate(
   const { name, role, active } = changed;
   await work.stores.users.update(id, { name, role, active });
   if (!active) await work.stores.sessions.removeAllOf(id);
+  if (!active || !can(changed, 'joinCrew')) await takeOffComingJobs(work, id);
   work.changed('user', id);
   return changed;
 }

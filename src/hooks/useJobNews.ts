@@ -14,7 +14,10 @@ const OFFICE_EVENTS = ['edited', 'assigned', 'items_edited', 'cancelled', 'revie
 const putOnCrew = (event: TimelineEvent, userId: string): boolean =>
   'changes' in event &&
   event.changes.some(
-    ({ field, from, to }) => field === 'crewIds' && to?.includes(userId) && !from?.includes(userId),
+    ({ field, from, to }) =>
+      ['crewIds', 'deliveryCrewIds'].includes(field) &&
+      to?.includes(userId) &&
+      !from?.includes(userId),
   );
 
 /** What the office did to a crew member's job since they were put on it, or last marked it seen. */

@@ -1,5 +1,7 @@
 import { mediaSchema } from '../../../domain/field/media';
 import { jobSummarySchema, quoteSchema } from '../../../domain/jobs/job';
+import { isOnEitherCrew } from '../../../domain/permissions';
+import { hasTripBetween } from '../../../domain/schedule/trips';
 import { matchesCustomer } from '../../../domain/search';
 import type { JobFilter, JobRow, JobStore } from '../../../server/jobs/store';
 import { is, ownedBy, sliceOf } from './select';
@@ -16,9 +18,8 @@ export function jobStore(tables: Tables): JobStore {
   const matches = (row: JobRow, { status, customerId, from, to, crewId, search }: JobFilter) =>
     is(status, row.status) &&
     is(customerId, row.customerId) &&
-    (!from || row.date >= from) &&
-    (!to || row.date <= to) &&
-    (!crewId || row.crewIds.includes(crewId)) &&
+    hasTripBetween(crewId ? row : { ...row, deliveryDate: null }, from, to) &&
+    (!crewId || isOnEitherCrew(crewId, row)) &&
     (!search ||
       search.jobNumber === row.number ||
       matchesCustomer(search, customers.at(row.customerId)));
@@ -42,14 +43,12 @@ export function jobStore(tables: Tables): JobStore {
         (row) => jobSummarySchema.parse(withCustomer(row)),
       );
     },
-    slotsBetween: async (companyId, from, to) =>
-      jobs.where((row) => row.companyId === companyId && matches(row, { from, to })),
     add: async (job) => jobs.put(job.id, job),
     update: async (job) => jobs.put(job.id, { ...job, conflicts: jobs.at(job.id).conflicts }),
     setConflicts: async (id, conflicts) => jobs.patch(id, { conflicts }),
     setInventory: async (id, listed) => inventories.put(id, listed),
     addToTimeline: async (id, event) => timelines.put(id, [...(timelines.get(id) ?? []), event]),
-    crewOf: async (id) => jobs.at(id).crewIds,
+    crewOf: async (id) => jobs.at(id),
     rememberCrew: async (id, userIds) =>
       crewHistory.put(id, [...(crewHistory.get(id) ?? []), ...userIds]),
     wasEverOnCrew: async (id, userId) => crewHistory.get(id)?.includes(userId) ?? false,

@@ -11,6 +11,7 @@ import { estimateStore } from './estimates';
 import { entryStore, mediaStore } from './field';
 import { jobStore } from './jobs';
 import { mailStore } from './mail';
+import { scheduleStore, timeOffStore } from './schedule';
 import { changeStore, receiptStore } from './sync';
 import { emptyTables, within, type Tables } from './tables';
 
@@ -35,8 +36,10 @@ export function openMemory(log: Logger): Pick<Parts, 'database' | 'tasks'> {
     mails: mailStore(tables),
     media: mediaStore(tables),
     receipts: receiptStore(tables),
+    schedule: scheduleStore(tables),
     sessions: sessionStore(tables),
     tasks: { add: async (name, recordId) => onCommit(() => tasks.add(name, recordId)) },
+    timeOff: timeOffStore(tables),
     trucks: truckStore(tables),
     users: userStore(tables),
   });

@@ -27,6 +27,7 @@ export const changeStore = (
       .map((row) => ({
         ...row,
         crewIds: jobs.get(row.id)?.crewIds ?? [],
+        deliveryCrewIds: jobs.get(row.id)?.deliveryCrewIds ?? [],
         everCrewIds: crewHistory.get(row.id) ?? [],
       })),
 });

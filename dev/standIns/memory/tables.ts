@@ -11,6 +11,7 @@ import type { EstimateRow } from '../../../server/estimates/store';
 import type { JobRow } from '../../../server/jobs/store';
 import type { Mail } from '../../../server/mail/store';
 import type { MediaRow } from '../../../server/media/store';
+import type { TimeOffRow } from '../../../server/timeOff/store';
 import type { UserRow } from '../../../server/users/store';
 import type { Receipt } from '../../../server/writes/store';
 import { Table } from './Table';
@@ -32,6 +33,7 @@ export const emptyTables = () => ({
   receipts: new Table<Receipt>(),
   sessions: new Table<Session>(),
   timelines: new Table<TimelineEvent[]>(),
+  timeOff: new Table<TimeOffRow>(),
   trucks: new Table<Truck>(),
   users: new Table<UserRow>(),
 });

@@ -115,6 +115,12 @@ CREATE TABLE "jobs" (
 	"truck_id" uuid,
 	"crew_ids" uuid[] NOT NULL,
 	"lead_id" uuid,
+	"delivery_date" date,
+	"delivery_window_start" time,
+	"delivery_window_end" time,
+	"delivery_truck_id" uuid,
+	"delivery_crew_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"delivery_lead_id" uuid,
 	"hours" numeric NOT NULL,
 	"crew_size" integer NOT NULL,
 	"status" text NOT NULL,
@@ -205,6 +211,14 @@ CREATE TABLE "estimates" (
 	"version" integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "time_off" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"company_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"first_day" date NOT NULL,
+	"last_day" date NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "change_counters" (
 	"company_id" uuid PRIMARY KEY NOT NULL,
 	"counter" bigint NOT NULL
@@ -244,12 +258,16 @@ ALTER TABLE "jobs" ADD CONSTRAINT "jobs_customer_id_customers_id_fk" FOREIGN KEY
 ALTER TABLE "jobs" ADD CONSTRAINT "jobs_estimate_id_estimates_id_fk" FOREIGN KEY ("estimate_id") REFERENCES "public"."estimates"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "jobs" ADD CONSTRAINT "jobs_truck_id_trucks_id_fk" FOREIGN KEY ("truck_id") REFERENCES "public"."trucks"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "jobs" ADD CONSTRAINT "jobs_lead_id_users_id_fk" FOREIGN KEY ("lead_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "jobs" ADD CONSTRAINT "jobs_delivery_truck_id_trucks_id_fk" FOREIGN KEY ("delivery_truck_id") REFERENCES "public"."trucks"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "jobs" ADD CONSTRAINT "jobs_delivery_lead_id_users_id_fk" FOREIGN KEY ("delivery_lead_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "timeline" ADD CONSTRAINT "timeline_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mails" ADD CONSTRAINT "mails_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "customers" ADD CONSTRAINT "customers_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "estimates" ADD CONSTRAINT "estimates_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "estimates" ADD CONSTRAINT "estimates_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "estimates" ADD CONSTRAINT "estimates_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "time_off" ADD CONSTRAINT "time_off_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "time_off" ADD CONSTRAINT "time_off_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "change_counters" ADD CONSTRAINT "change_counters_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "changes" ADD CONSTRAINT "changes_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "receipts" ADD CONSTRAINT "receipts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -262,6 +280,8 @@ CREATE INDEX "jobs_by_date" ON "jobs" USING btree ("company_id","date","number")
 CREATE INDEX "jobs_by_status" ON "jobs" USING btree ("company_id","status","date","number");--> statement-breakpoint
 CREATE INDEX "jobs_by_customer" ON "jobs" USING btree ("customer_id");--> statement-breakpoint
 CREATE INDEX "jobs_by_crew" ON "jobs" USING gin ("crew_ids");--> statement-breakpoint
+CREATE INDEX "jobs_by_delivery_date" ON "jobs" USING btree ("company_id","delivery_date");--> statement-breakpoint
+CREATE INDEX "jobs_by_delivery_crew" ON "jobs" USING gin ("delivery_crew_ids");--> statement-breakpoint
 CREATE INDEX "mails_by_subject" ON "mails" USING btree ("about_id");--> statement-breakpoint
 CREATE INDEX "customers_by_name" ON "customers" USING btree ("company_id","folded_name","id");--> statement-breakpoint
 CREATE INDEX "customers_name_search" ON "customers" USING gin ("folded_name" gin_trgm_ops);--> statement-breakpoint
@@ -270,4 +290,5 @@ CREATE INDEX "estimates_by_age" ON "estimates" USING btree ("company_id","create
 CREATE INDEX "estimates_by_status" ON "estimates" USING btree ("company_id","status","created_at","id");--> statement-breakpoint
 CREATE INDEX "estimates_by_answer" ON "estimates" USING btree ("company_id","status","answered_at");--> statement-breakpoint
 CREATE INDEX "estimates_by_customer" ON "estimates" USING btree ("customer_id");--> statement-breakpoint
+CREATE INDEX "time_off_by_end" ON "time_off" USING btree ("company_id","last_day");--> statement-breakpoint
 CREATE INDEX "changes_by_counter" ON "changes" USING btree ("company_id","counter");

@@ -12,10 +12,10 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { MOVE_TYPES } from '../../../domain/estimates/estimate';
-import type { Conflict } from '../../../domain/jobs/conflicts';
 import type { ListedItem } from '../../../domain/jobs/item';
 import { JOB_STATUSES } from '../../../domain/jobs/states';
 import type { TimelineEvent } from '../../../domain/jobs/timeline';
+import type { Conflict } from '../../../domain/schedule/conflicts';
 import { exactNumber, instant, wallTime } from '../columns';
 import { userRef } from './accounts';
 import { companyRef, trucks } from './companies';
@@ -46,6 +46,12 @@ export const jobs = pgTable(
     truckId: uuid().references(() => trucks.id),
     crewIds: uuid().array().notNull(),
     leadId: userRef(),
+    deliveryDate: date(),
+    deliveryWindowStart: wallTime(),
+    deliveryWindowEnd: wallTime(),
+    deliveryTruckId: uuid().references(() => trucks.id),
+    deliveryCrewIds: uuid().array().notNull().default([]),
+    deliveryLeadId: userRef(),
     hours: exactNumber().notNull(),
     crewSize: integer().notNull(),
     status: text({ enum: JOB_STATUSES }).notNull(),
@@ -78,6 +84,8 @@ export const jobs = pgTable(
     index('jobs_by_status').on(table.companyId, table.status, table.date, table.number),
     index('jobs_by_customer').on(table.customerId),
     index('jobs_by_crew').using('gin', table.crewIds),
+    index('jobs_by_delivery_date').on(table.companyId, table.deliveryDate),
+    index('jobs_by_delivery_crew').using('gin', table.deliveryCrewIds),
   ],
 );
 

@@ -3,6 +3,7 @@ import { shiftDate } from '../../../domain/calendar';
 import type { JobSummary } from '../../../domain/jobs/job';
 import { jobAllows } from '../../../domain/jobs/states';
 import { can, canWorkJob } from '../../../domain/permissions';
+import { hasTripBetween } from '../../../domain/schedule/trips';
 import { timestamp, type Clock } from '../environment';
 import { ifPossible } from '../failure';
 import type { Outbox } from '../outbox/Outbox';
@@ -111,7 +112,7 @@ export class OfflineJobs {
 
   private isWanted(job: JobSummary | undefined): boolean {
     if (!job || !canWorkJob(this.parts.user, job)) return false;
-    if (job.status === 'picked_up') return job.date >= this.earliestDate;
+    if (job.status === 'picked_up') return hasTripBetween(job, this.earliestDate);
     return jobAllows(job.status, 'assign');
   }
 

@@ -1,6 +1,8 @@
 import type { EstimateQuery } from '../../../domain/estimates/estimate';
 import type { JobQuery } from '../../../domain/jobs/job';
 import { readLabel } from '../../../domain/jobs/labels';
+import { isOnEitherCrew } from '../../../domain/permissions';
+import { hasTripBetween } from '../../../domain/schedule/trips';
 import { digitsOf, foldText } from '../../../domain/search';
 import { listCustomers } from '../../services/customers';
 import { listEstimates } from '../../services/estimates';
@@ -45,12 +47,11 @@ export const jobListing = (query: JobFilter): Listing<'job'> => ({
   subject: 'job',
   query,
   getPage: (api, cursor) => listJobs(api, { ...query, cursor }),
-  admits: ({ status, customerId, date, crewIds }, userId) =>
-    fits(query.status, status) &&
-    fits(query.customerId, customerId) &&
-    date >= (query.from ?? date) &&
-    date <= (query.to ?? date) &&
-    (!query.mine || crewIds.includes(userId)),
+  admits: (job, userId) =>
+    fits(query.status, job.status) &&
+    fits(query.customerId, job.customerId) &&
+    hasTripBetween(query.mine ? job : { ...job, deliveryDate: null }, query.from, query.to) &&
+    (!query.mine || isOnEitherCrew(userId, job)),
   textOf: (job) => `${job.number} ${job.customerName} ${digitsOf(job.customerPhone)}`,
   compare: (a, b) => (order(a.date, b.date) || a.number - b.number) * (query.from ? 1 : -1),
 });

@@ -1,0 +1,49 @@
+import { jobSummarySchema } from '../../../domain/jobs/job';
+import { jobAllows } from '../../../domain/jobs/states';
+import type { ScheduleQuery } from '../../../domain/schedule/query';
+import { timeOffSchema } from '../../../domain/schedule/timeOff';
+import { hasTripBetween, tripsOf } from '../../../domain/schedule/trips';
+import type { JobRow } from '../../../server/jobs/store';
+import type { ScheduleStore } from '../../../server/schedule/store';
+import type { TimeOffStore } from '../../../server/timeOff/store';
+import { ownedBy } from './select';
+import type { Tables } from './tables';
+
+export function scheduleStore({ jobs, customers }: Tables): ScheduleStore {
+  const summaries = async (companyId: string, test: (row: JobRow) => boolean) =>
+    jobs
+      .where((row) => row.companyId === companyId && test(row))
+      .sort((a, b) => a.date.localeCompare(b.date) || a.number - b.number)
+      .map((row) => {
+        const { name, phone } = customers.at(row.customerId);
+        return jobSummarySchema.parse({ ...row, customerName: name, customerPhone: phone });
+      });
+  const inRange = (companyId: string, { from, to }: ScheduleQuery) =>
+    summaries(companyId, (row) => hasTripBetween(row, from, to));
+
+  return {
+    jobs: inRange,
+    slots: inRange,
+    openJobsWith: (companyId, id) =>
+      summaries(
+        companyId,
+        (row) =>
+          jobAllows(row.status, 'planDelivery') &&
+          tripsOf(row).some((trip) => trip.truckId === id || trip.crewIds.includes(id)),
+      ),
+  };
+}
+
+export const timeOffStore = ({ timeOff }: Tables): TimeOffStore => ({
+  list: async (companyId, from) =>
+    timeOff
+      .where((row) => row.companyId === companyId && row.to >= from)
+      .sort((a, b) => a.from.localeCompare(b.from))
+      .map((row) => timeOffSchema.parse(row)),
+  add: async (row) => timeOff.put(row.id, row),
+  async remove(companyId, id) {
+    const row = ownedBy(companyId, timeOff.get(id));
+    if (row) timeOff.put(id, undefined);
+    return row;
+  },
+});

@@ -1,0 +1,13 @@
+import type { JobSummary } from '../../domain/jobs/job';
+import type { ScheduleQuery } from '../../domain/schedule/query';
+import type { Scheduled } from '../../domain/schedule/trips';
+
+export type Slot = Scheduled & Pick<JobSummary, 'conflicts'>;
+
+/** A job is in a range if its pickup or its delivery is. */
+export interface ScheduleStore {
+  jobs(companyId: string, range: ScheduleQuery): Promise<JobSummary[]>;
+  slots(companyId: string, range: ScheduleQuery): Promise<Slot[]>;
+  /** Jobs neither delivered nor cancelled that have this truck or person on either trip. */
+  openJobsWith(companyId: string, id: string): Promise<JobSummary[]>;
+}
