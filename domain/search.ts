@@ -51,3 +51,10 @@ export function searchTerms(typed: string | undefined): SearchTerms | undefined 
 export const matchesCustomer = (terms: SearchTerms, customer: { name: string; phone: string }) =>
   foldText(customer.name).includes(terms.name) ||
   (terms.phoneDigits !== undefined && digitsOf(customer.phone).includes(terms.phoneDigits));
+
+export const matchesJob = (
+  terms: SearchTerms,
+  job: { number: number; customerName: string; customerPhone: string },
+) =>
+  terms.jobNumber === job.number ||
+  matchesCustomer(terms, { name: job.customerName, phone: job.customerPhone });

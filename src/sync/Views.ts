@@ -2,14 +2,13 @@ import type { User } from '../../domain/accounts/user';
 import { asUnsent } from '../../domain/field/entry';
 import { withEntries } from '../../domain/field/foldJob';
 import type { Job } from '../../domain/jobs/job';
-import { foldText } from '../../domain/search';
+import { searchTerms } from '../../domain/search';
 import type { Scene } from './edits/define';
 import { kindOf } from './edits/kindOf';
 import type { JobCopy } from './field/jobCopy';
 import { Memo, sameItems } from './memo';
 import type { Outbox } from './outbox/Outbox';
 import { isEdit, isEntries, type Write } from './outbox/write';
-import { searchTerms } from './reads/listings';
 import type { ListRead } from './reads/listRead';
 import type { ReadCache } from './reads/ReadCache';
 import { companyRead, teamRead, trucksRead } from './reads/values';
@@ -94,9 +93,9 @@ export class Views {
         const row = this.row[subject](id);
         return row && read.admits(row, this.user.id) ? [row] : [];
       });
-    const terms = query.q ? searchTerms(query.q) : [];
+    const terms = searchTerms(query.q);
     const others = admitted([...otherIds].filter((id) => !listedIds.has(id)))
-      .filter((row) => terms.every((term) => foldText(read.textOf(row)).includes(term)))
+      .filter((row) => !terms || read.matches(terms, row))
       .sort(read.compare);
     const rows = [...others, ...admitted([...listedIds])];
     // A search keeps the server's ranking.

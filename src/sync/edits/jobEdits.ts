@@ -1,13 +1,13 @@
 import { z } from 'zod';
-import { fieldFileOf, foldJob } from '../../../domain/field/foldJob';
 import { reviewDecisionSchema } from '../../../domain/field/review';
+import { applyEdit } from '../../../domain/jobs/applyEdit';
 import {
   jobChangesSchema,
+  jobFieldsSchema,
   withFields,
-  withItemChanges,
   type JobChanges,
 } from '../../../domain/jobs/edit';
-import type { JobSummary } from '../../../domain/jobs/job';
+import type { Job, JobSummary } from '../../../domain/jobs/job';
 import { hasNote, newNoteSchema } from '../../../domain/jobs/notes';
 import { withVerdict } from '../../../domain/jobs/reviewCase';
 import { LIMITS } from '../../../domain/limits';
@@ -21,13 +21,11 @@ export const withinItemLimit = z.object({
   itemCount: z.number().max(LIMITS.jobItems, problem('tooManyItems', { max: LIMITS.jobItems })),
 });
 
-function edited(job: JobSummary, { putItems, removeItemIds, ...fields }: JobChanges): JobSummary {
-  const changed = withFields(job, fields);
-  if (!isWholeJob(changed) || !(putItems || removeItemIds)) return changed;
-  const file = fieldFileOf(changed);
-  const taken = [...changed.items, ...changed.removedItems];
-  const listed = withItemChanges(job.number, file.listed, taken, { putItems, removeItemIds });
-  return { ...changed, ...foldJob(changed, { ...file, listed }) };
+function edited(job: JobSummary, changes: JobChanges): Partial<Job> {
+  if (!isWholeJob(job)) return withFields(job, jobFieldsSchema.partial().parse(changes));
+  // Only the server gives out versions: a guess could pass for having seen someone else's edit.
+  const { version, scopeVersion } = job;
+  return { ...applyEdit(job, changes).job, version, scopeVersion };
 }
 
 const reason = withReasonSchema.pick({ reason: true });

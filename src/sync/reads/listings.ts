@@ -1,9 +1,8 @@
 import type { EstimateQuery } from '../../../domain/estimates/estimate';
 import type { JobQuery } from '../../../domain/jobs/job';
-import { readLabel } from '../../../domain/jobs/labels';
 import { isOnEitherCrew } from '../../../domain/permissions';
 import { hasTripBetween } from '../../../domain/schedule/trips';
-import { digitsOf, foldText } from '../../../domain/search';
+import { foldText, matchesCustomer, matchesJob } from '../../../domain/search';
 import { listCustomers } from '../../services/customers';
 import { listEstimates } from '../../services/estimates';
 import { listJobs } from '../../services/jobs';
@@ -16,20 +15,12 @@ export type JobFilter = Omit<JobQuery, 'cursor'>;
 const order = (a: string, b: string) => Number(a > b) - Number(a < b);
 const fits = <Value>(wanted: Value | undefined, value: Value) => (wanted ?? value) === value;
 
-/** The pieces that a row's text must all hold. Unlike the server, the device forgives no typo. */
-export function searchTerms(q: string): string[] {
-  const label = readLabel(q);
-  if (label) return [String(label.jobNumber)];
-  const isNumber = /^[\d\s#()+.-]+$/.test(q) && /\d/.test(q);
-  return isNumber ? [digitsOf(q)] : foldText(q).split(' ');
-}
-
 export const customerListing = (query: CustomerFilter): Listing<'customer'> => ({
   subject: 'customer',
   query,
   getPage: (api, cursor) => listCustomers(api, { ...query, cursor }),
   admits: () => true,
-  textOf: ({ name, phone, email }) => `${name} ${digitsOf(phone)} ${email ?? ''}`,
+  matches: matchesCustomer,
   compare: (a, b) => order(foldText(a.name), foldText(b.name)),
 });
 
@@ -39,7 +30,7 @@ export const estimateListing = (query: EstimateFilter): Listing<'estimate'> => (
   getPage: (api, cursor) => listEstimates(api, { ...query, cursor }),
   admits: ({ status, customerId }) =>
     fits(query.status, status) && fits(query.customerId, customerId),
-  textOf: ({ customerName }) => customerName,
+  matches: (terms, { customerName }) => matchesCustomer(terms, { name: customerName, phone: '' }),
   compare: (a, b) => order(b.createdAt, a.createdAt),
 });
 
@@ -52,6 +43,6 @@ export const jobListing = (query: JobFilter): Listing<'job'> => ({
     fits(query.customerId, job.customerId) &&
     hasTripBetween(query.mine ? job : { ...job, deliveryDate: null }, query.from, query.to) &&
     (!query.mine || isOnEitherCrew(userId, job)),
-  textOf: (job) => `${job.number} ${job.customerName} ${digitsOf(job.customerPhone)}`,
+  matches: matchesJob,
   compare: (a, b) => (order(a.date, b.date) || a.number - b.number) * (query.from ? 1 : -1),
 });

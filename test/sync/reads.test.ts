@@ -1,0 +1,85 @@
+import { expect } from 'vitest';
+import { getImage } from '../../src/services/media';
+import { customerListing, jobListing } from '../../src/sync/reads/listings';
+import { listRead } from '../../src/sync/reads/listRead';
+import { recordRead } from '../../src/sync/reads/recordRead';
+import { PASSWORD } from '../support/company';
+import { crewOn, pictureFor } from './support/crewOn';
+import { worldEachTest } from './support/worldEachTest';
+
+const test = worldEachTest();
+
+const rowsOf = ({ workspace }, read) => workspace.views.list(read)(!workspace.feed.online);
+const namesIn = (device, read) => rowsOf(device, read).map(({ name }) => name);
+
+test('a session and its lists outlive a relaunch with no signal, and sign-out clears them', async ({
+  world,
+}) => {
+  await world.addCustomer({ name: 'Zoë O’Neill', phone: '(312) 555-0142' });
+  await world.addCustomer({ name: 'Omar Haddad' });
+  const device = await world.deviceOf();
+  const credentials = { email: world.sales.email, password: PASSWORD };
+  await world.time.during(device.session.actions.signIn(credentials));
+  const everyone = await device.watch(listRead(customerListing({})));
+
+  await device.goOffline();
+  await device.launch();
+  expect(device.state).toMatchObject({ status: 'signedIn', user: { role: 'sales' } });
+  expect(namesIn(device, everyone)).toEqual(['Omar Haddad', 'Zoë O’Neill']);
+  for (const q of ['zoe oneill', '555-0142']) {
+    expect(namesIn(device, listRead(customerListing({ q })))).toEqual(['Zoë O’Neill']);
+  }
+
+  await device.session.actions.signOut();
+  await world.time.pass(60_000);
+  expect(device.disk).toMatchObject({ token: null, smallStorage: new Map() });
+});
+
+test('open lists and records follow changes made elsewhere', async ({ world }) => {
+  const job = await world.assignedJob();
+  const office = await world.deviceOf(world.service);
+  const assigned = await office.watch(listRead(jobListing({ status: 'assigned' })));
+  const pickedUp = await office.watch(listRead(jobListing({ status: 'picked_up' })));
+  await office.watch(recordRead('job', job.id));
+  expect(rowsOf(office, assigned)).toHaveLength(1);
+
+  const tablet = await world.deviceOf(world.crew);
+  await crewOn(tablet, job.id).doItAll();
+  await tablet.sync();
+
+  expect(rowsOf(office, assigned)).toEqual([]);
+  expect(rowsOf(office, pickedUp)).toMatchObject([{ scannedCount: 3, pendingUploads: 0 }]);
+  expect(office.job(job.id)).toEqual(await world.service.get(`/jobs/${job.id}`));
+  expect(tablet.job(job.id)).toEqual(await world.crew.get(`/jobs/${job.id}`));
+
+  const { idFrontId } = office.job(job.id).pickup;
+  const image = await world.time.during(getImage(office.workspace.api, idFrontId, 'full'));
+  expect(image).toBe(`data:image/png;base64,${pictureFor(idFrontId).toString('base64')}`);
+  expect(tablet.disk.paths.join()).not.toContain(idFrontId);
+});
+
+test('a job is stored for its crew unasked, and leaves when they are taken off it', async ({
+  world,
+}) => {
+  const tablet = await world.deviceOf(world.crew);
+  const job = await world.assignedJob();
+  await world.time.until(() => tablet.workspace.offlineJobs.isReady(job.id));
+  await tablet.goOffline();
+  await crewOn(tablet, job.id).begin();
+
+  await world.dispatch.patch(`/jobs/${job.id}`, {
+    version: job.version,
+    crewIds: [world.otherCrew.id],
+  });
+  await tablet.reconnect();
+
+  expect(tablet.job(job.id)).toBeUndefined();
+  expect(
+    [...tablet.disk.files.values(), ...tablet.disk.smallStorage.values()].join(),
+  ).not.toContain(job.origin);
+  expect(tablet.workspace.fieldLog.heldNotices.all).toMatchObject([{ reason: 'taken_off' }]);
+  expect(await world.admin.get(`/jobs/${job.id}`)).toMatchObject({
+    needsReview: true,
+    pendingUploads: 0,
+  });
+});
