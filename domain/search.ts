@@ -9,12 +9,12 @@ const PLAIN_LETTERS: Record<string, string> = {
   ı: 'i',
 };
 
-/** Text as it is compared in a search: no case, accents, apostrophes or extra spaces. */
+/** Text as a search compares it: no case, accents, apostrophes, unseen marks or extra spaces. */
 export const foldText = (text: string): string =>
   text
     .normalize('NFKD')
     .toLowerCase()
-    .replace(/[\u0300-\u036f'’]/g, '')
+    .replace(/[\u0300-\u036f\u200b-\u200f\u202a-\u202e'’]/g, '')
     .replace(/[ßæœøđłı]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
     .replace(/\s+/g, ' ')
     .trim();
@@ -26,35 +26,72 @@ export const nameWords = (name: string): string[] =>
     .split(/[\s.,;:&/()"“”‐-―-]+/)
     .filter(Boolean);
 
-/** What a typed search may mean. A record matches if any part does. */
-export interface SearchTerms {
-  name: string;
+/** A name as lists sort it and searches read it. */
+export const foldName = (name: string): string => nameWords(name).join(' ');
+
+/** A customer matches by name, by phone or by e-mail. */
+export interface CustomerTerms {
+  /** The name holds every word, in any order, in one of its spellings. The typed one is first. */
+  words: string[][];
   phoneDigits?: string;
-  jobNumber?: number;
+  emailStart?: string;
 }
 
-const PHONE_LIKE = /^[\d\s().+-]+$/;
-const SHORTEST_PHONE_PART = 3;
+/** What a typed search may mean. A record matches if either part does. */
+export interface SearchTerms {
+  jobNumber?: number;
+  customer?: CustomerTerms;
+}
 
-export function searchTerms(typed: string | undefined): SearchTerms | undefined {
-  const name = foldText(typed ?? '');
-  if (name === '') return undefined;
-  const digits = PHONE_LIKE.test(name) ? digitsOf(name) : '';
-  const jobNumber = /^(?:#\s*|job-)?(\d{1,9})(?:-\w{8})?$/.exec(name)?.[1];
+const NAMED_JOB = /^(?:job[\s#-]*|#\s*)(\d{1,9})(?:-\w{0,8})?$/;
+const PHONE_LIKE = /^[\d\s().+/‐-―-]+$/;
+const COUNTRY_CODE = /^(?:\+1|1(?=[\s(.-]|\d{10}$))/;
+const SHORTEST_PART = 3;
+
+export const looksLikePhone = (typed: string): boolean => PHONE_LIKE.test(typed);
+
+export function searchTerms(q: string | undefined): SearchTerms | undefined {
+  const typed = foldText(q ?? '');
+  if (typed === '') return undefined;
+  const namedJob = NAMED_JOB.exec(typed)?.[1];
+  if (namedJob) return { jobNumber: Number(namedJob) };
+
+  const digits = looksLikePhone(typed) ? digitsOf(typed.replace(COUNTRY_CODE, '')) : '';
+  const words = nameWords(typed);
   return {
-    name,
-    phoneDigits: digits.length >= SHORTEST_PHONE_PART ? digits : undefined,
-    jobNumber: jobNumber ? Number(jobNumber) : undefined,
+    jobNumber: /^[1-9]\d{0,8}$/.test(typed) ? Number(typed) : undefined,
+    customer: {
+      words: (words.length > 0 ? words : [typed]).map((word) => [word]),
+      phoneDigits: digits.length >= SHORTEST_PART ? digits : undefined,
+      emailStart: typed.includes('@') ? typed : undefined,
+    },
   };
 }
 
-export const matchesCustomer = (terms: SearchTerms, customer: { name: string; phone: string }) =>
-  foldText(customer.name).includes(terms.name) ||
-  (terms.phoneDigits !== undefined && digitsOf(customer.phone).includes(terms.phoneDigits));
+/** One or two letters are in most names, so they count only where a word starts with them. */
+export const mustStartWord = (word: string): boolean =>
+  word.length < SHORTEST_PART && /^\w+$/.test(word);
 
-export const matchesJob = (
-  terms: SearchTerms,
-  job: { number: number; customerName: string; customerPhone: string },
-) =>
-  terms.jobNumber === job.number ||
-  matchesCustomer(terms, { name: job.customerName, phone: job.customerPhone });
+/** Names that start as the search does are listed first. */
+export const typedName = ({ words }: CustomerTerms): string =>
+  words.map(([typed]) => typed).join(' ');
+
+export interface Searchable {
+  name: string;
+  phone?: string;
+  email?: string | null;
+  jobNumber?: number | null;
+}
+
+export function matchesSearch({ jobNumber, customer }: SearchTerms, record: Searchable): boolean {
+  if (jobNumber !== undefined && jobNumber === record.jobNumber) return true;
+  if (!customer) return false;
+  const { words, phoneDigits, emailStart } = customer;
+  const name = ` ${foldName(record.name)}`;
+  const inName = (word: string) => name.includes(mustStartWord(word) ? ` ${word}` : word);
+  return Boolean(
+    words.every((spellings) => spellings.some(inName)) ||
+    (phoneDigits && digitsOf(record.phone ?? '').includes(phoneDigits)) ||
+    (emailStart && record.email?.startsWith(emailStart)),
+  );
+}

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { problem } from '../problems';
+import { looksLikePhone } from '../search';
 import {
   emailSchema,
   idSchema,
@@ -53,5 +54,5 @@ export type Customer = z.infer<typeof customerSchema>;
 export function fieldsFromSearch(search: string): CustomerChanges {
   const typed = search.trim();
   if (typed.includes('@')) return { email: typed };
-  return /^[\d\s().+-]+$/.test(typed) ? { phone: typed } : { name: typed };
+  return looksLikePhone(typed) ? { phone: typed } : { name: typed };
 }

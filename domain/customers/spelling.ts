@@ -19,5 +19,5 @@ export function nearSpellings(word: string): string[] {
     }
   }
   near.delete(word);
-  return [...near];
+  return [...near].filter((spelling) => spelling.length >= SHORTEST_FORGIVEN);
 }

@@ -1,5 +1,6 @@
 import type { Customer } from '../../domain/customers/customer';
-import type { SearchTerms } from '../../domain/search';
+import type { Contact } from '../../domain/customers/duplicates';
+import type { CustomerTerms } from '../../domain/search';
 import type { Slice } from '../http/paging';
 
 export type CustomerRow = Omit<Customer, 'jobCount'>;
@@ -7,12 +8,22 @@ export type CustomerKey = [foldedName: string, id: string];
 
 export interface CustomerStore {
   find(companyId: string, id: string): Promise<Customer | undefined>;
+  /** By name, after those that start as the search does. */
   list(
     companyId: string,
-    search: SearchTerms | undefined,
+    search: CustomerTerms | undefined,
     slice: Slice<CustomerKey>,
   ): Promise<Customer[]>;
+  /** Those of `spellings` that are a word of some customer's name, or the start of one. */
+  knownWords(
+    companyId: string,
+    spellings: string[],
+  ): Promise<{ spelling: string; whole: boolean }[]>;
+  contacts(companyId: string): Promise<Contact[]>;
   /** False if the id is taken. */
   add(customer: CustomerRow): Promise<boolean>;
+  addMany(customers: CustomerRow[]): Promise<void>;
+  /** Keeps search quick after many were added at once. */
+  retune(): Promise<void>;
   update(customer: CustomerRow): Promise<void>;
 }

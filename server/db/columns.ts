@@ -21,4 +21,7 @@ export const wallTime = customType<{ data: string; driverData: string }>({
   fromDriver: (stored) => stored.slice(0, 'HH:MM'.length),
 });
 
+/** Sorted by code point whatever the database's language, so that its index also finds prefixes. */
+export const searchText = customType<{ data: string }>({ dataType: () => 'text collate "C"' });
+
 export const exactNumber = () => numeric({ mode: 'number' });

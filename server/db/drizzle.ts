@@ -20,9 +20,16 @@ export const given = <Filter>(
   condition: (value: Filter) => SQL | undefined,
 ) => (filter === undefined ? undefined : condition(filter));
 
-export const contains = (column: Column, text: string): SQL =>
-  like(column, `%${text.replace(/[\\%_]/g, '\\$&')}%`);
+const literally = (text: string) => text.replace(/[\\%_]/g, '\\$&');
+
+export const contains = (column: Column, text: string): SQL => like(column, `%${literally(text)}%`);
+
+export const startsWith = (column: Column, text: string): SQL =>
+  like(column, `${literally(text)}%`);
 
 /** Compares columns with a sort key as one row, which an index on them can serve. */
-export const keyset = (columns: Column[], side: '<' | '>', key: readonly unknown[] | undefined) =>
-  given(key, (values) => sql`${columns} ${sql.raw(side)} ${values}`);
+export const keyset = (
+  columns: SQLWrapper[],
+  side: '<' | '>',
+  key: readonly unknown[] | undefined,
+) => given(key, (values) => sql`${columns} ${sql.raw(side)} ${values}`);

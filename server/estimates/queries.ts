@@ -1,8 +1,8 @@
 import { and, count, desc, eq, getTableColumns, gte, inArray, sql } from 'drizzle-orm';
-import { customerMatches } from '../customers/queries';
 import { first, given, keyset, ownRow, wroteRow, type Db } from '../db/drizzle';
 import { jobs } from '../db/schema/jobs';
 import { customers, estimates } from '../db/schema/sales';
+import { searchMatches } from '../search/conditions';
 import type { EstimateStore } from './store';
 
 export function estimateQueries(db: Db): EstimateStore {
@@ -28,7 +28,7 @@ export function estimateQueries(db: Db): EstimateStore {
             eq(estimates.companyId, companyId),
             given(filter.status, (status) => eq(estimates.status, status)),
             given(filter.customerId, (id) => eq(estimates.customerId, id)),
-            given(filter.search, customerMatches),
+            searchMatches(companyId, filter.search),
             keyset([estimates.createdAt, estimates.id], '<', after),
           ),
         )

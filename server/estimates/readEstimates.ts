@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import type { Estimate, EstimateQuery } from '../../domain/estimates/estimate';
-import { searchTerms } from '../../domain/search';
 import { idSchema, timestampSchema, type Page } from '../../domain/values';
 import { found } from '../errors';
 import { pagedBy } from '../http/paging';
+import { searched } from '../search/searched';
 import type { View } from '../writes/work';
 import type { EstimateKey } from './store';
 
@@ -16,8 +16,11 @@ export const listEstimates = (
   { stores, user }: View,
   { q, cursor, ...filter }: EstimateQuery,
 ): Promise<Page<Estimate>> =>
-  byAge(cursor, (slice) =>
-    stores.estimates.list(user.companyId, { ...filter, search: searchTerms(q) }, slice),
+  byAge(
+    cursor,
+    searched({ stores, user }, q, (search, slice) =>
+      stores.estimates.list(user.companyId, { ...filter, search }, slice),
+    ),
   );
 
 export const readEstimate = async ({ stores, user }: View, id: string): Promise<Estimate> =>

@@ -1,10 +1,9 @@
 import { and, asc, desc, eq, gte, lte, or, sql, type Column } from 'drizzle-orm';
-import type { SearchTerms } from '../../domain/search';
-import { customerMatches } from '../customers/queries';
 import { first, given, keyset, ownRow, type Db } from '../db/drizzle';
 import { crewHistory, inventories, jobs, timeline } from '../db/schema/jobs';
 import { customers, estimates } from '../db/schema/sales';
 import { onEitherCrew } from '../schedule/queries';
+import { searchMatches } from '../search/conditions';
 import { summarySelection, wholeJobSelection } from './selections';
 import type { JobFilter, JobStore } from './store';
 
@@ -12,12 +11,6 @@ const dayInRange = (day: Column, { from, to }: JobFilter) =>
   and(
     given(from, (start) => gte(day, start)),
     given(to, (end) => lte(day, end)),
-  );
-
-const jobMatches = (search: SearchTerms) =>
-  or(
-    customerMatches(search),
-    given(search.jobNumber, (number) => eq(jobs.number, number)),
   );
 
 export function jobQueries(db: Db): JobStore {
@@ -52,7 +45,7 @@ export function jobQueries(db: Db): JobStore {
             ),
             given(filter.customerId, (id) => eq(jobs.customerId, id)),
             given(filter.crewId, onEitherCrew),
-            given(filter.search, jobMatches),
+            searchMatches(companyId, filter.search),
             keyset(sortKey, filter.from ? '>' : '<', after),
           ),
         )

@@ -2,10 +2,10 @@ import { z } from 'zod';
 import { foldJob } from '../../domain/field/foldJob';
 import type { Job, JobQuery, JobSummary } from '../../domain/jobs/job';
 import { can, canReadJob } from '../../domain/permissions';
-import { searchTerms } from '../../domain/search';
 import { counterSchema, dateSchema, type Page } from '../../domain/values';
 import { found, notAllowed } from '../errors';
 import { pagedBy } from '../http/paging';
+import { searched } from '../search/searched';
 import type { Stores } from '../stores';
 import type { View } from '../writes/work';
 import type { JobKey } from './store';
@@ -20,8 +20,11 @@ export function listJobs(
   { q, cursor, mine, ...filter }: JobQuery,
 ): Promise<Page<JobSummary>> {
   const crewId = mine || !can(user, 'readAllJobs') ? user.id : undefined;
-  return byDate(cursor, (slice) =>
-    stores.jobs.list(user.companyId, { ...filter, crewId, search: searchTerms(q) }, slice),
+  return byDate(
+    cursor,
+    searched({ stores, user }, q, (search, slice) =>
+      stores.jobs.list(user.companyId, { ...filter, crewId, search }, slice),
+    ),
   );
 }
 

@@ -2,7 +2,7 @@ import type { User } from '../../domain/accounts/user';
 import { asUnsent } from '../../domain/field/entry';
 import { withEntries } from '../../domain/field/foldJob';
 import type { Job } from '../../domain/jobs/job';
-import { searchTerms } from '../../domain/search';
+import { matchesSearch, searchTerms } from '../../domain/search';
 import type { Scene } from './edits/define';
 import { kindOf } from './edits/kindOf';
 import type { JobCopy } from './field/jobCopy';
@@ -95,7 +95,7 @@ export class Views {
       });
     const terms = searchTerms(query.q);
     const others = admitted([...otherIds].filter((id) => !listedIds.has(id)))
-      .filter((row) => !terms || read.matches(terms, row))
+      .filter((row) => !terms || matchesSearch(terms, read.searchable(row)))
       .sort(read.compare);
     const rows = [...others, ...admitted([...listedIds])];
     // A search keeps the server's ranking.

@@ -1,9 +1,10 @@
-import { foldText, matchesCustomer } from '../../../domain/search';
-import type { CustomerRow, CustomerStore } from '../../../server/customers/store';
+import { foldName, matchesSearch, nameWords, typedName } from '../../../domain/search';
+import type { CustomerKey, CustomerRow, CustomerStore } from '../../../server/customers/store';
 import { ownedBy, sliceOf } from './select';
 import type { Tables } from './tables';
 
 export function customerStore({ customers, jobs }: Tables): CustomerStore {
+  const all = (companyId: string) => customers.where((row) => row.companyId === companyId);
   const joined = (row: CustomerRow) => ({
     ...row,
     jobCount: jobs.where((job) => job.customerId === row.id).length,
@@ -14,13 +15,23 @@ export function customerStore({ customers, jobs }: Tables): CustomerStore {
       const row = ownedBy(companyId, customers.get(id));
       return row && joined(row);
     },
-    async list(companyId, search, slice) {
-      const rows = customers.where(
-        (row) => row.companyId === companyId && (!search || matchesCustomer(search, row)),
-      );
-      return sliceOf(rows, (row) => [foldText(row.name), row.id], 1, slice).map(joined);
+    async list(companyId, customer, { after, limit }) {
+      const rows = all(companyId).filter((row) => !customer || matchesSearch({ customer }, row));
+      const lead = customer ? typedName(customer) : '';
+      const ranked = ([name, id]: CustomerKey) => [Number(!name.startsWith(lead)), name, id];
+      const slice = { after: after && ranked(after), limit };
+      return sliceOf(rows, (row) => ranked([foldName(row.name), row.id]), 1, slice).map(joined);
     },
+    async knownWords(companyId, spellings) {
+      const words = all(companyId).flatMap(({ name }) => nameWords(name));
+      return spellings
+        .filter((spelling) => words.some((word) => word.startsWith(spelling)))
+        .map((spelling) => ({ spelling, whole: words.includes(spelling) }));
+    },
+    contacts: async (companyId) => all(companyId),
     add: async (customer) => customers.insert(customer.id, customer),
+    addMany: async (added) => added.forEach((customer) => customers.put(customer.id, customer)),
+    retune: async () => undefined,
     update: async (customer) => customers.put(customer.id, customer),
   };
 }

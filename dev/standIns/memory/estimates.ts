@@ -1,5 +1,5 @@
 import { sumExactly } from '../../../domain/money';
-import { matchesCustomer } from '../../../domain/search';
+import { matchesSearch } from '../../../domain/search';
 import { wallClock } from '../../../domain/zones';
 import type { EstimateRow, EstimateStore } from '../../../server/estimates/store';
 import { is, ownedBy, sliceOf } from './select';
@@ -23,7 +23,11 @@ export function estimateStore({ customers, estimates, jobs }: Tables): EstimateS
           row.companyId === companyId &&
           is(status, row.status) &&
           is(customerId, row.customerId) &&
-          (!search || matchesCustomer(search, customers.at(row.customerId))),
+          (!search ||
+            matchesSearch(search, {
+              ...customers.at(row.customerId),
+              jobNumber: joined(row).jobNumber,
+            })),
       );
       return sliceOf(rows, (row) => [row.createdAt, row.id], -1, slice).map(joined);
     },

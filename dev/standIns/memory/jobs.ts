@@ -2,7 +2,7 @@ import { mediaSchema } from '../../../domain/field/media';
 import { jobSummarySchema, quoteSchema } from '../../../domain/jobs/job';
 import { isOnEitherCrew } from '../../../domain/permissions';
 import { hasTripBetween } from '../../../domain/schedule/trips';
-import { matchesJob } from '../../../domain/search';
+import { matchesSearch } from '../../../domain/search';
 import type { JobFilter, JobRow, JobStore } from '../../../server/jobs/store';
 import { is, ownedBy, sliceOf } from './select';
 import type { Tables } from './tables';
@@ -20,7 +20,7 @@ export function jobStore(tables: Tables): JobStore {
     is(customerId, row.customerId) &&
     hasTripBetween(crewId ? row : { ...row, deliveryDate: null }, from, to) &&
     (!crewId || isOnEitherCrew(crewId, row)) &&
-    (!search || matchesJob(search, withCustomer(row)));
+    (!search || matchesSearch(search, { ...customers.at(row.customerId), jobNumber: row.number }));
 
   return {
     async find(companyId, id) {

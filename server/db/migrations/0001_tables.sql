@@ -166,17 +166,23 @@ CREATE TABLE "mails" (
 	"sent_at" timestamp with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "customer_words" (
+	"company_id" uuid NOT NULL,
+	"word" text collate "C" NOT NULL,
+	CONSTRAINT "customer_words_company_id_word_pk" PRIMARY KEY("company_id","word")
+);
+--> statement-breakpoint
 CREATE TABLE "customers" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"company_id" uuid NOT NULL,
 	"name" text NOT NULL,
 	"phone" text NOT NULL,
-	"email" text,
+	"email" text collate "C",
 	"notes" text NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
 	"version" integer NOT NULL,
-	"folded_name" text NOT NULL,
-	"phone_digits" text NOT NULL
+	"folded_name" text collate "C" NOT NULL,
+	"phone_digits" text collate "C" NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "estimates" (
@@ -262,6 +268,7 @@ ALTER TABLE "jobs" ADD CONSTRAINT "jobs_delivery_truck_id_trucks_id_fk" FOREIGN 
 ALTER TABLE "jobs" ADD CONSTRAINT "jobs_delivery_lead_id_users_id_fk" FOREIGN KEY ("delivery_lead_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "timeline" ADD CONSTRAINT "timeline_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mails" ADD CONSTRAINT "mails_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "customer_words" ADD CONSTRAINT "customer_words_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "customers" ADD CONSTRAINT "customers_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "estimates" ADD CONSTRAINT "estimates_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "estimates" ADD CONSTRAINT "estimates_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -284,8 +291,9 @@ CREATE INDEX "jobs_by_delivery_date" ON "jobs" USING btree ("company_id","delive
 CREATE INDEX "jobs_by_delivery_crew" ON "jobs" USING gin ("delivery_crew_ids");--> statement-breakpoint
 CREATE INDEX "mails_by_subject" ON "mails" USING btree ("about_id");--> statement-breakpoint
 CREATE INDEX "customers_by_name" ON "customers" USING btree ("company_id","folded_name","id");--> statement-breakpoint
-CREATE INDEX "customers_name_search" ON "customers" USING gin ("folded_name" gin_trgm_ops);--> statement-breakpoint
-CREATE INDEX "customers_phone_search" ON "customers" USING gin ("phone_digits" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "customers_by_email" ON "customers" USING btree ("company_id","email");--> statement-breakpoint
+CREATE INDEX "customers_name_search" ON "customers" USING gin ("folded_name" gin_trgm_ops) WITH (gin_pending_list_limit=512);--> statement-breakpoint
+CREATE INDEX "customers_phone_search" ON "customers" USING gin ("phone_digits" gin_trgm_ops) WITH (gin_pending_list_limit=512);--> statement-breakpoint
 CREATE INDEX "estimates_by_age" ON "estimates" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "estimates_by_status" ON "estimates" USING btree ("company_id","status","created_at","id");--> statement-breakpoint
 CREATE INDEX "estimates_by_answer" ON "estimates" USING btree ("company_id","status","answered_at");--> statement-breakpoint

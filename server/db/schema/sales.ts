@@ -1,13 +1,26 @@
-import { boolean, date, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  date,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import {
   ESTIMATE_STATUSES,
   MOVE_TYPES,
   type EstimateLine,
 } from '../../../domain/estimates/estimate';
 import type { Fee } from '../../../domain/estimates/fees';
-import { cents, exactNumber, instant } from '../columns';
+import { cents, exactNumber, instant, searchText } from '../columns';
 import { userRef } from './accounts';
 import { companyRef } from './companies';
+
+// In kB. Every search reads through the rows that an index has not yet sorted in.
+const SHORT_BACKLOG = { gin_pending_list_limit: 512 };
 
 export const customers = pgTable(
   'customers',
@@ -16,18 +29,30 @@ export const customers = pgTable(
     companyId: companyRef().notNull(),
     name: text().notNull(),
     phone: text().notNull(),
-    email: text(),
+    email: searchText(),
     notes: text().notNull(),
     createdAt: instant().notNull(),
     version: integer().notNull(),
-    foldedName: text().notNull(),
-    phoneDigits: text().notNull(),
+    foldedName: searchText().notNull(),
+    phoneDigits: searchText().notNull(),
   },
   (table) => [
     index('customers_by_name').on(table.companyId, table.foldedName, table.id),
-    index('customers_name_search').using('gin', table.foldedName.op('gin_trgm_ops')),
-    index('customers_phone_search').using('gin', table.phoneDigits.op('gin_trgm_ops')),
+    index('customers_by_email').on(table.companyId, table.email),
+    index('customers_name_search')
+      .using('gin', table.foldedName.op('gin_trgm_ops'))
+      .with(SHORT_BACKLOG),
+    index('customers_phone_search')
+      .using('gin', table.phoneDigits.op('gin_trgm_ops'))
+      .with(SHORT_BACKLOG),
   ],
+);
+
+/** Every word that a customer's name has held, which is what a typo is corrected to. */
+export const customerWords = pgTable(
+  'customer_words',
+  { companyId: companyRef().notNull(), word: searchText().notNull() },
+  (table) => [primaryKey({ columns: [table.companyId, table.word] })],
 );
 
 export const estimates = pgTable(

@@ -1,4 +1,4 @@
-import type { SearchTerms } from '../../../domain/search';
+import type { Searchable } from '../../../domain/search';
 import type { Page } from '../../../domain/values';
 import type { Api } from '../../services/api';
 import type { Rows, Subject } from '../records';
@@ -12,8 +12,8 @@ export interface Listing<S extends Subject> {
   getPage(api: Api, cursor: string | undefined): Promise<Page<Rows[S]>>;
   /** Every filter but the search. */
   admits(row: Rows[S], userId: string): boolean;
-  /** The search, as far as the device can do it: unlike the server, it forgives no typo. */
-  matches(terms: SearchTerms, row: Rows[S]): boolean;
+  /** What a search with no signal looks through. Unlike the server, it forgives no typo. */
+  searchable(row: Rows[S]): Searchable;
   compare(a: Rows[S], b: Rows[S]): number;
 }
 

@@ -2,7 +2,7 @@ import type { EstimateQuery } from '../../../domain/estimates/estimate';
 import type { JobQuery } from '../../../domain/jobs/job';
 import { isOnEitherCrew } from '../../../domain/permissions';
 import { hasTripBetween } from '../../../domain/schedule/trips';
-import { foldText, matchesCustomer, matchesJob } from '../../../domain/search';
+import { foldName } from '../../../domain/search';
 import { listCustomers } from '../../services/customers';
 import { listEstimates } from '../../services/estimates';
 import { listJobs } from '../../services/jobs';
@@ -20,8 +20,8 @@ export const customerListing = (query: CustomerFilter): Listing<'customer'> => (
   query,
   getPage: (api, cursor) => listCustomers(api, { ...query, cursor }),
   admits: () => true,
-  matches: matchesCustomer,
-  compare: (a, b) => order(foldText(a.name), foldText(b.name)),
+  searchable: (customer) => customer,
+  compare: (a, b) => order(foldName(a.name), foldName(b.name)),
 });
 
 export const estimateListing = (query: EstimateFilter): Listing<'estimate'> => ({
@@ -30,7 +30,7 @@ export const estimateListing = (query: EstimateFilter): Listing<'estimate'> => (
   getPage: (api, cursor) => listEstimates(api, { ...query, cursor }),
   admits: ({ status, customerId }) =>
     fits(query.status, status) && fits(query.customerId, customerId),
-  matches: (terms, { customerName }) => matchesCustomer(terms, { name: customerName, phone: '' }),
+  searchable: ({ customerName, jobNumber }) => ({ name: customerName, jobNumber }),
   compare: (a, b) => order(b.createdAt, a.createdAt),
 });
 
@@ -43,6 +43,10 @@ export const jobListing = (query: JobFilter): Listing<'job'> => ({
     fits(query.customerId, job.customerId) &&
     hasTripBetween(query.mine ? job : { ...job, deliveryDate: null }, query.from, query.to) &&
     (!query.mine || isOnEitherCrew(userId, job)),
-  matches: matchesJob,
+  searchable: (job) => ({
+    name: job.customerName,
+    phone: job.customerPhone,
+    jobNumber: job.number,
+  }),
   compare: (a, b) => (order(a.date, b.date) || a.number - b.number) * (query.from ? 1 : -1),
 });
