@@ -19,6 +19,13 @@ export const problemTexts = {
   email: 'Enter an e-mail address, such as name@example.com.',
   passwordShort: 'Use {{min}} characters or more.',
   code: 'Enter the {{length}} digits from the e-mail.',
+  passwordCommon: 'That password is too common. A few unrelated words make a good one.',
+  passwordWrong: 'That is not your current password.',
+  alreadyOnTeam: 'This person is already on the team.',
+  lastAdmin: 'A company needs at least one active admin.',
+  inAnotherCompany: 'This address already belongs to a company.',
+  serverAddress: 'Enter an address, such as moves.example.com.',
+  httpsOnly: 'Outside your own network, the address must start with https://.',
   timeZone: 'Choose a time zone, such as America/Chicago.',
 
   phone: 'Enter a full phone number, such as (312) 555-0142.',
@@ -54,9 +61,15 @@ export function problem(code: ProblemCode, values: ProblemValues = {}): string {
   return PREFIX + JSON.stringify({ code, values });
 }
 
-/** Null for a message that is already worded, such as zod's own or one from the server. */
+const CODES_BY_TEXT = new Map<string, ProblemCode>(
+  Object.entries(problemTexts).map(([code, text]) => [text, code as ProblemCode]),
+);
+
+/** Also knows a problem by its English, as the server sends it. Null for any other message. */
 export function readProblem(message: string): Problem | null {
-  return message.startsWith(PREFIX) ? (JSON.parse(message.slice(PREFIX.length)) as Problem) : null;
+  if (message.startsWith(PREFIX)) return JSON.parse(message.slice(PREFIX.length)) as Problem;
+  const code = CODES_BY_TEXT.get(message);
+  return code ? { code, values: {} } : null;
 }
 
 export function problemInEnglish(message: string): string {

@@ -1,5 +1,6 @@
 import { OpenAPIHono } from '@hono/zod-openapi';
 import { compress } from 'hono/compress';
+import { aboutRoutes } from './about/routes';
 import { authRoutes } from './auth/routes';
 import { ChangeWatch } from './changes/ChangeWatch';
 import { changeRoutes } from './changes/routes';
@@ -47,6 +48,7 @@ export async function createServer(parts: Parts): Promise<Server> {
   app.notFound((c) => answerError(notFound('route'), c));
 
   for (const routes of [
+    aboutRoutes,
     authRoutes,
     changeRoutes(watch),
     companyRoutes,

@@ -30,6 +30,10 @@ export type Registration = z.infer<typeof registrationSchema>;
 export const mailedCodeSchema = z.object({ email: emailSchema, code: codeSchema });
 export type MailedCode = z.infer<typeof mailedCodeSchema>;
 
+/** With the password, only the caller's own registration of the address can be confirmed. */
+export const verificationSchema = mailedCodeSchema.extend({ password: passwordSchema.optional() });
+export type Verification = z.infer<typeof verificationSchema>;
+
 export const inviteSchema = z.object({ email: emailSchema, role: roleSchema });
 export type Invite = z.infer<typeof inviteSchema>;
 
@@ -40,3 +44,9 @@ export const forgotSchema = z.object({ email: emailSchema });
 
 export const resetSchema = mailedCodeSchema.extend({ password: newPasswordSchema });
 export type Reset = z.infer<typeof resetSchema>;
+
+export const passwordChangeSchema = z.object({
+  currentPassword: passwordSchema,
+  password: newPasswordSchema,
+});
+export type PasswordChange = z.infer<typeof passwordChangeSchema>;

@@ -39,6 +39,7 @@ export const signedInSchema = z.object({ token: z.string(), user: accountSchema 
 export type SignedIn = z.infer<typeof signedInSchema>;
 
 export const profileSchema = z.object({ name: nameSchema });
+export type ProfileChanges = Partial<z.infer<typeof profileSchema>>;
 
 export const teammateChangesSchema = profileSchema
   .extend({ role: roleSchema, active: z.boolean() })

@@ -53,7 +53,12 @@ export function RootStack() {
           <Screen name="Reset" component={ResetScreen} />
         </Group>
       )}
-      {status === 'noCompany' && <Screen name="CreateCompany" component={CreateCompanyScreen} />}
+      {status === 'noCompany' && (
+        <Group navigationKey={status}>
+          <Screen name="CreateCompany" component={CreateCompanyScreen} />
+          <Screen name="Join" component={JoinScreen} />
+        </Group>
+      )}
       {status === 'signedIn' && (
         <Group>
           <Screen name="Tabs" component={RoleTabs} />

@@ -66,3 +66,15 @@ const pageMark = z.object({ items: z.array(z.unknown()), nextCursor: z.string().
 
 export const getPage = <Item>(api: Api, url: string, params?: object) =>
   call<Page<Item>>(api, { url, params }, pageMark);
+
+const doneMark = z.object({ ok: z.literal(true) });
+
+/** A call whose reply says only that it was done. */
+export async function command(
+  api: Api,
+  method: 'POST' | 'DELETE',
+  url: string,
+  data?: object,
+): Promise<void> {
+  await call(api, { method, url, data }, doneMark);
+}

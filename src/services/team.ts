@@ -1,4 +1,10 @@
-import type { Teammate } from '../../domain/accounts/user';
-import { getPage, type Api } from './api';
+import type { Invite } from '../../domain/accounts/credentials';
+import type { Teammate, TeammateChanges } from '../../domain/accounts/user';
+import { call, command, echoOf, getPage, type Api } from './api';
 
 export const listTeam = async (api: Api) => (await getPage<Teammate>(api, '/users')).items;
+
+export const invite = (api: Api, data: Invite) => command(api, 'POST', '/users/invite', data);
+
+export const changeTeammate = (api: Api, id: string, data: TeammateChanges) =>
+  call<Teammate>(api, { method: 'PATCH', url: `/users/${id}`, data }, echoOf(id));

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
+import type { Login } from '../../domain/accounts/credentials';
 import {
   hasCompany,
   signedInSchema,
@@ -7,7 +8,7 @@ import {
   type SignedIn,
 } from '../../domain/accounts/user';
 import type { Api } from '../services/api';
-import { getMe, login, logout, type Credentials } from '../services/auth';
+import { getMe, login, logout } from '../services/auth';
 import type { Environment } from '../sync/environment';
 import { ifPossible, storing } from '../sync/failure';
 import { sameJson } from '../sync/memo';
@@ -101,7 +102,7 @@ export function createSession(env: Environment, server: Pick<Api, 'address' | 'a
   const actions = {
     adopt,
     adoptUser: (user: Account) => replaceUser(store.getState().api.token, user),
-    signIn: async (credentials: Credentials) => adopt(await login(server, credentials)),
+    signIn: async (credentials: Login) => adopt(await login(server, credentials)),
     async signOut(): Promise<void> {
       const { token } = store.getState().api;
       await inTurn(() => enter(undefined));

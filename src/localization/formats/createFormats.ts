@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import { readProblem } from '../../../domain/problems';
+import { failureOf, failureSchema } from '../../sync/failure';
 import { calendarFormats } from './calendarFormats';
 import { nameFormats } from './nameFormats';
 import { numberFormats } from './numberFormats';
@@ -20,7 +21,28 @@ export function createFormats(language: string, t: TFunction, timeZone: string) 
     return t(`problems.${found.code}`, { replace: Object.fromEntries(values) });
   }
 
-  return { ...numbers, ...calendarFormats(locale, t, timeZone), ...nameFormats(t), problem };
+  /** Words a stored Failure, or anything that a call rejects with. */
+  function failure(error: unknown): string {
+    const { code, message, fields } = failureSchema.safeParse(error).data ?? failureOf(error);
+    switch (code) {
+      case 'invalid_input':
+        return problem(Object.values(fields ?? {})[0] ?? message);
+      case 'invalid_file':
+      case 'invalid_state':
+      case 'too_large':
+        return problem(message);
+      default:
+        return t(`common.failures.${code}`);
+    }
+  }
+
+  return {
+    failure,
+    ...numbers,
+    ...calendarFormats(locale, t, timeZone),
+    ...nameFormats(t),
+    problem,
+  };
 }
 
 export type Formats = ReturnType<typeof createFormats>;

@@ -1,12 +1,22 @@
-import { useTranslation } from 'react-i18next';
-import { Screen } from '../../components/primitives/Screen';
-import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { ProfileSection } from '../../components/settings/profile/ProfileSection';
+import { sectionsFor } from '../../components/settings/sections';
+import { SettingsMenu } from '../../components/settings/SettingsMenu';
+import { SplitView } from '../../components/ui/SplitView';
+import { useLayout } from '../../hooks/useLayout';
+import { useUser } from '../../hooks/useSession';
+import type { TabScreenProps } from '../../navigation/routes';
 
-export function SettingsScreen() {
-  const { t } = useTranslation();
+/** A link to a section that the role may not open shows Settings without it. */
+export function SettingsScreen({ route }: TabScreenProps<'Settings'>) {
+  const { isWide } = useLayout();
+  const sections = sectionsFor(useUser());
+  const open = sections.find(({ key }) => key === route.params?.section);
+
   return (
-    <Screen
-      header={<ScreenHeader icon="settings-outline" title={t('navigation.routes.Settings')} />}
+    <SplitView
+      list={<SettingsMenu sections={sections} openKey={isWide ? (open?.key ?? 'profile') : null} />}
+      detail={open && <open.Section />}
+      invitation={<ProfileSection />}
     />
   );
 }

@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Teammate } from '../../../../domain/accounts/user';
+import { useTeam } from '../../../hooks/useCompany';
+import { useDisclosure } from '../../../hooks/useDisclosure';
+import { EmptyState } from '../../ui/states/EmptyState';
+import { LoadedSection, SectionPage } from '../SectionPage';
+import { InviteSheet } from './InviteSheet';
+import { PeopleCard } from './PeopleCard';
+import { TeammateSheet } from './TeammateSheet';
+
+const GROUPS = [
+  ['office', 'desktop-outline'],
+  ['crew', 'people-outline'],
+  ['deactivated', 'moon-outline'],
+] as const;
+
+function groupOf({ active, role }: Teammate) {
+  if (!active) return 'deactivated';
+  return role === 'crew' ? 'crew' : 'office';
+}
+
+export function TeamSection() {
+  const { t } = useTranslation();
+  const inviting = useDisclosure();
+  const [open, setOpen] = useState<Teammate | null>(null);
+  const title = t('settings.team.title');
+
+  return (
+    <LoadedSection title={title} record={useTeam()}>
+      {(team) => (
+        <SectionPage
+          title={title}
+          action={{
+            icon: 'person-add-outline',
+            label: t('settings.team.invite'),
+            onPress: inviting.open,
+          }}
+        >
+          {GROUPS.map(([group, icon]) => (
+            <PeopleCard
+              key={group}
+              icon={icon}
+              title={t(`settings.team.${group}`)}
+              people={team.filter((person) => groupOf(person) === group)}
+              onOpen={setOpen}
+            />
+          ))}
+          {team.length === 1 && (
+            <EmptyState
+              icon="people-outline"
+              title={t('settings.team.alone.title')}
+              message={t('settings.team.alone.message')}
+            />
+          )}
+          {inviting.isOpen && <InviteSheet onClose={inviting.close} />}
+          {open && <TeammateSheet person={open} onClose={() => setOpen(null)} />}
+        </SectionPage>
+      )}
+    </LoadedSection>
+  );
+}

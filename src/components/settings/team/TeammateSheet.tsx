@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { profileSchema, roleSchema, type Teammate } from '../../../../domain/accounts/user';
+import { useChangeTeammate } from '../../../hooks/useAdmin';
+import { useServerForm } from '../../../hooks/useServerForm';
+import { FormRadioGroup, FormTextField } from '../../ui/fields/FormFields';
+import { FormSheet } from '../../ui/overlays/FormSheet';
+import { StandingButton } from '../StandingButton';
+import { useRoleField } from './useRoleField';
+
+const formSchema = profileSchema.extend({ role: roleSchema });
+
+export function TeammateSheet({ person, onClose }: { person: Teammate; onClose(): void }) {
+  const { t } = useTranslation();
+  const { id, name, email, role, active, signsIn } = person;
+  const change = useChangeTeammate();
+  const roleField = useRoleField();
+  const form = useServerForm(formSchema, { name, role }, async (edited) => {
+    // Mending a name must not hand back a role that another admin has just taken away.
+    await change(id, edited.role === role ? { name: edited.name } : edited);
+    onClose();
+  });
+
+  return (
+    <FormSheet
+      icon="person-outline"
+      title={name}
+      caption={email ?? undefined}
+      form={form}
+      otherAction={
+        <StandingButton
+          active={active}
+          label={t(active ? 'settings.team.deactivate' : 'settings.team.reactivate')}
+          question={{
+            title: t('settings.team.deactivateTitle', { name }),
+            message: t('settings.team.deactivateMessage'),
+          }}
+          doneMessage={t(active ? 'settings.team.wasDeactivated' : 'settings.team.wasReactivated', {
+            name,
+          })}
+          onChange={(next) => change(id, { active: next })}
+          onDone={onClose}
+        />
+      }
+      onClose={onClose}
+    >
+      <FormTextField
+        control={form.control}
+        name="name"
+        label={t('settings.team.name')}
+        autoCapitalize="words"
+      />
+      {signsIn && <FormRadioGroup control={form.control} name="role" {...roleField} />}
+    </FormSheet>
+  );
+}

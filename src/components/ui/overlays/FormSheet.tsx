@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Submission } from '../../../hooks/useServerForm';
+import { Button } from '../Button';
+import { FailureNotice } from '../FailureNotice';
+import { Sheet, type SheetProps } from './Sheet';
+
+interface FormSheetProps extends Omit<SheetProps, 'header' | 'footer' | 'dirty'> {
+  form: Submission;
+  submitLabel?: string;
+  /** A second button, before the main one. */
+  otherAction?: ReactNode;
+}
+
+export function FormSheet({ form, submitLabel, otherAction, ...sheet }: FormSheetProps) {
+  const { t } = useTranslation();
+  return (
+    <Sheet
+      {...sheet}
+      dirty={form.dirty}
+      header={<FailureNotice failure={form.failure} />}
+      footer={
+        <>
+          {otherAction}
+          <Button
+            fill
+            label={submitLabel ?? t('common.actions.save')}
+            busy={form.busy}
+            onPress={form.submit}
+          />
+        </>
+      }
+    />
+  );
+}
