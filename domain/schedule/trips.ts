@@ -26,7 +26,7 @@ export interface DeliveryFields {
 /** As much of a job as the schedule needs. */
 export type Scheduled = Assignment &
   DeliveryFields &
-  Pick<JobSummary, 'id' | 'number' | 'status' | 'hours'>;
+  Pick<JobSummary, 'id' | 'number' | 'status' | 'hours' | 'deliveryArrivedAt'>;
 
 /** One outing of a truck and crew: a card on the board and in My Jobs. */
 export interface Trip<Job extends Scheduled = JobSummary> extends Assignment {
@@ -72,17 +72,30 @@ export function assignmentOf(job: Assignment & DeliveryFields, phase: Phase): As
 export const fieldsFor = (phase: Phase, assignment: Assignment): Assignment | DeliveryFields =>
   phase === 'pickup' ? asAssignment(assignment) : asDeliveryFields(assignment);
 
+/** Every field that places a job in the schedule. */
+export const scheduleFieldsOf = (job: Scheduled): Assignment & DeliveryFields => ({
+  ...asAssignment(job),
+  ...asDeliveryFields(job.deliveryDate === null ? null : assignmentOf(job, 'delivery')),
+});
+
+function deliveryStatus(job: Scheduled, delivery: Assignment): JobStatus {
+  if (!jobAllows(job.status, 'planDelivery')) return job.status;
+  return statusByAssignment({
+    ...delivery,
+    status: job.deliveryArrivedAt ? 'in_progress' : 'booked',
+  });
+}
+
 export function tripOf<Job extends Scheduled>(job: Job, phase: Phase): Trip<Job> {
   const assignment = assignmentOf(job, phase);
   const split = job.deliveryDate !== null;
-  const awaited = phase === 'delivery' && jobAllows(job.status, 'planDelivery');
   return {
     ...assignment,
     key: `${job.id}/${phase}`,
     job,
     phase,
     split,
-    status: awaited ? statusByAssignment({ ...assignment, status: 'booked' }) : job.status,
+    status: phase === 'delivery' ? deliveryStatus(job, assignment) : job.status,
     // The estimate covers loading and unloading alike.
     hours: split ? job.hours / 2 : job.hours,
   };
@@ -116,6 +129,9 @@ export const isUnassigned = (trip: Trip<Scheduled>): boolean => trip.status === 
 
 /** The crew has not begun it, so its day can still change. */
 export const isToCome = (trip: Trip<Scheduled>): boolean => jobAllows(trip.status, 'reschedule');
+
+/** Nothing about it can change any more. */
+export const isOver = (trip: Trip<Scheduled>): boolean => !jobAllows(trip.status, 'assign');
 
 /** The window has closed, or with no window the day has ended, and nobody has arrived. */
 export const isLate = (trip: Trip<Scheduled>, now: WallClock): boolean =>

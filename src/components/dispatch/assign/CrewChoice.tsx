@@ -1,0 +1,97 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LIMITS } from '../../../../domain/limits';
+import { crewOfTruck } from '../../../../domain/schedule/drop';
+import { isConflict } from '../../../../domain/schedule/Schedule';
+import { foldText } from '../../../../domain/search';
+import { Column } from '../../primitives/Flex';
+import { Button } from '../../ui/Button';
+import { Checkbox } from '../../ui/fields/ChoiceRow';
+import { SearchField } from '../../ui/fields/SearchField';
+import { Select } from '../../ui/fields/Select';
+import { GroupLabel } from '../../ui/GroupLabel';
+import { Notice } from '../../ui/Notice';
+import { Pill } from '../../ui/Pill';
+import { RowGroup } from '../../ui/RowGroup';
+import { useTripWords } from '../useTripWords';
+import type { TripChoiceProps } from './TruckChoice';
+
+const MOST_WITHOUT_SEARCH = 12;
+
+export function CrewChoice({ schedule, trip, onChange }: TripChoiceProps) {
+  const { t } = useTranslation();
+  const words = useTripWords();
+  const [query, setQuery] = useState('');
+  const { crewIds, leadId } = trip;
+  // The crew that it opened with comes first, and no row moves under the finger afterwards.
+  const [firstIds] = useState(crewIds);
+
+  const people = schedule.roster.team
+    .filter((person) => schedule.movers.includes(person) || crewIds.includes(person.id))
+    .sort((a, b) => Number(firstIds.includes(b.id)) - Number(firstIds.includes(a.id)));
+  const shown = people.filter(({ name }) => foldText(name).includes(foldText(query)));
+  const leads = people.filter(({ id, signsIn }) => signsIn && crewIds.includes(id));
+  const usual = crewOfTruck(schedule, trip);
+
+  function toggle(id: string, joins: boolean) {
+    const ids = joins ? [...crewIds, id] : crewIds.filter((other) => other !== id);
+    onChange({ crewIds: ids, leadId: schedule.leadAmong(ids, leadId) });
+  }
+
+  return (
+    <Column gap="sm">
+      <GroupLabel
+        title={t('dispatch.assign.crew')}
+        caption={t('dispatch.assign.crewCount', { have: crewIds.length, need: trip.job.crewSize })}
+      />
+      {usual && (
+        <Button
+          variant="quiet"
+          icon="people-outline"
+          label={t('dispatch.assign.useCrewOf', { truck: words.truck(trip.truckId) })}
+          onPress={() => onChange(usual)}
+        />
+      )}
+      {people.length > MOST_WITHOUT_SEARCH && (
+        <SearchField
+          label={t('dispatch.assign.findPerson')}
+          value={query}
+          onChangeText={setQuery}
+        />
+      )}
+      {shown.length === 0 ? (
+        <Notice tone="neutral" message={t('common.fields.noMatches')} />
+      ) : (
+        <RowGroup role="group" aria-label={t('dispatch.assign.crew')}>
+          {shown.map(({ id, name, signsIn }) => {
+            const warning = schedule.warningAbout(id, { ...trip, truckId: null, crewIds: [id] });
+            const free = t(`dispatch.assign.${signsIn ? 'free' : 'helperFree'}`);
+            const chosen = crewIds.includes(id);
+            return (
+              <Checkbox
+                key={id}
+                label={name}
+                caption={warning ? words.warning(warning).detail : free}
+                captionColor={warning && (isConflict(warning) ? 'danger' : 'warning')}
+                trailing={
+                  id === leadId && <Pill tone="info" label={t('dispatch.assign.leadTag')} />
+                }
+                value={chosen}
+                disabled={!chosen && crewIds.length >= LIMITS.crew}
+                onChange={(joins) => toggle(id, joins)}
+              />
+            );
+          })}
+        </RowGroup>
+      )}
+      {leads.length > 1 && (
+        <Select
+          label={t('dispatch.assign.lead')}
+          options={leads.map(({ id, name }) => ({ value: id, label: name }))}
+          value={leadId}
+          onChange={(id) => onChange({ leadId: id })}
+        />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { isConflict, type Schedule } from '../../../../domain/schedule/Schedule';
+import type { Assignment, Trip } from '../../../../domain/schedule/trips';
+import { useFormat } from '../../../context/FormatProvider';
+import { Column } from '../../primitives/Flex';
+import { Radio } from '../../ui/fields/ChoiceRow';
+import { GroupLabel } from '../../ui/GroupLabel';
+import { Notice } from '../../ui/Notice';
+import { RowGroup } from '../../ui/RowGroup';
+import { useTripWords } from '../useTripWords';
+
+export interface TripChoiceProps {
+  schedule: Schedule;
+  trip: Trip;
+  onChange: (changes: Partial<Assignment>) => void;
+}
+
+export function TruckChoice({ schedule, trip, onChange }: TripChoiceProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const words = useTripWords();
+  const trucks = schedule.roster.trucks.filter(({ id, active }) => active || id === trip.truckId);
+
+  return (
+    <Column gap="sm">
+      <GroupLabel title={t('dispatch.assign.truck')} />
+      {trucks.length === 0 ? (
+        <Notice tone="neutral" message={t('dispatch.board.noTrucks')} />
+      ) : (
+        <RowGroup role="radiogroup" aria-label={t('dispatch.assign.truck')}>
+          {trucks.map(({ id, name, capacityCuFt }) => {
+            const warning = schedule.warningAbout(id, { ...trip, truckId: id, crewIds: [] });
+            const free = t('dispatch.assign.truckFree', { capacity: format.cuFt(capacityCuFt) });
+            return (
+              <Radio
+                key={id}
+                icon="bus-outline"
+                label={name}
+                caption={warning ? words.warning(warning).detail : free}
+                captionColor={warning && (isConflict(warning) ? 'danger' : 'warning')}
+                value={id === trip.truckId}
+                onChange={() => onChange({ truckId: id })}
+              />
+            );
+          })}
+        </RowGroup>
+      )}
+    </Column>
+  );
+}
