@@ -1,7 +1,15 @@
 import { z } from 'zod';
 import { filter } from './values';
 
-export const RECORD_KINDS = ['customer', 'estimate', 'job', 'truck', 'user', 'company'] as const;
+export const RECORD_KINDS = [
+  'customer',
+  'estimate',
+  'job',
+  'truck',
+  'user',
+  'company',
+  'mail',
+] as const;
 export type RecordKind = (typeof RECORD_KINDS)[number];
 
 /** How long the server holds a poll that has nothing to report. */

@@ -1,6 +1,7 @@
 import { OpenAPIHono } from '@hono/zod-openapi';
 import { compress } from 'hono/compress';
 import { aboutRoutes } from './about/routes';
+import { auditRoutes } from './audit/routes';
 import { authRoutes } from './auth/routes';
 import { ChangeWatch } from './changes/ChangeWatch';
 import { changeRoutes } from './changes/routes';
@@ -16,6 +17,7 @@ import { jsonLimit } from './http/jsonLimit';
 import type { Listener } from './http/listen';
 import type { Env } from './http/router';
 import { jobRoutes } from './jobs/routes';
+import { mailRoutes } from './mail/routes';
 import { mediaRoutes } from './media/routes';
 import type { Parts } from './parts';
 import { scheduleRoutes } from './schedule/routes';
@@ -49,6 +51,7 @@ export async function createServer(parts: Parts): Promise<Server> {
 
   for (const routes of [
     aboutRoutes,
+    auditRoutes,
     authRoutes,
     changeRoutes(watch),
     companyRoutes,
@@ -59,6 +62,7 @@ export async function createServer(parts: Parts): Promise<Server> {
     healthRoutes,
     helperRoutes,
     jobRoutes,
+    mailRoutes,
     mediaRoutes,
     scheduleRoutes,
     timeOffRoutes,

@@ -1,3 +1,4 @@
+import type { AuditStore } from './audit/store';
 import type { ChallengeStore, SessionStore } from './auth/store';
 import type { ChangeStore } from './changes/store';
 import type { CompanyStore } from './companies/store';
@@ -16,6 +17,7 @@ import type { UserStore } from './users/store';
 import type { ReceiptStore } from './writes/store';
 
 export interface Stores {
+  audit: AuditStore;
   challenges: ChallengeStore;
   changes: ChangeStore;
   companies: CompanyStore;

@@ -34,6 +34,8 @@ function mayRead(user: User, change: Change): boolean {
       return can(user, 'readEstimates');
     case 'job':
       return canReadJob(user, change);
+    case 'mail':
+      return can(user, 'readAllJobs');
     case 'company':
     case 'truck':
     case 'user':

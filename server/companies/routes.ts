@@ -7,6 +7,7 @@ import {
 import { forSignedIn, forStaff } from '../http/guards';
 import { answers, creates, jsonBody, router, viewOf, write } from '../http/router';
 import { changeCompany } from './changeCompany';
+import { changeRates } from './changeRates';
 import { createCompany } from './createCompany';
 import { readCompany } from './readCompany';
 
@@ -68,8 +69,5 @@ companyRoutes.openapi(
     request: { body: jsonBody(ratesSchema.partial()) },
     responses: answers(ratesSchema),
   },
-  async (c) => {
-    const company = await write(c, (work) => changeCompany(work, c.req.valid('json')));
-    return c.json(ratesSchema.parse(company), 200);
-  },
+  async (c) => c.json(await write(c, (work) => changeRates(work, c.req.valid('json'))), 200),
 );

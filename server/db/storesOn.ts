@@ -1,3 +1,4 @@
+import { auditQueries } from '../audit/queries';
 import { challengeQueries, sessionQueries } from '../auth/queries';
 import { changeQueries } from '../changes/queries';
 import { companyQueries } from '../companies/queries';
@@ -18,6 +19,7 @@ import { receiptQueries } from '../writes/queries';
 import type { Db } from './drizzle';
 
 export const storesOn = (db: Db): Stores => ({
+  audit: auditQueries(db),
   challenges: challengeQueries(db),
   changes: changeQueries(db),
   companies: companyQueries(db),

@@ -7,6 +7,9 @@ export interface Letter {
   attachments?: { filename: string; content: Buffer }[];
 }
 
+/** The mail server will never take this recipient, so trying again is of no use. */
+export class AddressRefused extends Error {}
+
 export interface Mailer {
   /** Every try with the same `id` carries the same Message-ID. */
   send(mail: Letter & { id: string; to: string }): Promise<void>;

@@ -1,7 +1,7 @@
 import type { MailKind } from '../../domain/mail';
 import { codeLetter } from '../auth/codeLetter';
 import type { Parts } from '../parts';
-import type { Letter } from './Mailer';
+import { AddressRefused, type Letter } from './Mailer';
 import type { Mail } from './store';
 
 /** Null if there is no longer anything to say. */
@@ -9,19 +9,33 @@ type Writer = (parts: Parts, mail: Mail) => Promise<Letter | null>;
 
 const WRITERS: Record<MailKind, Writer> = {
   code: codeLetter,
+  invitation: codeLetter,
 };
 
 export async function sendMail(parts: Parts, id: string): Promise<void> {
-  const { mails } = parts.database.stores;
-  const mail = await mails.find(id);
-  if (!mail || mail.status === 'sent') return;
-  try {
-    const letter = await WRITERS[mail.kind](parts, mail);
-    if (!letter) return await mails.update(id, { status: 'dropped', sentAt: null });
-    await parts.mailer.send({ ...letter, id, to: mail.to });
-  } catch (error) {
-    await mails.update(id, { status: 'failing', sentAt: null });
+  const mail = await parts.database.stores.mails.find(id);
+  if (mail?.status !== 'queued' && mail?.status !== 'failing') return;
+  const status = await deliver(parts, mail).catch(async (error: unknown) => {
+    if (error instanceof AddressRefused) return 'refused' as const;
+    await report(parts, mail, 'failing');
     throw error;
-  }
-  await mails.update(id, { status: 'sent', sentAt: parts.clock().toISOString() });
+  });
+  await report(parts, mail, status);
+}
+
+async function deliver(parts: Parts, mail: Mail): Promise<Mail['status']> {
+  const letter = await WRITERS[mail.kind](parts, mail);
+  if (!letter) return 'dropped';
+  await parts.mailer.send({ ...letter, id: mail.id, to: mail.to });
+  return 'sent';
+}
+
+async function report({ database, clock }: Parts, mail: Mail, status: Mail['status']) {
+  const { id, companyId, kind } = mail;
+  if (status === mail.status) return;
+  await database.transaction(async ({ mails, changes }) => {
+    await mails.update(id, { status, sentAt: status === 'sent' ? clock().toISOString() : null });
+    if (companyId && kind !== 'code')
+      await changes.publish(companyId, [{ kind: 'mail', id: companyId }]);
+  });
 }

@@ -1,6 +1,17 @@
 import { createTransport } from 'nodemailer';
 import addressparser from 'nodemailer/lib/addressparser';
-import type { Mailer } from './Mailer';
+import { z } from 'zod';
+import { AddressRefused, type Mailer } from './Mailer';
+
+// 5.7.x and "relaying denied" blame our own set-up, which the operator can mend while the mail waits.
+const noSuchMailbox = z.object({
+  command: z.literal('RCPT TO'),
+  response: z.string().regex(/^55[013](?!.*(5\.7\.|relay|auth))/is),
+});
+
+function explain(error: unknown): never {
+  throw noSuchMailbox.safeParse(error).success ? new AddressRefused() : error;
+}
 
 export function smtpMailer(url: string, from: string): Mailer {
   const transport = createTransport(url);
@@ -8,12 +19,14 @@ export function smtpMailer(url: string, from: string): Mailer {
   const domain = address.slice(address.lastIndexOf('@'));
   return {
     async send({ id, to, fromName, ...letter }) {
-      await transport.sendMail({
-        ...letter,
-        from: { name: fromName, address },
-        to: { name: '', address: to },
-        messageId: `<${id}${domain}>`,
-      });
+      await transport
+        .sendMail({
+          ...letter,
+          from: { name: fromName, address },
+          to: { name: '', address: to },
+          messageId: `<${id}${domain}>`,
+        })
+        .catch(explain);
     },
   };
 }

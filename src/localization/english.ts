@@ -7,6 +7,7 @@ import { estimates } from './en/estimates';
 import { evidence } from './en/evidence';
 import { jobs } from './en/jobs';
 import { labels } from './en/labels';
+import { mail } from './en/mail';
 import { navigation } from './en/navigation';
 import { pickup } from './en/pickup';
 import { settings } from './en/settings';
@@ -24,6 +25,7 @@ export const english = {
   evidence,
   jobs,
   labels,
+  mail,
   navigation,
   pickup,
   problems,

@@ -4,6 +4,7 @@ import type { Parts } from '../../../server/parts';
 import type { Database, Stores } from '../../../server/stores';
 import { inProcessTasks } from '../inProcessTasks';
 import { challengeStore, sessionStore, userStore } from './accounts';
+import { auditStore } from './audit';
 import { companyStore, truckStore } from './companies';
 import { cubeSheetStore } from './cubeSheets';
 import { customerStore } from './customers';
@@ -25,6 +26,7 @@ export function openMemory(log: Logger): Pick<Parts, 'database' | 'tasks'> {
   const inTurn = pLimit(1);
 
   const storesOn = (tables: Tables, onCommit: (step: Step) => void): Stores => ({
+    audit: auditStore(tables),
     challenges: challengeStore(tables),
     changes: changeStore(tables, (id) => onCommit(() => listeners.forEach((tell) => tell(id)))),
     companies: companyStore(tables),

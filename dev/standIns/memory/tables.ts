@@ -4,6 +4,7 @@ import type { CubeSheet } from '../../../domain/cubeSheet/cubeSheet';
 import type { FiledEntry } from '../../../domain/field/entry';
 import type { ListedItem } from '../../../domain/jobs/item';
 import type { TimelineEvent } from '../../../domain/jobs/timeline';
+import type { AuditRow } from '../../../server/audit/store';
 import type { Challenge, Session } from '../../../server/auth/store';
 import type { Change } from '../../../server/changes/store';
 import type { CustomerRow } from '../../../server/customers/store';
@@ -17,6 +18,7 @@ import type { Receipt } from '../../../server/writes/store';
 import { Table } from './Table';
 
 export const emptyTables = () => ({
+  audit: new Table<AuditRow>(),
   challenges: new Table<Challenge>(),
   changes: new Table<Pick<Change, 'kind' | 'id' | 'counter'> & { companyId: string }>(),
   companies: new Table<Company>(),

@@ -26,6 +26,16 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "audit_log" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"company_id" uuid NOT NULL,
+	"at" timestamp with time zone NOT NULL,
+	"user_id" uuid NOT NULL,
+	"user_name" text NOT NULL,
+	"topic" text NOT NULL,
+	"event" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "companies" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"name" text NOT NULL,
@@ -250,6 +260,8 @@ CREATE TABLE "receipts" (
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_log" ADD CONSTRAINT "audit_log_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_log" ADD CONSTRAINT "audit_log_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trucks" ADD CONSTRAINT "trucks_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cube_sheets" ADD CONSTRAINT "cube_sheets_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entries" ADD CONSTRAINT "entries_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -281,6 +293,8 @@ ALTER TABLE "receipts" ADD CONSTRAINT "receipts_user_id_users_id_fk" FOREIGN KEY
 CREATE INDEX "challenges_by_email" ON "challenges" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_by_company" ON "users" USING btree ("company_id");--> statement-breakpoint
+CREATE INDEX "audit_by_company" ON "audit_log" USING btree ("company_id","id");--> statement-breakpoint
+CREATE INDEX "audit_by_topic" ON "audit_log" USING btree ("company_id","topic","id");--> statement-breakpoint
 CREATE INDEX "trucks_by_company" ON "trucks" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "media_by_job" ON "media" USING btree ("job_id");--> statement-breakpoint
 CREATE INDEX "jobs_by_date" ON "jobs" USING btree ("company_id","date","number");--> statement-breakpoint
@@ -290,6 +304,7 @@ CREATE INDEX "jobs_by_crew" ON "jobs" USING gin ("crew_ids");--> statement-break
 CREATE INDEX "jobs_by_delivery_date" ON "jobs" USING btree ("company_id","delivery_date");--> statement-breakpoint
 CREATE INDEX "jobs_by_delivery_crew" ON "jobs" USING gin ("delivery_crew_ids");--> statement-breakpoint
 CREATE INDEX "mails_by_subject" ON "mails" USING btree ("about_id");--> statement-breakpoint
+CREATE INDEX "mails_by_status" ON "mails" USING btree ("company_id","status");--> statement-breakpoint
 CREATE INDEX "customers_by_name" ON "customers" USING btree ("company_id","folded_name","id");--> statement-breakpoint
 CREATE INDEX "customers_by_email" ON "customers" USING btree ("company_id","email");--> statement-breakpoint
 CREATE INDEX "customers_name_search" ON "customers" USING gin ("folded_name" gin_trgm_ops) WITH (gin_pending_list_limit=512);--> statement-breakpoint

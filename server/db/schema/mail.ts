@@ -15,5 +15,8 @@ export const mails = pgTable(
     queuedAt: instant().notNull(),
     sentAt: instant(),
   },
-  (table) => [index('mails_by_subject').on(table.aboutId)],
+  (table) => [
+    index('mails_by_subject').on(table.aboutId),
+    index('mails_by_status').on(table.companyId, table.status),
+  ],
 );

@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import type { MailState } from '../../../domain/mail';
+import { useFormat } from '../../context/FormatProvider';
+import { Row } from '../primitives/Flex';
+import { Icon } from '../primitives/Icon';
+import { Caption } from '../primitives/Text';
+
+const LOOKS = {
+  queued: { name: 'time-outline', color: 'supporting' },
+  failing: { name: 'warning-outline', color: 'warning' },
+  refused: { name: 'alert-circle-outline', color: 'danger' },
+  sent: { name: 'checkmark-circle-outline', color: 'success' },
+  dropped: { name: 'remove-circle-outline', color: 'supporting' },
+} as const;
+
+export function MailLine({ mail: { to, status, queuedAt, sentAt } }: { mail: MailState }) {
+  const { t } = useTranslation();
+  const when = useFormat().timestamp(sentAt ?? queuedAt);
+  return (
+    <Row role="status" gap="xs" align="start">
+      <Icon size={16} {...LOOKS[status]} />
+      <Caption fill color={LOOKS[status].color}>
+        {t(`mail.${status}`, { to, when })}
+      </Caption>
+    </Row>
+  );
+}
