@@ -9,7 +9,7 @@ type Seen = [jobId: string, events: number][];
 
 const SEEN = 'seenJobs';
 const JOBS_REMEMBERED = 200;
-const OFFICE_EVENTS = ['edited', 'assigned', 'items_edited', 'cancelled', 'reviewed'];
+const OFFICE_EVENTS = ['edited', 'assigned', 'items_edited', 'noted', 'cancelled', 'reviewed'];
 
 const putOnCrew = (event: TimelineEvent, userId: string): boolean =>
   'changes' in event &&

@@ -34,6 +34,7 @@ export const common = {
     delivered: 'Delivered',
     cancelled: 'Cancelled',
   },
+  moveTypes: { local: 'Local', intrastate: 'Intrastate', interstate: 'Interstate' },
   roles: {
     admin: 'Admin',
     sales: 'Sales',

@@ -27,6 +27,11 @@ export function calendarFormats(locale: string, t: TFunction, timeZone: string) 
   const shortDate = withYearUnlessCurrent(monthAndDay);
   const date = withYearUnlessCurrent({ weekday: 'short', ...monthAndDay });
 
+  function nearbyName(day: string) {
+    const nearby = NEARBY_DAYS[daysBetween(today(), day) + 1];
+    return nearby && t(`common.calendar.${nearby}`);
+  }
+
   const halfOfDay = (at: string) => t(`common.calendar.${hourOf(at) < 12 ? 'am' : 'pm'}`);
   const time = (at: string) => `${dial(at)} ${halfOfDay(at)}`;
 
@@ -40,10 +45,9 @@ export function calendarFormats(locale: string, t: TFunction, timeZone: string) 
     /** Thu */
     weekday: dateIn({ weekday: 'short' }),
     /** Yesterday, Today, Tomorrow, or else the date. */
-    day(day: string): string {
-      const nearby = NEARBY_DAYS[daysBetween(today(), day) + 1];
-      return nearby ? t(`common.calendar.${nearby}`) : date(day);
-    },
+    day: (day: string) => nearbyName(day) ?? date(day),
+    /** Today · Thu, May 13 */
+    dayAndDate: (day: string) => [nearbyName(day), date(day)].filter(Boolean).join(' · '),
     /** May 13 – May 15 */
     dateRange: (from: string, to: string) =>
       from === to ? shortDate(from) : `${shortDate(from)} – ${shortDate(to)}`,

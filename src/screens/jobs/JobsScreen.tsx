@@ -1,12 +1,22 @@
-import { useTranslation } from 'react-i18next';
-import { Screen } from '../../components/primitives/Screen';
-import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { ChooseAJob } from '../../components/jobs/detail/ChooseAJob';
+import { JobDetail } from '../../components/jobs/detail/JobDetail';
+import { JobList } from '../../components/jobs/list/JobList';
+import { SplitView } from '../../components/ui/SplitView';
+import type { TabScreenProps } from '../../navigation/routes';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
 
-export function JobsScreen() {
-  const { t } = useTranslation();
+export function JobsScreen({ route }: TabScreenProps<'Jobs'>) {
+  const { openTab, goBack } = useAppNavigation();
+  const selectedId = route.params?.jobId;
   return (
-    <Screen
-      header={<ScreenHeader icon="briefcase-outline" title={t('navigation.routes.Jobs')} />}
+    <SplitView
+      list={<JobList selectedId={selectedId} onOpen={(jobId) => openTab('Jobs', { jobId })} />}
+      detail={
+        selectedId && (
+          <JobDetail key={selectedId} jobId={selectedId} onBack={() => goBack('Jobs')} />
+        )
+      }
+      invitation={<ChooseAJob />}
     />
   );
 }

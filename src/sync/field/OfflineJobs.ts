@@ -6,6 +6,7 @@ import { can, canWorkJob } from '../../../domain/permissions';
 import { hasTripBetween } from '../../../domain/schedule/trips';
 import { timestamp, type Clock } from '../environment';
 import { ifPossible } from '../failure';
+import { sameJson } from '../memo';
 import type { Outbox } from '../outbox/Outbox';
 import type { Uploads } from '../outbox/Uploads';
 import { jobListing } from '../reads/listings';
@@ -14,13 +15,12 @@ import { cacheKey, type ReadCache } from '../reads/ReadCache';
 import type { Read, Reads } from '../reads/Reads';
 import { recordRead } from '../reads/recordRead';
 import { companyRead, cubeSheetRead, teamRead, trucksRead } from '../reads/values';
-import { sameJson } from '../memo';
 import { oneAtATime } from '../storage/oneAtATime';
 import type { Shelf } from '../storage/Shelf';
 import type { Views } from '../Views';
 import type { JobCopy } from './jobCopy';
 
-const DAYS_BACK = 7;
+export const DAYS_BACK = 7;
 const TIDY_AFTER_MS = 20_000;
 const SHARED_READS = [companyRead, cubeSheetRead, teamRead, trucksRead];
 

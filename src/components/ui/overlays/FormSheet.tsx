@@ -8,11 +8,18 @@ import { Sheet, type SheetProps } from './Sheet';
 interface FormSheetProps extends Omit<SheetProps, 'header' | 'footer' | 'dirty'> {
   form: Submission;
   submitLabel?: string;
+  destructive?: boolean;
   /** A second button, before the main one. */
   otherAction?: ReactNode;
 }
 
-export function FormSheet({ form, submitLabel, otherAction, ...sheet }: FormSheetProps) {
+export function FormSheet({
+  form,
+  submitLabel,
+  destructive,
+  otherAction,
+  ...sheet
+}: FormSheetProps) {
   const { t } = useTranslation();
   return (
     <Sheet
@@ -24,6 +31,7 @@ export function FormSheet({ form, submitLabel, otherAction, ...sheet }: FormShee
           {otherAction}
           <Button
             fill
+            variant={destructive ? 'danger' : 'primary'}
             label={submitLabel ?? t('common.actions.save')}
             busy={form.busy}
             onPress={form.submit}

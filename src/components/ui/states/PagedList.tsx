@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useState, type ComponentType, type ReactElement } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { space, type Space } from '../../../constants/tokens';
@@ -18,6 +18,8 @@ interface PagedListProps<Item> extends Pick<FlashListProps<Item>, 'getItemType'>
   /** The shape of one row while the list loads. */
   Bones?: ComponentType;
   gap?: Space;
+  /** The list starts again from the top when this changes, as it should for a new filter. */
+  resetKey?: string;
 }
 
 const SKELETON_ROWS = 5;
@@ -29,12 +31,16 @@ export function PagedList<Item extends { id: string }>({
   header,
   Bones = CardBones,
   gap = 'md',
+  resetKey,
   getItemType,
 }: PagedListProps<Item>) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [refreshing, setRefreshing] = useState(false);
   const spaced = { gap: space[gap], paddingBottom: space[gap] };
+
+  const rows = useRef<FlashListRef<Item>>(null);
+  useEffect(() => rows.current?.scrollToOffset({ offset: 0, animated: false }), [resetKey]);
 
   function pullToRefresh() {
     setRefreshing(true);
@@ -55,6 +61,7 @@ export function PagedList<Item extends { id: string }>({
 
   return (
     <FlashList
+      ref={rows}
       data={list.items}
       keyExtractor={(item) => item.id}
       getItemType={getItemType}

@@ -1,0 +1,27 @@
+import type { Trip } from '../schedule/trips';
+import { jobAllows } from './states';
+
+export interface Agenda {
+  today: Trip[];
+  upcoming: Trip[];
+}
+
+/** Its crew has nothing left to do. A pickup with a separate delivery ends once it is loaded. */
+export const isOver = ({ status, split }: Trip): boolean =>
+  !jobAllows(status, split ? 'assign' : 'planDelivery');
+
+/** A crew member's trips. Today also holds what is left open from earlier days. */
+export function agendaOf(trips: readonly Trip[], today: string): Agenda {
+  function urgency(trip: Trip): number {
+    if (isOver(trip)) return 3;
+    if (trip.status === 'in_progress') return 0;
+    return trip.date === today ? 1 : 2;
+  }
+  const isLeftOpen = (trip: Trip) => trip.date < today && (!isOver(trip) || trip.job.needsReview);
+  return {
+    today: trips
+      .filter((trip) => trip.date === today || isLeftOpen(trip))
+      .sort((a, b) => urgency(a) - urgency(b)),
+    upcoming: trips.filter(({ date }) => date > today),
+  };
+}

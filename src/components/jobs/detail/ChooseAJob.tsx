@@ -1,0 +1,14 @@
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../ui/states/EmptyState';
+
+export function ChooseAJob() {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="reader-outline"
+      tone="neutral"
+      title={t('jobs.choose.title')}
+      message={t('jobs.choose.message')}
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { tripsOf } from '../../../../domain/schedule/trips';
+import { useJob } from '../../../hooks/useJobs';
+import { useLayout } from '../../../hooks/useLayout';
+import { Columns } from '../../primitives/Columns';
+import { Column } from '../../primitives/Flex';
+import { Screen } from '../../primitives/Screen';
+import { ScreenHeader } from '../../ui/ScreenHeader';
+import { RecordView } from '../../ui/states/RecordView';
+import { InventoryCard } from '../inventory/InventoryCard';
+import { TimelineCard } from '../timeline/TimelineCard';
+import { CrewCard } from './CrewCard';
+import { CustomerCard } from './CustomerCard';
+import { JobActions } from './JobActions';
+import { JobHeaderCard } from './JobHeaderCard';
+import { JobNotices } from './JobNotices';
+import { NotesCard } from './NotesCard';
+import { RouteCard } from './RouteCard';
+
+interface JobDetailProps {
+  jobId: string;
+  /** Pins Start Pickup or Start Delivery under the job, for someone on its crew. */
+  offersFieldWork?: boolean;
+  onBack: () => void;
+}
+
+export function JobDetail({ jobId, onBack }: JobDetailProps) {
+  const { t } = useTranslation();
+  const { isWide } = useLayout();
+  const record = useJob(jobId);
+  const title = record.data
+    ? t('jobs.detail.title', { number: record.data.number })
+    : t('jobs.detail.untitled');
+  const header = !isWide && <ScreenHeader title={title} onBack={onBack} />;
+
+  return (
+    <RecordView record={record} waitingHeader={header}>
+      {(job) => (
+        <Screen header={header}>
+          <JobHeaderCard job={job} />
+          <JobNotices job={job} />
+          <JobActions job={job} />
+          <Columns>
+            <Column gap="md">
+              <RouteCard job={job} />
+              {tripsOf(job).map((trip) => (
+                <CrewCard key={trip.key} trip={trip} />
+              ))}
+              <InventoryCard job={job} />
+              <CustomerCard job={job} />
+            </Column>
+            <Column gap="md">
+              <NotesCard job={job} />
+              <TimelineCard job={job} />
+            </Column>
+          </Columns>
+        </Screen>
+      )}
+    </RecordView>
+  );
+}

@@ -1,0 +1,6 @@
+import type { Job } from '../../../../domain/jobs/job';
+
+export interface JobSheetProps {
+  job: Job;
+  onClose: () => void;
+}

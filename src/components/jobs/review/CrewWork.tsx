@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import type { FiledEntry } from '../../../../domain/field/entry';
+import { groupBy } from '../../../../domain/groupBy';
+import type { Job } from '../../../../domain/jobs/job';
+import { useFormat } from '../../../context/FormatProvider';
+import { useNames } from '../../../hooks/useNames';
+import { Column, Row } from '../../primitives/Flex';
+import { Caption, Text } from '../../primitives/Text';
+import { Avatar } from '../../ui/Avatar';
+import { Inset } from '../../ui/Inset';
+
+const NAMES_SHOWN = 3;
+
+const itemIdOf = (entry: FiledEntry) => ('itemId' in entry ? entry.itemId : null);
+
+/** An item that was scanned twice counts once; each picture counts. */
+const countOf = (entries: readonly FiledEntry[]) =>
+  new Set(entries.map((entry) => ('mediaId' in entry ? entry.mediaId : itemIdOf(entry)))).size;
+
+/** Entries summed up person by person: one line for each kind of thing that they did. */
+export function CrewWork({ job, entries }: { job: Job; entries: readonly FiledEntry[] }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const names = useNames();
+  const itemNames = new Map([...job.items, ...job.removedItems].map(({ id, name }) => [id, name]));
+  const subjectOf = (entry: FiledEntry) =>
+    ('name' in entry ? entry.name : itemNames.get(itemIdOf(entry) ?? '')) || [];
+
+  function line([type, alike]: [FiledEntry['type'], FiledEntry[]]) {
+    const subjects = [...new Set(alike.flatMap(subjectOf))];
+    return (
+      <Text key={type}>
+        {t(`jobs.review.did.${type}`, { count: countOf(alike) })}
+        {subjects.length > 0 && <Caption>{` · ${format.list(subjects, NAMES_SHOWN)}`}</Caption>}
+      </Text>
+    );
+  }
+
+  return [...groupBy(entries, ({ userId }) => userId)].map(([userId, own]) => {
+    const times = [...own.slice(0, 1), ...own.slice(-1)].map(({ at }) => format.timestamp(at));
+    return (
+      <Inset key={userId}>
+        <Row wrap gap="sm">
+          <Avatar name={names.person(userId)} size={28} />
+          <Text weight="bold">{names.person(userId)}</Text>
+          <Caption tabular>{[...new Set(times)].join(' – ')}</Caption>
+        </Row>
+        {[...groupBy(own, ({ phase }) => phase)].map(([phase, atOneEnd]) => (
+          <Column key={phase} gap="xs">
+            <Caption weight="bold">{t(`jobs.review.at.${phase}`)}</Caption>
+            {[...groupBy(atOneEnd, ({ type }) => type)].map(line)}
+          </Column>
+        ))}
+      </Inset>
+    );
+  });
+}
