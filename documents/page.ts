@@ -1,4 +1,4 @@
-import type { Letterhead } from '../domain/paperwork/snapshot';
+import { letterheadLines, type Letterhead } from '../domain/paperwork/snapshot';
 import { html, type Html } from './html';
 import { pageStyle } from './pageStyle';
 
@@ -18,44 +18,39 @@ interface Page {
 /** Text as someone typed it, with its line breaks. */
 export const typed = (text: string): Html => html`<span class="typed">${text}</span>`;
 
-/** Labelled values, three across. A `note` stands small under its value. */
-export const facts = (list: readonly { label: string; value: string; note?: string }[]): Html =>
+interface Fact {
+  label: string;
+  value: string;
+  strong?: boolean;
+  /** Stands small under the value. */
+  note?: string;
+}
+
+/** Labelled values, three across. */
+export const facts = (list: readonly Fact[]): Html =>
   html`<dl class="facts">
     ${list.map(
-      ({ label, value, note }) =>
+      ({ label, value, strong, note }) =>
         html`<div>
           <dt>${label}</dt>
-          <dd>${typed(value)}</dd>
-          ${
-            note &&
-            html`<dd>
-              <small><em>${note}</em></small>
-            </dd>`
-          }
+          <dd>${strong ? html`<strong>${value}</strong>` : typed(value)}</dd>
+          ${note && html`<dd class="note">${note}</dd>`}
         </div>`,
     )}
   </dl>`;
 
-function smallLine(...parts: (string | false)[]): Html | false {
-  const given = parts.filter(Boolean);
-  return given.length > 0 && html`<p><small>${given.join(' · ')}</small></p>`;
-}
-
-function letterhead({ company, title, subtitle }: Page): Html {
-  const { logo, name, legalName, address, phone, usdotNumber, stateNumber } = company;
-  return html`<header class="letterhead">
-    ${logo && html`<img src="${logo}" alt="" />`}
+export const letterhead = ({ company, title, subtitle }: Omit<Page, 'body'>): Html =>
+  html`<header class="letterhead">
+    ${company.logo && html`<img src="${company.logo}" alt="" />`}
     <div class="carrier">
-      <p><strong>${name}</strong></p>
-      ${smallLine(legalName !== name && legalName, address)}
-      ${smallLine(phone, usdotNumber && `USDOT ${usdotNumber}`, stateNumber && `State no. ${stateNumber}`)}
+      <p><strong>${company.name}</strong></p>
+      ${letterheadLines(company).map((line) => html`<p><small>${line}</small></p>`)}
     </div>
     <div class="subject">
       <h1>${title}</h1>
       <p>${subtitle}</p>
     </div>
   </header>`;
-}
 
 /** A whole document on US Letter: the letterhead, the body and numbered pages. */
 export function page(parts: Page): string {

@@ -91,6 +91,14 @@ const SHARED = html`<style>
     grid-template-columns: repeat(3, minmax(0, 1fr));
     gap: 5pt 14pt;
   }
+  .facts strong {
+    font-size: 12pt;
+  }
+  .facts .note {
+    color: #92400e;
+    font-size: 7.5pt;
+    font-style: italic;
+  }
   .letterhead {
     display: flex;
     gap: 12pt;

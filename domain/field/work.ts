@@ -70,7 +70,7 @@ export function handlingOf(item: Item, phase: Phase): Handling {
 }
 
 /** A delivery is of what was loaded, and of anything that came off the truck all the same. */
-const isPartOf = (phase: Phase, item: Item): boolean =>
+export const isPartOf = (phase: Phase, item: Item): boolean =>
   phase === 'pickup' || item.scanned || item.delivery !== null;
 
 export const workOf = (job: WorkedJob, phase: Phase): FieldWork => ({

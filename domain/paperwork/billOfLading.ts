@@ -2,7 +2,8 @@ import { ceilingAtDelivery, formulaInWords } from './charges';
 import { CHECKED, conditionInCodes, itemList, LEGEND } from './inventory';
 import { appliesTo, prefilledLading, type LadingField } from './ladingForm';
 import { printed } from './printed';
-import { writeSnapshot, type Part, type Stated } from './snapshot';
+import { DOCUMENT_TITLES } from './signedDocument';
+import { passage, section, writeSnapshot, type Part, type Stated } from './snapshot';
 import type { Sources } from './sources';
 import { valuationInWords, valuationOf } from './valuation';
 
@@ -26,11 +27,6 @@ function formParts(sources: Sources): Part[] {
     return { label, value: value || whenBlank, ...(value !== was && { was }) };
   }
   const ifGiven = (name: LadingField, label: string) => !!formFields[name] && field(name, label);
-  const section = (title: string, ...fields: (Stated | false)[]): Part => ({
-    type: 'fields',
-    title,
-    fields: fields.filter((each) => each !== false),
-  });
 
   return [
     section(
@@ -92,22 +88,21 @@ function formParts(sources: Sources): Part[] {
 /** The bill of lading with its inventory, as the text that both sides sign at pickup. */
 export function billOfLading(sources: Sources): string {
   const { job, company } = sources;
-  const text = (title: string, words = ''): Part => ({ type: 'text', title, text: words });
   const loaded = job.items.filter((item) => item.scanned);
   const left = job.items.filter((item) => !item.scanned);
 
   return writeSnapshot(company, {
-    title: 'Bill of lading',
+    title: DOCUMENT_TITLES.pickup,
     jobNumber: job.number,
     parts: [
       ...formParts(sources),
-      text('Valuation statement', company.valuationStatement), // 12
-      text(
+      passage('Valuation statement', company.valuationStatement), // 12
+      passage(
         'Attachments', // 15 and 17
         'The estimate and the inventory are attachments to this bill of lading. ' +
           'The services in the estimate are incorporated into it.',
       ),
-      text('Terms', company.terms),
+      passage('Terms', company.terms),
       itemList('Inventory', loaded, {
         Loaded: ({ scanMethod }) => CHECKED[scanMethod ?? 'manual'],
         'Condition at pickup': ({ condition }) => conditionInCodes(condition),
@@ -116,7 +111,7 @@ export function billOfLading(sources: Sources): string {
         Reason: (item) => item.notPickedUpReason ?? 'Not scanned',
       }),
       LEGEND,
-      text('Customer’s disagreement', job.pickup.formFields.customerRemarks),
+      passage('Customer’s disagreement', job.pickup.formFields.customerRemarks),
     ],
     statement: STATEMENT,
   });

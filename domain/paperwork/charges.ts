@@ -1,3 +1,4 @@
+import { priceOf } from '../estimates/price';
 import type { Job, Quote } from '../jobs/job';
 import { toCents, toDollars } from '../money';
 import { typedNumber } from '../typedNumber';
@@ -18,6 +19,19 @@ export const agreedTotal = ({ quote, pickup }: Priced): number =>
  */
 export const ceilingAtDelivery = (job: Priced): number =>
   toDollars(Math.floor((toCents(agreedTotal(job)) * (job.quote.binding ? 100 : 110)) / 100));
+
+export interface Charges {
+  total: number;
+  /** The most that may be asked at the door. Null unless the move is interstate. */
+  atTheDoor: number | null;
+}
+
+/** The estimate's formula on the hours worked. A binding estimate keeps its price. */
+export function chargesFor(job: Priced & Pick<Job, 'moveType'>, hours: number): Charges {
+  const total = job.quote.binding ? agreedTotal(job) : priceOf({ ...job.quote, hours }).total;
+  const isCapped = job.moveType === 'interstate';
+  return { total, atTheDoor: isCapped ? Math.min(total, ceilingAtDelivery(job)) : null };
+}
 
 /** "4 hours at $150.00 an hour, plus $50.00 in fees, less 10%" */
 export const formulaInWords = ({ hours, hourlyRate, flatFees, discountPct }: Quote): string =>

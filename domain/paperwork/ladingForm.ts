@@ -38,6 +38,7 @@ export const ladingFormSchema = z.object({
   paymentTerms: noteSchema,
   declaredValue: blankOr(typedDollars.transform(printed.money)),
   thirdPartyInsurance: noteSchema,
+  customerRemarks: noteSchema,
 });
 export type LadingForm = z.infer<typeof ladingFormSchema>;
 export type LadingField = keyof LadingForm;
@@ -64,7 +65,7 @@ export function prefilledLading({ job, company, team, trucks }: Sources): Lading
     origin: job.origin,
     dest: job.dest,
     agreedPickup: printed.date(job.date) + window,
-    agreedDelivery: printed.date(job.date),
+    agreedDelivery: printed.date(job.deliveryDate ?? job.date),
     actualPickup: arrivedAt ? printed.date(wallClock(arrivedAt, company.timeZone).date) : '',
     guaranteedService: '',
     specialServices: '',
@@ -79,5 +80,6 @@ export function prefilledLading({ job, company, team, trucks }: Sources): Lading
     paymentTerms: '',
     declaredValue: '',
     thirdPartyInsurance: '',
+    customerRemarks: '',
   };
 }

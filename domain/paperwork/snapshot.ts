@@ -19,6 +19,7 @@ const statedSchema = z.object({
   value: z.string(),
   /** The pre-filled value, if it was changed on site. */
   was: z.string().optional(),
+  strong: z.boolean().optional(),
 });
 export type Stated = z.infer<typeof statedSchema>;
 
@@ -53,6 +54,14 @@ const snapshotSchema = z.object({
 });
 export type Snapshot = z.infer<typeof snapshotSchema>;
 
+export const section = (title: string, ...fields: (Stated | false)[]): Part => ({
+  type: 'fields',
+  title,
+  fields: fields.filter((each) => each !== false),
+});
+
+export const passage = (title: string, text = ''): Part => ({ type: 'text', title, text });
+
 const CONSENT = 'I agree to sign this document electronically and to get my copy electronically.';
 
 type Contents = Pick<Snapshot, 'title' | 'jobNumber' | 'parts' | 'statement'>;
@@ -79,3 +88,22 @@ export function readSnapshot(text: string): Snapshot | null {
     return null;
   }
 }
+
+/** How a document marks a value that is not the pre-filled one. */
+export function editNote({ was }: Stated): string | undefined {
+  if (was === undefined) return undefined;
+  return was === '' ? 'Entered on site' : `Edited on site. Was: ${was}`;
+}
+
+/** What stands under the company's name. */
+export const letterheadLines = (company: Letterhead): string[] =>
+  [
+    [company.legalName !== company.name && company.legalName, company.address],
+    [
+      company.phone,
+      company.usdotNumber && `USDOT ${company.usdotNumber}`,
+      company.stateNumber && `State no. ${company.stateNumber}`,
+    ],
+  ]
+    .map((parts) => parts.filter(Boolean).join(' · '))
+    .filter(Boolean);

@@ -53,6 +53,8 @@ export function calendarFormats(locale: string, t: TFunction, timeZone: string) 
       from === to ? shortDate(from) : `${shortDate(from)} – ${shortDate(to)}`,
     /** 8:00 AM */
     time,
+    /** 8:06 AM, whatever the day */
+    timeOf: (instant: Instant) => time(wallClock(instant, timeZone).time),
     /** 8 AM */
     hour: (at: string) => `${dialHour(at)} ${halfOfDay(at)}`,
     /** 8:00 – 11:30 AM, or 8:00 AM – 12:00 PM */

@@ -1,0 +1,113 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  ID_RETENTION_DAYS,
+  ID_SIDES,
+  idImageOf,
+  type IdSide,
+} from '../../../domain/paperwork/idImages';
+import { nameOnLicence } from '../../../domain/paperwork/licence';
+import { shortTextSchema } from '../../../domain/values';
+import { useDevice } from '../../context/DeviceProvider';
+import type { Picture } from '../../device/Device';
+import { useEvidence } from '../../hooks/useEvidence';
+import { useSelfSavingForm } from '../../hooks/useSelfSavingForm';
+import { StillCamera } from '../camera/StillCamera';
+import { Columns } from '../primitives/Columns';
+import { Row } from '../primitives/Flex';
+import { Icon } from '../primitives/Icon';
+import { Caption } from '../primitives/Text';
+import { Notice } from '../ui/Notice';
+import { SectionCard } from '../ui/SectionCard';
+import { IdSlot } from './id/IdSlot';
+import { SelfSavingField } from './SelfSavingField';
+import type { StepProps } from '../pickup/StepProps';
+import { ScrollArea } from '../primitives/ScrollArea';
+
+export function IdStep({ job, phase }: StepProps) {
+  const { t } = useTranslation();
+  const { pictures } = useDevice();
+  const { record, keep } = useEvidence(job.id, phase);
+  const [shooting, setShooting] = useState<IdSide>();
+  const [offered, setOffered] = useState<string | null>(null);
+  const { idName } = job[phase];
+  const form = useSelfSavingForm({
+    draftKey: `idName.${job.id}`,
+    rules: { idName: shortTextSchema },
+    saved: useMemo(() => ({ idName }), [idName]),
+    save: ({ idName: name = '' }) => record({ type: 'id_name', name }),
+  });
+
+  function offerName(barcode: string | null) {
+    const name = barcode && nameOnLicence(barcode);
+    if (name) setOffered(name);
+  }
+
+  async function keepSide(side: IdSide, picture: Picture) {
+    // The name is a convenience: a barcode that cannot be read must not cost the photo.
+    if (side === 'back')
+      offerName(await pictures.readLicenceBarcode(picture.uri).catch(() => null));
+    return keep(picture, (mediaId) => ({ type: 'id_image', side, mediaId }));
+  }
+
+  async function shoot(side: IdSide, picture: Picture) {
+    if (!(await keepSide(side, picture))) return;
+    const next = side === 'front' && !idImageOf(job, 'back') ? 'back' : undefined;
+    setShooting((open) => open && next);
+  }
+
+  return (
+    <ScrollArea>
+      <SectionCard
+        icon="id-card-outline"
+        title={t('evidence.id.title')}
+        caption={t('evidence.id.help')}
+      >
+        <Columns gap="lg">
+          {ID_SIDES.map((side) => (
+            <IdSlot
+              key={side}
+              side={side}
+              image={idImageOf(job, side)}
+              onCamera={() => setShooting(side)}
+              onPicture={(picture) => keepSide(side, picture)}
+            />
+          ))}
+        </Columns>
+        {offered && offered !== idName && (
+          <Notice
+            icon="barcode-outline"
+            message={t('evidence.id.offer', { name: offered })}
+            action={{
+              label: t('evidence.id.useName'),
+              onPress: () => void form.put('idName', offered),
+            }}
+          />
+        )}
+        <SelfSavingField
+          form={form}
+          name="idName"
+          label={t('evidence.id.name')}
+          hint={t('evidence.id.nameHint', { name: job.customerName })}
+          autoCapitalize="words"
+          autoCorrect={false}
+          enterKeyHint="done"
+        />
+      </SectionCard>
+      <Row gap="sm" align="start">
+        <Icon name="lock-closed-outline" size={16} />
+        <Caption fill>{t('evidence.id.privacy', { days: ID_RETENTION_DAYS })}</Caption>
+      </Row>
+      {shooting && (
+        <StillCamera
+          forCard
+          title={t(`evidence.id.${shooting}.title`)}
+          caption={t(`evidence.id.${shooting}.aim`)}
+          onLicenceBarcode={shooting === 'back' ? offerName : undefined}
+          onPicture={(picture) => shoot(shooting, picture)}
+          onClose={() => setShooting(undefined)}
+        />
+      )}
+    </ScrollArea>
+  );
+}

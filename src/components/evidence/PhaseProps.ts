@@ -1,0 +1,3 @@
+import type { StepProps } from '../pickup/StepProps';
+
+export type PhaseProps = Pick<StepProps, 'job' | 'phase'>;

@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import type { Job } from '../../../../domain/jobs/job';
+import { valuationOf, VALUATIONS } from '../../../../domain/paperwork/valuation';
+import { useCompany } from '../../../hooks/useCompany';
+import { useEvidence } from '../../../hooks/useEvidence';
+import { RadioGroup } from '../../ui/fields/RadioGroup';
+
+/** Nothing is chosen for the customer. The company's own statement stands under the choice. */
+export function ValuationChoice({ job }: { job: Job }) {
+  const { t } = useTranslation();
+  const { record } = useEvidence(job.id, 'pickup');
+  return (
+    <RadioGroup
+      label={t('evidence.valuation.title')}
+      hint={useCompany().data?.valuationStatement}
+      options={VALUATIONS.map((value) => ({
+        value,
+        label: t(`evidence.valuation.${value}.label`),
+        caption: t(`evidence.valuation.${value}.help`),
+      }))}
+      value={valuationOf(job)}
+      onChange={(value) => void record({ type: 'form_field', field: 'valuation', value })}
+    />
+  );
+}

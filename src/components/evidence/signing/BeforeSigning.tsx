@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isAccountedFor } from '../../../../domain/field/handling';
+import { workOf } from '../../../../domain/field/work';
+import type { Unsettled } from '../../../../domain/paperwork/toSign';
+import { useFormat } from '../../../context/FormatProvider';
+import type { StepProps } from '../../pickup/StepProps';
+import { Notice } from '../../ui/Notice';
+import { SectionCard } from '../../ui/SectionCard';
+import { ValuationChoice } from '../paperwork/ValuationChoice';
+
+const NAMES_SHOWN = 3;
+
+/** Raises whatever would void a signature, before any pad opens. */
+export function BeforeSigning({
+  job,
+  phase,
+  goTo,
+  unsettled,
+}: StepProps & { unsettled: Unsettled[] }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  // It stays once chosen, so that a slip of the finger can be put right.
+  const [asksValuation] = useState(unsettled.includes('valuation'));
+  const open = workOf(job, phase).items.filter((item) => !isAccountedFor(item));
+
+  return (
+    <>
+      {unsettled.includes('items') && (
+        <Notice
+          tone="warning"
+          title={t(`evidence.signing.openItems.${phase}`, { count: open.length })}
+          message={t(`evidence.signing.settleItems.${phase}`, {
+            names: format.list([...new Set(open.map(({ name }) => name))], NAMES_SHOWN),
+          })}
+          action={{ label: t('evidence.signing.toItems'), onPress: () => goTo('scan') }}
+        />
+      )}
+      {unsettled.includes('hours') && (
+        <Notice
+          tone="warning"
+          title={t('evidence.signing.openHours')}
+          message={t('evidence.signing.settleHours')}
+          action={{ label: t('evidence.signing.toHours'), onPress: () => goTo('paperwork') }}
+        />
+      )}
+      {(asksValuation || unsettled.includes('valuation')) && (
+        <SectionCard icon="shield-checkmark-outline" title={t('evidence.signing.chooseValuation')}>
+          <ValuationChoice job={job} />
+        </SectionCard>
+      )}
+    </>
+  );
+}
