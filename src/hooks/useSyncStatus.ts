@@ -9,18 +9,21 @@ export interface SyncStatus {
   /** Unsent edits. All of one job's unsent field entries count as one. */
   pendingWrites: number;
   pendingUploads: number;
-  /** How many of those the server refused. */
+  /** What goes nowhere without a person: refused, unreadable, or left by someone who has gone. */
   refused: number;
 }
 
 function statusOf(workspace: Workspace | null): SyncStatus {
   const writes = workspace?.outbox.heads ?? [];
   const uploads = workspace?.uploads.all ?? [];
+  const stranded = workspace
+    ? workspace.outbox.shelf.unreadable.size + workspace.leftWork.all.length
+    : 0;
   return {
     online: workspace?.feed.online ?? true,
     pendingWrites: writes.length,
     pendingUploads: uploads.length,
-    refused: [...writes, ...uploads].filter(({ refusal }) => refusal).length,
+    refused: [...writes, ...uploads].filter(({ refusal }) => refusal).length + stranded,
   };
 }
 

@@ -5,6 +5,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { RefusalPrompt } from '../components/sync/RefusalPrompt';
 import { Feedback } from '../components/ui/overlays/Feedback';
 import { useAppSlots } from '../context/AppSlots';
 import { useIsOverlayOpen } from '../context/OverlayProvider';
@@ -12,6 +13,7 @@ import { useTheme } from '../context/ThemeProvider';
 import { themedStyles } from '../hooks/themedStyles';
 import { useSession } from '../hooks/useSession';
 import { OfflineBar } from './bars/OfflineBar';
+import { UpdateBar } from './bars/UpdateBar';
 import { linking } from './linking';
 import { RootStack } from './RootStack';
 
@@ -21,7 +23,8 @@ export function AppFrame() {
   const styles = useStyles();
   const theme = useNavigationTheme();
   const { Banner } = useAppSlots();
-  if (useSession().status === 'starting') return null;
+  const { status } = useSession();
+  if (status === 'starting') return null;
 
   return (
     <NavigationContainer
@@ -36,10 +39,12 @@ export function AppFrame() {
       <KeyboardAvoidingView behavior="padding" style={styles.page}>
         <SafeAreaView edges={['top', 'left', 'right']} style={styles.page}>
           {Banner && <Banner />}
+          <UpdateBar />
           <OfflineBar />
           <RootStack />
         </SafeAreaView>
       </KeyboardAvoidingView>
+      {status === 'signedIn' && <RefusalPrompt />}
       <PageFeedback />
     </NavigationContainer>
   );

@@ -11,6 +11,8 @@ export interface Api {
   address(): string | null;
   adapter?: AxiosAdapter;
   token?: string | null;
+  /** The id of someone who has left, whose unsent work an admin is sending. */
+  sentFor?: string;
   onUnauthorized?(): void;
   onUnreachable?(): void;
 }
@@ -34,7 +36,7 @@ export async function exchange<Body>(
       timeout: TIMEOUT_MS,
       validateStatus: null,
       ...request,
-      headers: { ...authHeaders(api), ...request.headers },
+      headers: { ...authHeaders(api), 'Sent-For': api.sentFor, ...request.headers },
     })
     .catch(() => null);
   if (reply && reply.status < 300 && isOurs(reply)) return reply;

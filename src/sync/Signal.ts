@@ -1,5 +1,7 @@
 /** Tells its listeners that something changed: once, however many changes were made in a row. */
 export class Signal {
+  /** How often they have been told. */
+  count = 0;
   private readonly listeners = new Set<() => void>();
   private due = false;
 
@@ -13,6 +15,7 @@ export class Signal {
     this.due = true;
     queueMicrotask(() => {
       this.due = false;
+      this.count += 1;
       for (const listener of this.listeners) listener();
     });
   };

@@ -1,4 +1,5 @@
 import type { User } from '../../domain/accounts/user';
+import { can } from '../../domain/permissions';
 import type { Api } from '../services/api';
 import { Editor } from './edits/Editor';
 import { timestamp, type Environment } from './environment';
@@ -7,6 +8,7 @@ import { FieldLog } from './field/FieldLog';
 import { jobCopySchema, type JobCopy } from './field/jobCopy';
 import { OfflineJobs } from './field/OfflineJobs';
 import { Courier } from './outbox/Courier';
+import { LeftWork } from './outbox/LeftWork';
 import { Outbox } from './outbox/Outbox';
 import { Uploads } from './outbox/Uploads';
 import { Worker } from './outbox/Worker';
@@ -37,6 +39,7 @@ export class Workspace {
   readonly fieldLog: FieldLog;
   readonly offlineJobs: OfflineJobs;
   readonly worker: Worker;
+  readonly leftWork: LeftWork;
   readonly feed: LiveFeed;
   private readonly subscriptions: (() => void)[] = [];
 
@@ -76,6 +79,7 @@ export class Workspace {
       },
     });
     this.worker = new Worker(locker, clock, outbox, uploads, courier);
+    this.leftWork = new LeftWork(env, this.api, changed);
     this.feed = new LiveFeed(api, clock, {
       heard: (changes) => this.heard(changes),
       reachChanged: (online) => {
@@ -101,6 +105,7 @@ export class Workspace {
       this.signal.subscribe(() => {
         this.worker.sendWhatIsDue();
         this.offlineJobs.keepUp();
+        if (can(this.user, 'manageCompany')) this.leftWork.keepUp(this.views.shared.team);
       }),
     );
     void this.feed.run();
@@ -111,7 +116,7 @@ export class Workspace {
   /** Tries everything at once, including what a tab that has since died left behind. */
   wake(): void {
     this.feed.wake();
-    this.worker.wake();
+    for (const { worker } of [this, ...this.leftWork.all]) worker.wake();
     void ifPossible(this.scan());
   }
 
@@ -119,6 +124,7 @@ export class Workspace {
     for (const unsubscribe of this.subscriptions.splice(0)) unsubscribe();
     this.feed.stop();
     this.worker.stop();
+    this.leftWork.stop();
     await this.offlineJobs.stop();
     this.cache.disk.close();
   }

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { useAttempt } from '../../hooks/useAttempt';
-import { useSession } from '../../hooks/useSession';
+import { useSignOut } from '../../hooks/useSignOut';
 import { Button } from '../ui/Button';
 
 export function SignOutButton() {
   const { t } = useTranslation();
-  const { signOut } = useSession();
+  const signOut = useSignOut();
   const { busy, attempt } = useAttempt();
   return (
     <Button

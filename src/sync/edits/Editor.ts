@@ -6,6 +6,7 @@ import type { Rows, Subject, Whole } from '../records';
 import { oneAtATime } from '../storage/oneAtATime';
 import type { Views } from '../Views';
 import type { ChangeKind, CreateKind, EditInput, EditKind, Scene } from './define';
+import { seenOf } from './fields';
 
 /** Queues edits. Each resolves once it is on the disk, with the record as the user now knows it. */
 export class Editor {
@@ -45,7 +46,7 @@ export class Editor {
     const scene = this.views.sceneOf(opened.id, timestamp(this.env.clock));
     const record = { ...opened, ...kind.change(opened, input, scene) };
     kind.outcome?.parse(record);
-    await this.queue(kind, record, input, scene);
+    await this.queue(kind, record, input, scene, seenOf(opened));
     return record;
   }
 
@@ -54,9 +55,10 @@ export class Editor {
     record: Rows[S],
     input: EditInput,
     { recordId, at }: Scene,
+    seen: EditInput = {},
   ): Promise<void> {
     const { subject, name } = kind;
-    const edit = { subject, kind: name, recordId, input, at, version: record.version };
+    const edit = { subject, kind: name, recordId, input, seen, at, version: record.version };
     return this.inTurn(() =>
       this.outbox.addEdit({ ...edit, title: titleOf(record) }, kind.needs?.(input)),
     );

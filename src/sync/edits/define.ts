@@ -53,10 +53,20 @@ export interface ChangeKind<
 
 export type EditKind<S extends Subject> = CreateKind<S> | ChangeKind<S>;
 
-export const defineCreate = <S extends Subject, Input extends EditInput, Typed>(
-  kind: CreateKind<S, Input, Typed>,
+export const defineCreate = <
+  S extends Subject,
+  Input extends EditInput,
+  Typed,
+  Name extends string,
+>(
+  kind: CreateKind<S, Input, Typed> & { name: Name },
 ) => kind;
 
-export const defineChange = <S extends Subject, Input extends EditInput, Typed>(
-  kind: ChangeKind<S, Input, Typed>,
+export const defineChange = <
+  S extends Subject,
+  Input extends EditInput,
+  Typed,
+  Name extends string,
+>(
+  kind: ChangeKind<S, Input, Typed> & { name: Name },
 ) => kind;

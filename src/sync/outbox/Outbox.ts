@@ -1,6 +1,8 @@
 import type { EditInput } from '../edits/define';
-import { kindOf } from '../edits/kindOf';
+import { seenOf } from '../edits/fields';
+import { isPatch, kindOf } from '../edits/kindOf';
 import type { Failure } from '../failure';
+import { sameJson } from '../memo';
 import { Shelf, type Locker } from '../storage/Shelf';
 import { Lineage } from './Lineage';
 import {
@@ -111,19 +113,33 @@ export class Outbox {
     if (this.shelf.get(write.id) === write) await this.put({ ...write, refusal });
   }
 
-  /** Sends a refused write again. After a conflict, that is on top of the record that was shown. */
-  async retry(id: string): Promise<void> {
+  /**
+   * Sends a refused write again, with `mended` as its input if given. After a conflict, that is on
+   * top of the record that was shown.
+   */
+  async retry(id: string, mended?: EditInput): Promise<void> {
     const write = this.shelf.get(id);
     if (!write?.refusal) return;
+    if (!isEdit(write)) return this.put({ ...write, refusal: undefined });
+
+    const kind = kindOf(write.subject, write.kind);
+    const input = mended ? kind.input.parse(mended) : write.input;
+    if (isPatch(kind) && Object.keys(input).length === 0) return this.discard(id);
+    // Under the old key, a late copy of the old input could pass for the mended one.
+    const key = sameJson(input, write.input) ? write.key : this.locker.device.newId();
     const { current } = write.refusal;
-    await this.put({ ...write, ...(current && { version: current.version }), refusal: undefined });
+    const basis = current && { version: current.version, seen: seenOf(current) };
+    await this.put({ ...write, ...basis, input, key, refusal: undefined });
   }
 
-  async mend(id: string, changes: EditInput): Promise<void> {
-    const write = this.shelf.get(id);
-    if (!write?.refusal || !isEdit(write)) return;
-    const input = kindOf(write.subject, write.kind).input.parse({ ...write.input, ...changes });
-    await this.put({ ...write, input, key: this.locker.device.newId(), refusal: undefined });
+  /** The edits that make no sense without this one: all that followed the making of a record. */
+  builtOn(write: Write): Write[] {
+    return isCreate(write) ? this.withFollowers(({ id }) => id === write.id).slice(1) : [];
+  }
+
+  /** Refused, or behind a write that was. */
+  isStuck({ id }: Write): boolean {
+    return this.withFollowers(({ refusal }) => Boolean(refusal)).some((each) => each.id === id);
   }
 
   canDiscard(write: Write): boolean {
@@ -138,18 +154,14 @@ export class Outbox {
     }
   }
 
-  private isStuck(write: Write): boolean {
-    const stuck = new Set<string>();
-    for (const each of this.unsent) {
-      if (each.refusal || (isEdit(each) && each.after.some((id) => stuck.has(id)))) {
-        stuck.add(each.id);
-      }
-    }
-    return stuck.has(write.id);
+  private withFollowers(isChosen: (write: Write) => boolean): Write[] {
+    const ids = new Set<string>();
+    const follows = (write: Write) => isEdit(write) && write.after.some((id) => ids.has(id));
+    return this.unsent.filter((write) => (isChosen(write) || follows(write)) && ids.add(write.id));
   }
 
   private withItsBatch(write: Write): Write[] {
-    return isEdit(write) ? [write] : this.entriesOf(write.recordId);
+    return isEdit(write) ? [write, ...this.builtOn(write)] : this.entriesOf(write.recordId);
   }
 
   private put(write: Write): Promise<void> {

@@ -29,7 +29,7 @@ export class Worker {
   readonly setbacks = new Map<string, Setback>();
   /** Of each upload under way, from 0 to 1. */
   readonly progress = new Map<string, number>();
-  private running = false;
+  running = false;
 
   constructor(
     private readonly locker: Locker,
@@ -41,6 +41,7 @@ export class Worker {
 
   start(): void {
     this.running = true;
+    this.locker.changed();
     this.sendWhatIsDue();
   }
 
@@ -61,6 +62,11 @@ export class Worker {
   sendWhatIsDue(): void {
     if (!this.running) return;
     const { outbox, courier } = this;
+    // Another tab may have sent what failed here.
+    for (const id of this.setbacks.keys()) {
+      if (!outbox.shelf.get(id) && !this.uploads.find(id)) this.setbacks.delete(id);
+    }
+
     const writes = outbox.heads.filter(
       (write) => !write.refusal && outbox.blockersOf(write).length === 0,
     );

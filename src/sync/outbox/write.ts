@@ -31,6 +31,7 @@ const editSchema = queuedSchema
     input: z.record(z.string(), z.unknown()),
     /** Of the record as the user saw it. */
     version: z.number(),
+    seen: z.record(z.string(), z.unknown()),
     key: z.string(),
     /** The unsent writes that this one was made on top of. */
     after: z.array(z.string()),

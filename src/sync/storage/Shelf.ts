@@ -17,6 +17,8 @@ export interface Locker {
  * that a shelf shows is stored. Other tabs are told of each change.
  */
 export class Shelf<Doc> {
+  /** Paths left as they are and tried again at each scan: a newer version may have written them. */
+  readonly unreadable = new Set<string>();
   private readonly docs = new Map<string, Doc>();
   private readonly folder: string;
   private readonly inTurn = oneAtATime();
@@ -56,8 +58,9 @@ export class Shelf<Doc> {
       const differing = [...onDisk, ...this.docs.keys()].filter(
         (path) => onDisk.has(path) !== this.docs.has(path),
       );
-      await Promise.all(differing.map((path) => this.read(path)));
-      if (differing.length > 0) this.locker.changed();
+      const paths = new Set([...differing, ...this.unreadable]);
+      await Promise.all([...paths].map((path) => this.read(path)));
+      if (paths.size > 0) this.locker.changed();
     });
   }
 
@@ -75,6 +78,11 @@ export class Shelf<Doc> {
 
   private async write(path: string, doc: Doc): Promise<void> {
     const { files, siblings } = this.locker.device;
+    if (this.unreadable.has(path)) {
+      const aside = `${unreadableFolder(this.locker.folder)}/${this.locker.device.newId()}.json`;
+      await storing(files.move(path, aside));
+      this.unreadable.delete(path);
+    }
     await storing(files.writeText(path, JSON.stringify(doc)));
     this.mirror(path, doc);
     siblings.announce(path);
@@ -89,13 +97,11 @@ export class Shelf<Doc> {
   }
 
   private async read(path: string): Promise<void> {
-    const { device, folder } = this.locker;
-    const text = await device.files.readText(path).catch(() => '');
+    const text = await this.locker.device.files.readText(path).catch(() => '');
     const doc = parseJson(text, this.schema);
     this.mirror(path, doc);
-    if (text !== null && doc === undefined) {
-      await device.files.move(path, `${unreadableFolder(folder)}/${device.newId()}.json`);
-    }
+    if (text !== null && doc === undefined) this.unreadable.add(path);
+    else this.unreadable.delete(path);
   }
 
   private mirror(path: string, doc: Doc | undefined): void {

@@ -3,5 +3,5 @@ const FORMAT = 'v1';
 
 export const folderOf = (userId: string): string => `${FORMAT}/${userId}`;
 
-/** Where a file that cannot be read is kept, for someone to recover by hand. */
+/** Where a file that cannot be read goes when its name is needed, for someone to recover by hand. */
 export const unreadableFolder = (userFolder: string): string => `${userFolder}/unreadable`;

@@ -1,0 +1,90 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { EditInput } from '../../sync/edits/define';
+import { compare, without, type FieldName } from '../../sync/edits/fields';
+import type { Outbox } from '../../sync/outbox/Outbox';
+import type { QueuedEdit } from '../../sync/outbox/write';
+import { Column } from '../primitives/Flex';
+import { Text } from '../primitives/Text';
+import { Button } from '../ui/Button';
+import { Sheet } from '../ui/overlays/Sheet';
+import { RowGroup } from '../ui/RowGroup';
+import { ContestedField } from './ContestedField';
+import { useSettle } from './useSettle';
+import { useSyncWords } from './useSyncWords';
+import { ValueRow } from './ValueRow';
+
+interface ConflictSheetProps {
+  outbox: Outbox;
+  edit: QueuedEdit;
+  /** The newer record that the edit met. */
+  current: EditInput;
+  onClose: () => void;
+}
+
+export function ConflictSheet({ outbox, edit, current, onClose }: ConflictSheetProps) {
+  const { t } = useTranslation();
+  const words = useSyncWords();
+  const { settle, discard } = useSettle();
+  const [conceded, setConceded] = useState<FieldName[]>([]);
+  const { contested, onlyMine, onlyTheirs } = compare(edit, current);
+  const lists = [
+    { title: t('sync.conflict.alsoYours'), fields: onlyMine, values: edit.input },
+    { title: t('sync.conflict.alsoTheirs'), fields: onlyTheirs, values: current, was: edit.seen },
+  ].filter(({ fields }) => fields.length > 0);
+
+  return (
+    <Sheet
+      icon="git-compare-outline"
+      title={t('sync.conflict.title')}
+      caption={words.title(edit.title)}
+      onClose={onClose}
+      footer={
+        <>
+          <Button
+            fill
+            variant="outline"
+            label={t('sync.conflict.keepTheirs')}
+            onPress={() => discard(() => outbox.discard(edit.id))}
+          />
+          <Button
+            fill
+            icon="checkmark"
+            label={t('sync.conflict.reapply')}
+            onPress={() => settle(() => outbox.retry(edit.id, without(edit.input, conceded)))}
+          />
+        </>
+      }
+    >
+      <Column gap="xxs">
+        <Text weight="medium">{words.what(edit)}</Text>
+        <Text color="supporting">
+          {t(contested.length > 0 ? 'sync.conflict.choose' : 'sync.conflict.noClash')}
+        </Text>
+      </Column>
+      {contested.map(({ field, bothChanged }) => (
+        <ContestedField
+          key={field}
+          {...{ field, bothChanged }}
+          theirs={current[field]}
+          yours={edit.input[field]}
+          kept={conceded.includes(field) ? 'theirs' : 'yours'}
+          onKeep={(side) => {
+            const others = conceded.filter((each) => each !== field);
+            setConceded(side === 'theirs' ? [...others, field] : others);
+          }}
+        />
+      ))}
+      {lists.map(({ title, fields, values, was }) => (
+        <Column key={title} gap="xs">
+          <Text weight="bold">{title}</Text>
+          <RowGroup>
+            {fields.map((field) => (
+              <ValueRow key={field} field={field} value={values[field]} was={was?.[field]} />
+            ))}
+          </RowGroup>
+        </Column>
+      ))}
+    </Sheet>
+  );
+}

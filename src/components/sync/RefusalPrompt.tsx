@@ -1,0 +1,22 @@
+import { useState } from 'react';
+import { useIsOverlayOpen } from '../../context/OverlayProvider';
+import { useSelection, useWorkspace } from '../../hooks/useWorkspace';
+import { isEdit, type QueuedEdit } from '../../sync/outbox/write';
+import { RefusalSheet } from './RefusalSheet';
+
+/** Puts each edit that the server refuses before its user, once, wherever they are by then. */
+export function RefusalPrompt() {
+  const { outbox } = useWorkspace();
+  const isBusy = useIsOverlayOpen();
+  const refused = useSelection(() => outbox.unsent.filter(isEdit).filter(({ refusal }) => refusal));
+  // Those from before this launch wait on the Sync screen.
+  const [told, setTold] = useState(refused);
+  const [shown, show] = useState<QueuedEdit>();
+
+  const next = refused.find((edit) => !told.includes(edit));
+  if (next && !isBusy && !(shown && refused.includes(shown))) {
+    setTold([...told, next]);
+    show(next);
+  }
+  return <RefusalSheet outbox={outbox} edit={shown} onClose={() => show(undefined)} />;
+}
