@@ -59,6 +59,7 @@ export function page(parts: Page): string {
     <html lang="en">
       <head>
         <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width" />
         <title>${title}, ${subtitle}</title>
         ${pageStyle(footer, landscape)} ${parts.style}
       </head>

@@ -120,6 +120,16 @@ const SHARED = html`<style>
     max-width: 45%;
     text-align: right;
   }
+  @media screen {
+    body {
+      padding: 4%;
+    }
+  }
+  @media screen and (max-width: 500px) {
+    .facts {
+      grid-template-columns: repeat(2, minmax(0, 1fr));
+    }
+  }
 </style>`;
 
 export const pageStyle = (footer: string, landscape: boolean): Html =>

@@ -27,3 +27,17 @@ function whyUnreadable(digits: string): string {
   if (!DECIMAL_COMMA.test(digits)) return problem('number');
   return problem('ambiguousNumber', { decimal: digits.replace(/[.\s]/g, '').replace(',', '.') });
 }
+
+// "$50" in a percentage, or "10%" in a fee, means something else than the bare number would.
+
+export const typedMoney = (rule: z.ZodType<number, number>) =>
+  z
+    .string()
+    .regex(/^[^%]*$/, problem('dollarsOnly'))
+    .pipe(typedNumber(rule));
+
+export const typedPercent = (rule: z.ZodType<number, number>) =>
+  z
+    .string()
+    .regex(/^[^$]*$/, problem('percentOnly'))
+    .pipe(typedNumber(rule));

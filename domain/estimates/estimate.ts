@@ -8,6 +8,7 @@ import {
   decimal,
   dollarsSchema,
   hourlyRateSchema,
+  emailSchema,
   filter,
   idSchema,
   lbsPerCuFtSchema,
@@ -103,6 +104,10 @@ export const estimateEditSchema = estimateFieldsSchema
   .extend(versionedSchema.shape)
   .refine(feesAgree, FEES_MISMATCH);
 export type EstimateEdit = z.infer<typeof estimateEditSchema>;
+
+/** With an address, the customer is also mailed the PDF. */
+export const estimateSendingSchema = versionedSchema.extend({ emailTo: emailSchema.optional() });
+export type EstimateSending = z.infer<typeof estimateSendingSchema>;
 
 export const estimateQuerySchema = pageQuerySchema.extend({
   status: filter(z.enum(ESTIMATE_STATUSES)),

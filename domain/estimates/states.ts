@@ -1,4 +1,4 @@
-import type { EstimateStatus } from './estimate';
+import type { Estimate, EstimateStatus } from './estimate';
 
 export type EstimateAction = 'edit' | 'send' | 'accept' | 'decline';
 
@@ -12,3 +12,7 @@ const ACTIONS: Record<EstimateStatus, readonly EstimateAction[]> = {
 
 export const estimateAllows = (status: EstimateStatus, action: EstimateAction): boolean =>
   ACTIONS[status].includes(action);
+
+/** The customer holds an older version than the one on file. */
+export const changedSinceSent = ({ status, sentAt, updatedAt }: Estimate): boolean =>
+  status === 'sent' && sentAt !== null && updatedAt > sentAt;

@@ -2,6 +2,7 @@ import {
   estimateEditSchema,
   estimateQuerySchema,
   estimateSchema,
+  estimateSendingSchema,
   newEstimateSchema,
 } from '../../domain/estimates/estimate';
 import { pipelineSchema } from '../../domain/estimates/pipeline';
@@ -89,15 +90,14 @@ estimateRoutes.openapi(
   {
     method: 'post',
     path: '/estimates/{id}/send',
-    summary: 'Mark an estimate sent',
+    summary: 'Mark an estimate sent, and mail it if an address is given',
     ...forStaff('editEstimates'),
-    request: { params: byId, headers: keyHeader, body: jsonBody(versionedSchema) },
+    request: { params: byId, headers: keyHeader, body: jsonBody(estimateSendingSchema) },
     responses: answers(estimateSchema),
   },
   async (c) => {
     const { id } = c.req.valid('param');
-    const { version } = c.req.valid('json');
-    return c.json(await once(c, (work) => sendEstimate(work, id, version)), 200);
+    return c.json(await once(c, (work) => sendEstimate(work, id, c.req.valid('json'))), 200);
   },
 );
 

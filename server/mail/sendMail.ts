@@ -1,5 +1,6 @@
 import type { MailKind } from '../../domain/mail';
 import { codeLetter } from '../auth/codeLetter';
+import { estimateLetter } from '../estimates/estimateLetter';
 import type { Parts } from '../parts';
 import { AddressRefused, type Letter } from './Mailer';
 import type { Mail } from './store';
@@ -9,6 +10,7 @@ type Writer = (parts: Parts, mail: Mail) => Promise<Letter | null>;
 
 const WRITERS: Record<MailKind, Writer> = {
   code: codeLetter,
+  estimate: estimateLetter,
   invitation: codeLetter,
 };
 

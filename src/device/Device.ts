@@ -102,6 +102,12 @@ export interface PrintableDocument {
   page?: { width: number; height: number };
 }
 
+/** A document on screen. It fills its parent, scrolls itself and runs no script. */
+export interface DocumentPreviewProps {
+  html: string;
+  label: string;
+}
+
 interface NamedFile {
   /** With its extension. */
   name: string;
@@ -132,6 +138,7 @@ export interface Device extends DeviceStorage {
   Camera: ComponentType<CameraProps>;
   SignaturePad: ComponentType<SignaturePadProps>;
   DateTimeInput: ComponentType<DateTimeInputProps>;
+  DocumentPreview: ComponentType<DocumentPreviewProps>;
   /** Draws nothing. Hears a scanner that types its code and Enter, while no field has the focus. */
   KeyboardScanner: ComponentType<KeyboardScannerProps>;
   /** Plays the result's own sound and vibration. */

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { useSessionContext } from '../context/SessionProvider';
 import type { Drafts } from '../store/drafts';
 
-function useDrafts(): Drafts {
+export function useDrafts(): Drafts {
   const { drafts } = useSessionContext();
   if (!drafts) throw new Error('Nobody is signed in to a company.');
   return drafts;

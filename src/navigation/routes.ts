@@ -10,7 +10,7 @@ export const NEW_ESTIMATE = 'new';
 export type TabParams = {
   Customers: { customerId?: string } | undefined;
   Estimates: undefined;
-  EstimateEditor: { estimateId: string; customerId?: string; copyOf?: string };
+  EstimateEditor: { estimateId: string; customerId?: string; draft?: string };
   Jobs: { jobId?: string } | undefined;
   Dispatch: { date?: string } | undefined;
   MyJobs: { jobId?: string } | undefined;

@@ -5,6 +5,7 @@ import type {
   EstimateFields,
   EstimateQuery,
 } from '../../domain/estimates/estimate';
+import { pipelineSchema, type Pipeline } from '../../domain/estimates/pipeline';
 import type { Job } from '../../domain/jobs/job';
 import { idSchema } from '../../domain/values';
 import { call, echoOf, getPage, type Api } from './api';
@@ -16,14 +17,16 @@ export const listEstimates = (api: Api, query: EstimateQuery) =>
 export const getEstimate = (api: Api, id: string) =>
   call<Estimate>(api, { url: `/estimates/${encodeURIComponent(id)}` }, echoOf(id));
 
+export const getPipeline = (api: Api) => call<Pipeline>(api, { url: '/pipeline' }, pipelineSchema);
+
 export const createEstimate = (api: Api, target: Target, fields: EstimateFields) =>
   create<Estimate>(api, target, '/estimates', fields);
 
 export const editEstimate = (api: Api, target: Target, changes: EstimateChanges) =>
   patch<Estimate>(api, target, `/estimates/${target.id}`, changes);
 
-export const sendEstimate = (api: Api, target: Target) =>
-  act<Estimate>(api, target, `/estimates/${target.id}/send`, {});
+export const sendEstimate = (api: Api, target: Target, details: { emailTo?: string }) =>
+  act<Estimate>(api, target, `/estimates/${target.id}/send`, details);
 
 export const declineEstimate = (api: Api, target: Target, details: { reason: string }) =>
   act<Estimate>(api, target, `/estimates/${target.id}/decline`, details);

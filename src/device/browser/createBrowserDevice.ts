@@ -6,6 +6,7 @@ import { Camera } from './Camera';
 import { cameraPermission } from './cameraStream';
 import { chooseFile } from './chooseFile';
 import { DateTimeInput } from './DateTimeInput';
+import { DocumentPreview } from './DocumentPreview';
 import { loadDecoder } from './decoder';
 import { KeyboardScanner } from './KeyboardScanner';
 import { onUpdateReady } from './offlineApp';
@@ -60,6 +61,7 @@ export function createBrowserDevice({ serverAddress = location.origin } = {}): D
     Camera,
     SignaturePad,
     DateTimeInput,
+    DocumentPreview,
     KeyboardScanner,
     signalScan: createScanSignals(),
     keepAwake,

@@ -12,6 +12,7 @@ import type { DeviceCache, TokenVault } from '../DeviceStorage';
 import { createLocalLocks } from '../localLocks';
 import { Camera } from './Camera';
 import { DateTimeInput } from './DateTimeInput';
+import { DocumentPreview } from './DocumentPreview';
 import { files } from './files';
 import { KeyboardScanner } from './KeyboardScanner';
 import { pictures } from './pictures';
@@ -102,6 +103,7 @@ export function createNativeDevice(): Device {
     Camera,
     SignaturePad,
     DateTimeInput,
+    DocumentPreview,
     KeyboardScanner,
     signalScan: createScanSignals(),
     keepAwake,

@@ -1,12 +1,94 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ESTIMATE_STATUSES, type EstimateStatus } from '../../../domain/estimates/estimate';
+import { can } from '../../../domain/permissions';
+import { EstimateRow } from '../../components/estimates/EstimateRow';
+import { PipelineTiles } from '../../components/estimates/PipelineTiles';
+import { UnsavedEstimates } from '../../components/estimates/UnsavedEstimates';
+import { Columns } from '../../components/primitives/Columns';
 import { Screen } from '../../components/primitives/Screen';
+import { Button } from '../../components/ui/Button';
+import { SearchField } from '../../components/ui/fields/SearchField';
+import { FilterPills } from '../../components/ui/FilterPills';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { EmptyState } from '../../components/ui/states/EmptyState';
+import { PagedList } from '../../components/ui/states/PagedList';
+import { useEstimates } from '../../hooks/useEstimates';
+import { useLayout } from '../../hooks/useLayout';
+import { useUser } from '../../hooks/useSession';
+import { NEW_ESTIMATE } from '../../navigation/routes';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
 
 export function EstimatesScreen() {
   const { t } = useTranslation();
+  const { openTab } = useAppNavigation();
+  const { isPhone } = useLayout();
+  const isInView = useIsFocused();
+  const mayEdit = can(useUser(), 'editEstimates');
+  const [q, setQ] = useState('');
+  const [status, setStatus] = useState<EstimateStatus>();
+  const estimates = useEstimates({ q, status });
+  const create = () => openTab('EstimateEditor', { estimateId: NEW_ESTIMATE });
+
+  function showAll() {
+    setQ('');
+    setStatus(undefined);
+  }
+
+  const empty =
+    q.trim() || status ? (
+      <EmptyState
+        icon="search-outline"
+        tone="neutral"
+        title={t('estimates.list.noMatches')}
+        action={{ label: t('estimates.list.showAll'), onPress: showAll }}
+      />
+    ) : (
+      <EmptyState
+        icon="calculator-outline"
+        title={t(mayEdit ? 'estimates.list.empty' : 'estimates.list.emptyForReader')}
+        message={mayEdit ? t('estimates.list.emptyHint') : undefined}
+        action={mayEdit && { icon: 'add', label: t('estimates.newEstimate'), onPress: create }}
+      />
+    );
+
   return (
     <Screen
-      header={<ScreenHeader icon="calculator-outline" title={t('navigation.routes.Estimates')} />}
-    />
+      scroll={false}
+      header={
+        <ScreenHeader icon="calculator-outline" title={t('navigation.routes.Estimates')}>
+          {mayEdit && <Button icon="add" label={t('common.actions.new')} onPress={create} />}
+        </ScreenHeader>
+      }
+    >
+      <PagedList
+        list={estimates}
+        header={
+          <>
+            <PipelineTiles />
+            <Columns shares={[3, 2]}>
+              <FilterPills
+                label={t('estimates.list.status')}
+                value={status}
+                onChange={setStatus}
+                options={[
+                  { value: undefined, label: t('estimates.list.all') },
+                  ...ESTIMATE_STATUSES.map((value) => ({
+                    value,
+                    label: t(`common.status.${value}`),
+                  })),
+                ]}
+              />
+              <SearchField label={t('estimates.list.search')} value={q} onChangeText={setQ} />
+            </Columns>
+            {/* It would otherwise be drawn again, unseen, at each keystroke in the editor. */}
+            {isInView && mayEdit && <UnsavedEstimates />}
+          </>
+        }
+        renderItem={(estimate) => <EstimateRow estimate={estimate} showRoute={!isPhone} />}
+        empty={empty}
+      />
+    </Screen>
   );
 }

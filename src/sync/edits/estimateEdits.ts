@@ -1,5 +1,9 @@
 import { z } from 'zod';
-import { estimateFieldsSchema, type EstimateFields } from '../../../domain/estimates/estimate';
+import {
+  estimateFieldsSchema,
+  estimateSendingSchema,
+  type EstimateFields,
+} from '../../../domain/estimates/estimate';
 import { settleFees } from '../../../domain/estimates/fees';
 import { totalsOf } from '../../../domain/estimates/price';
 import { withReasonSchema } from '../../../domain/values';
@@ -62,9 +66,9 @@ export const estimateEdits = {
   send: defineChange({
     name: 'sendEstimate',
     subject: 'estimate',
-    input: z.object({}),
+    input: estimateSendingSchema.pick({ emailTo: true }),
     send: sendEstimate,
-    change: (_estimate, _input, { at }) => ({ status: 'sent' as const, sentAt: at }),
+    change: (_estimate, _input, { at }) => ({ status: 'sent' as const, sentAt: at, updatedAt: at }),
   }),
 
   decline: defineChange({

@@ -1,0 +1,107 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { breakpoints, space, widths } from '../../constants/tokens';
+import { themedStyles } from '../../hooks/themedStyles';
+import { useLayout } from '../../hooks/useLayout';
+import { Column, Row } from '../primitives/Flex';
+import { Screen } from '../primitives/Screen';
+import { ScrollArea } from '../primitives/ScrollArea';
+import { Button, type ButtonProps } from '../ui/Button';
+import { SectionCard, SectionHeading, type SectionHeadingProps } from '../ui/SectionCard';
+
+const PANEL_WIDTH = 288;
+
+interface EstimateFrameProps extends PropsWithChildren {
+  header: ReactElement;
+  price: ReactElement;
+  priceAction?: SectionHeadingProps['action'];
+  /** Always in view, with the actions. */
+  total: ReactElement;
+  /** The main one last. */
+  actions: readonly ButtonProps[];
+}
+
+/** Whether what stands beside the rail and the price is too narrow for two columns. */
+export function useIsCramped(): boolean {
+  const { width } = useWindowDimensions();
+  const { isWide } = useLayout();
+  return width - (isWide ? widths.rail + PANEL_WIDTH : 0) < breakpoints.tablet;
+}
+
+/** The price is pinned at the right where there is room, and otherwise follows the rest. */
+export function EstimateFrame({
+  header,
+  price,
+  priceAction,
+  total,
+  actions,
+  children,
+}: EstimateFrameProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { isWide } = useLayout();
+  const heading = {
+    icon: 'pricetag-outline',
+    title: t('estimates.price.title'),
+    action: priceAction,
+  } as const;
+  const buttons = actions.length > 0 && (
+    <Row wrap gap="sm" style={!isWide && styles.barButtons}>
+      {actions.map((action) => (
+        <Button key={action.label} fill {...action} />
+      ))}
+    </Row>
+  );
+
+  return (
+    <Row fill align="stretch">
+      <Screen
+        header={header}
+        footer={
+          !isWide && (
+            <Row wrap style={styles.bar}>
+              <Column style={styles.barTotal}>{total}</Column>
+              {buttons}
+            </Row>
+          )
+        }
+      >
+        {children}
+        {!isWide && <SectionCard {...heading}>{price}</SectionCard>}
+      </Screen>
+      {isWide && (
+        <Column role="region" aria-label={heading.title} style={styles.panel}>
+          <ScrollArea gap="sm" contentContainerStyle={styles.terms}>
+            <SectionHeading {...heading} />
+            {price}
+          </ScrollArea>
+          <Column gap="sm" style={styles.pinned}>
+            {total}
+            {buttons}
+          </Column>
+        </Column>
+      )}
+    </Row>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  panel: {
+    width: PANEL_WIDTH,
+    borderLeftWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
+  terms: { paddingTop: space.xl, paddingBottom: space.md },
+  pinned: {
+    padding: space.lg,
+    paddingTop: space.sm,
+    borderTopWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.inset,
+  },
+  bar: { rowGap: space.sm, columnGap: space.xl },
+  barTotal: { flexGrow: 1, flexBasis: 240 },
+  barButtons: { flexGrow: 1, flexShrink: 1, flexBasis: 320 },
+}));

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { WIN_RATE_DAYS } from '../../../domain/estimates/pipeline';
+import { useFormat } from '../../context/FormatProvider';
+import { usePipeline } from '../../hooks/useEstimates';
+import { Row } from '../primitives/Flex';
+import { FigureTile } from '../ui/FigureTile';
+
+export function PipelineTiles() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { data } = usePipeline();
+  const shown = (figure: number | null | undefined, inWords: (figure: number) => string) =>
+    typeof figure === 'number' ? inWords(figure) : '—';
+
+  return (
+    <Row gap="sm">
+      <FigureTile
+        icon="hourglass-outline"
+        tone="info"
+        label={t('estimates.tiles.open')}
+        value={shown(data?.openValue, format.roundMoney)}
+      />
+      <FigureTile
+        icon="bookmark-outline"
+        tone="success"
+        label={t('estimates.tiles.booked')}
+        value={shown(data?.bookedThisMonth, format.roundMoney)}
+      />
+      <FigureTile
+        icon="trophy-outline"
+        label={t('estimates.tiles.winRate', { days: WIN_RATE_DAYS })}
+        value={shown(data?.winRatePct, format.percent)}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,92 @@
+import { useTranslation } from 'react-i18next';
+import type { Estimate } from '../../../../domain/estimates/estimate';
+import { useConfirmDiscard } from '../../../hooks/useConfirmDiscard';
+import { useDisclosure } from '../../../hooks/useDisclosure';
+import type { Unsaved } from '../../../hooks/useEstimateForm';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { Row } from '../../primitives/Flex';
+import { Icon } from '../../primitives/Icon';
+import { Caption } from '../../primitives/Text';
+import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
+import { MenuSheet } from '../../ui/overlays/MenuSheet';
+import { ScreenHeader } from '../../ui/ScreenHeader';
+import { StatusPill } from '../../ui/StatusPill';
+import { useIsCramped } from '../EstimateFrame';
+import { EstimateStatusPill } from '../EstimateStatusPill';
+
+interface EditorHeaderProps {
+  estimate: Estimate | undefined;
+  unsaved: Unsaved;
+  onPreview: () => void;
+  onSendAgain: () => void;
+  onDuplicate: () => void;
+  onDiscard: () => void;
+}
+
+export function EditorHeader({ estimate, unsaved, ...on }: EditorHeaderProps) {
+  const { t } = useTranslation();
+  const { goBack } = useAppNavigation();
+  const confirmDiscard = useConfirmDiscard();
+  const isCramped = useIsCramped();
+  const menu = useDisclosure();
+  const kept = unsaved === 'kept' ? t('estimates.unsaved.kept') : undefined;
+
+  const items = [
+    {
+      icon: 'document-text-outline',
+      title: t('estimates.actions.preview'),
+      caption: t('estimates.preview.hint'),
+      onPress: on.onPreview,
+    } as const,
+    estimate?.status === 'sent' &&
+      ({
+        icon: 'paper-plane-outline',
+        title: t('estimates.actions.sendAgain'),
+        onPress: on.onSendAgain,
+      } as const),
+    estimate !== undefined &&
+      ({
+        icon: 'copy-outline',
+        title: t('estimates.actions.duplicate'),
+        onPress: on.onDuplicate,
+      } as const),
+    unsaved !== 'none' &&
+      ({
+        icon: 'trash-outline',
+        title: t('estimates.actions.discard'),
+        onPress: async () => (await confirmDiscard()) && on.onDiscard(),
+      } as const),
+  ].filter((item) => item !== false);
+
+  return (
+    <>
+      <ScreenHeader
+        title={estimate?.customerName ?? t('estimates.newEstimate')}
+        caption={isCramped ? kept : undefined}
+        badges={
+          estimate ? <EstimateStatusPill estimate={estimate} /> : <StatusPill status="draft" />
+        }
+        onBack={() => goBack('Estimates')}
+      >
+        {kept && !isCramped ? (
+          <Row gap="xs">
+            <Icon name="checkmark-circle-outline" size={16} color="success" />
+            <Caption>{kept}</Caption>
+          </Row>
+        ) : null}
+        <Button
+          variant="quiet"
+          iconOnly
+          icon="ellipsis-horizontal"
+          label={t('estimates.actions.more')}
+          onPress={menu.open}
+        />
+      </ScreenHeader>
+      {unsaved === 'notKept' && <Notice tone="danger" message={t('estimates.unsaved.notKept')} />}
+      {menu.isOpen && (
+        <MenuSheet title={t('estimates.actions.more')} items={items} onClose={menu.close} />
+      )}
+    </>
+  );
+}

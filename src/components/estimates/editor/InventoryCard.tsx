@@ -1,0 +1,118 @@
+import { memo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { CubeItem } from '../../../../domain/cubeSheet/cubeSheet';
+import { searchCubeSheet } from '../../../../domain/cubeSheet/lookUp';
+import type { EstimateLine } from '../../../../domain/estimates/estimate';
+import { linesByRoom } from '../../../../domain/estimates/inventory';
+import { countItems } from '../../../../domain/estimates/price';
+import { useDevice } from '../../../context/DeviceProvider';
+import { useCubeSheet } from '../../../hooks/useCubeSheet';
+import type { EstimateFormHandle } from '../../../hooks/useEstimateForm';
+import { useEstimateLines } from '../../../hooks/useEstimateLines';
+import { Columns } from '../../primitives/Columns';
+import { Column } from '../../primitives/Flex';
+import { Card } from '../../ui/Card';
+import { SearchField } from '../../ui/fields/SearchField';
+import { SectionHeading } from '../../ui/SectionCard';
+import { useIsCramped } from '../EstimateFrame';
+import { ItemTiles } from './ItemTiles';
+import { LineSheet, type LineStart } from './LineSheet';
+import { Presets } from './Presets';
+import { RoomLines } from './RoomLines';
+import { RoomPills } from './RoomPills';
+
+const NO_LINES: EstimateLine[] = [];
+
+export const InventoryCard = memo(function InventoryCard({ form }: { form: EstimateFormHandle }) {
+  const { t } = useTranslation();
+  const device = useDevice();
+  const isCramped = useIsCramped();
+  const sheet = useCubeSheet().data?.rooms ?? [];
+  const { lines, actions } = useEstimateLines(form);
+  const [chosenRoom, setChosenRoom] = useState(lines[0]?.room);
+  const [query, setQuery] = useState('');
+  const [editing, setEditing] = useState<LineStart | null>(null);
+
+  const byRoom = linesByRoom(lines);
+  const usualRooms = sheet.filter(({ everyRoom }) => !everyRoom).map(({ name }) => name);
+  const room = chosenRoom ?? usualRooms[0] ?? '';
+  const rooms = [...new Set([...byRoom.keys(), ...usualRooms, room])];
+  const inRoom = byRoom.get(room) ?? NO_LINES;
+  const matches = query.trim() ? searchCubeSheet(sheet, query) : undefined;
+
+  const addOne = ({ name, cuFt }: CubeItem) =>
+    actions.add([{ id: device.newId(), name, room, qty: 1, cuFtEach: cuFt }]);
+  const addOwn = () => setEditing({ id: device.newId(), name: query.trim(), room, qty: 1 });
+
+  function addBestMatch() {
+    if (!matches) return;
+    if (matches[0]) addOne(matches[0]);
+    else addOwn();
+    setQuery('');
+  }
+
+  const presets = lines.length === 0 && usualRooms.length > 0 && (
+    <Presets sheet={sheet} onPick={actions.add} />
+  );
+  const summary = t('estimates.inventory.itemsInRooms', {
+    items: t('estimates.inventory.items', { count: countItems(lines) }),
+    count: byRoom.size,
+  });
+
+  return (
+    <Card role="region" aria-label={t('estimates.inventory.title')}>
+      <Columns stacked={isCramped}>
+        <Column fill={!isCramped} justify="center">
+          <SectionHeading
+            icon="cube-outline"
+            title={t('estimates.inventory.title')}
+            caption={lines.length > 0 ? summary : undefined}
+          />
+        </Column>
+        <SearchField
+          label={t('estimates.inventory.search')}
+          value={query}
+          onChangeText={setQuery}
+          enterKeyHint="done"
+          blurOnSubmit={false}
+          onSubmitEditing={addBestMatch}
+        />
+      </Columns>
+      <RoomPills
+        rooms={rooms}
+        countIn={(name) => countItems(byRoom.get(name) ?? NO_LINES)}
+        value={room}
+        onChange={setChosenRoom}
+        onClear={
+          lines.length > 0 && (() => actions.remove(lines, t('estimates.inventory.cleared')))
+        }
+      />
+      <Columns stacked={isCramped}>
+        <ItemTiles
+          key={room}
+          {...{ sheet, room, matches }}
+          lines={inRoom}
+          onAdd={addOne}
+          onAddOwn={addOwn}
+        />
+        {presets || (
+          <RoomLines
+            key={`in ${room}`}
+            room={room}
+            lines={inRoom}
+            actions={actions}
+            onEdit={setEditing}
+          />
+        )}
+      </Columns>
+      {editing && (
+        <LineSheet
+          start={editing}
+          rooms={rooms}
+          onSave={editing.cuFtEach === undefined ? (line) => actions.add([line]) : actions.replace}
+          onClose={() => setEditing(null)}
+        />
+      )}
+    </Card>
+  );
+});

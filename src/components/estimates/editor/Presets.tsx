@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import type { CubeRoom } from '../../../../domain/cubeSheet/cubeSheet';
+import { PRESET_BEDROOMS, presetLines } from '../../../../domain/cubeSheet/presets';
+import type { EstimateLine } from '../../../../domain/estimates/estimate';
+import { volumeOf } from '../../../../domain/estimates/price';
+import { useDevice } from '../../../context/DeviceProvider';
+import { useFormat } from '../../../context/FormatProvider';
+import { Column } from '../../primitives/Flex';
+import { Caption } from '../../primitives/Text';
+import { GroupLabel } from '../../ui/GroupLabel';
+import { ListRow } from '../../ui/ListRow';
+import { RowGroup } from '../../ui/RowGroup';
+
+interface PresetsProps {
+  sheet: readonly CubeRoom[];
+  onPick: (lines: EstimateLine[]) => void;
+}
+
+/** Fills an empty inventory with a typical home, for the rep to correct room by room. */
+export function Presets({ sheet, onPick }: PresetsProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const device = useDevice();
+  return (
+    <Column gap="sm">
+      <GroupLabel title={t('estimates.presets.title')} />
+      <RowGroup>
+        {PRESET_BEDROOMS.map((count) => (
+          <ListRow
+            key={count}
+            icon={count < 3 ? 'business-outline' : 'home-outline'}
+            title={
+              count === 0
+                ? t('estimates.presets.studio')
+                : t('estimates.presets.bedrooms', { count })
+            }
+            trailing={
+              <Caption tabular>
+                {format.cuFt(Math.round(volumeOf(presetLines(sheet, count, () => ''))))}
+              </Caption>
+            }
+            onPress={() => onPick(presetLines(sheet, count, () => device.newId()))}
+          />
+        ))}
+      </RowGroup>
+    </Column>
+  );
+}
