@@ -45,6 +45,28 @@ export const problemTexts = {
   tooManyDays: 'Ask for {{max}} days or fewer.',
 
   snapshotHash: 'The hash does not match the signed document.',
+  importEncoding:
+    'This file is not valid {{encoding}} text. Choose the encoding that it was saved in, or save it again as CSV UTF-8.',
+  importUnreadable:
+    'This file cannot be read. Save it as CSV or as an .xlsx workbook with no password.',
+  importEmpty: 'There is nothing in this file or sheet.',
+  importQuote:
+    'Row {{row}} has a quotation mark that does not close its cell, so the rows after it cannot be told apart. Remove it and try again.',
+  importTooManyRows: 'An import holds at most {{max}} rows. Split the file and import each part.',
+  importNoNameColumn: 'No column of names was found. Match one, or head it “Name”.',
+  importNoPhoneColumn: 'No column of phone numbers was found. Match one, or head it “Phone”.',
+  importOtherSheet: 'The sheet “{{name}}” also holds names and phones. Choose it to import them.',
+  importNoName: 'The name is missing.',
+  importNoPhone: 'The phone number is missing.',
+  importBadPhone: '“{{value}}” is not a full phone number.',
+  importRoundedPhone:
+    'A spreadsheet rounded the phone number to “{{value}}”. Format that column as text and save it again.',
+  importBadEmail: '“{{value}}” is not an e-mail address.',
+  importLongName: 'The name is longer than {{max}} characters.',
+  importLongNotes: 'The notes are longer than {{max}} characters.',
+  importKnown: 'This is a customer already.',
+  importRepeated: 'This is the same customer as in row {{row}}.',
+  importNotACustomer: 'This is a total, a header or a footer.',
 } as const;
 
 export type ProblemCode = keyof typeof problemTexts;

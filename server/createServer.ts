@@ -7,6 +7,7 @@ import { ChangeWatch } from './changes/ChangeWatch';
 import { changeRoutes } from './changes/routes';
 import { companyRoutes } from './companies/routes';
 import { cubeSheetRoutes } from './cubeSheet/routes';
+import { customerImportRoutes } from './customerImport/routes';
 import { customerRoutes } from './customers/routes';
 import { entryRoutes } from './entries/routes';
 import { notFound } from './errors';
@@ -56,6 +57,7 @@ export async function createServer(parts: Parts): Promise<Server> {
     changeRoutes(watch),
     companyRoutes,
     cubeSheetRoutes,
+    customerImportRoutes(),
     customerRoutes,
     entryRoutes,
     estimateRoutes,

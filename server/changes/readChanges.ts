@@ -4,7 +4,7 @@ import { can, canReadJob } from '../../domain/permissions';
 import type { View } from '../writes/work';
 import type { Change } from './store';
 
-const MOST_CHANGES = 500;
+export const MOST_CHANGES = 500;
 
 export async function readChanges(
   { stores, user }: View,

@@ -1,0 +1,96 @@
+import { findNumbers } from 'libphonenumber-js/min';
+import { withoutTextMark } from '../csvText';
+import { isFullPhone } from '../customers/phone';
+import { digitsOf } from '../search';
+
+// The joiners U+200C and U+200D are left in, since names in some scripts need them.
+const UNSEEN = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
+const PLACEHOLDER =
+  /^(?:[-–—?.*]+|#?n\/a|n\.a\.?|none|null|nil|nan|undefined|unknown|tbd|\\n|\((?:none|blank)\)|no (?:e-?mail|phone)|not (?:given|provided|available))$/i;
+const LONGEST_CONTACT_CELL = 1000;
+
+/** Takes off what programs add to make a spreadsheet keep a value as text. */
+export const unwrapped = (cell: string): string =>
+  withoutTextMark(cell.trim()).replace(/^="(.*)"$/, '$1');
+
+export const oneLine = (cell: string): string =>
+  unwrapped(cell.replace(UNSEEN, '')).normalize().replace(/\s+/g, ' ').trim();
+
+export const isPlaceholder = (text: string): boolean =>
+  PLACEHOLDER.test(text) || /^(?:na|no|0)$/i.test(text);
+
+/** Null, Nan and Na are also names that people have. */
+export const isPlaceholderName = (text: string): boolean =>
+  !/^[A-Z][a-z]+$/.test(text) && PLACEHOLDER.test(text);
+
+export interface Phone {
+  number: string;
+  /** The word before it, such as Mobile or Fax. */
+  label: string;
+}
+
+/** Undoes a spreadsheet's number formats. Empty if the format has rounded digits away. */
+function asDigits(text: string): string {
+  const [, first, fraction = '', power] = /^(\d)(?:[.,](\d+))?e\+?(\d{1,3})$/i.exec(text) ?? [];
+  if (power) return fraction.length < Number(power) ? '' : first + fraction.slice(0, Number(power));
+  if (/^\d{7,}[.,]0{1,6}$/.test(text)) return text.replace(/[.,]0+$/, '');
+  const grouped = /^(\d{1,3}([,.'’ ])\d{3}(?:\2\d{3}){2,})(?:[.,]00?)?$/.exec(text);
+  return grouped?.[1] ? digitsOf(grouped[1]) : text;
+}
+
+export const isRoundedNumber = (text: string): boolean => text !== '' && asDigits(text) === '';
+
+const NUMBER =
+  /(\(?\+?\(?\d[\d ()./‐-―−-]{5,}\d)((?:,? ?(?:x|ext\.?:?|extension|#) ?\d{1,6}\b)?)/gi;
+const DATE = /^(?:\d{4}[-/.]\d\d?[-/.]\d\d?|\d\d?[-/.]\d\d?[-/.]\d{4})(?: \d\d?)?$/;
+const LONGEST_PHONE = 15;
+const SHORTEST_PAIR = 14;
+
+/** Numbers with only a space or a slash between them take knowledge of phone plans to part. */
+function parted(run: string): string[] {
+  const { length } = digitsOf(run);
+  if (length < SHORTEST_PAIR) return [run];
+  for (const gap of [/ ?\/ ?| - /, / (?=\(\d{3}\))/, / /]) {
+    const parts = run.split(gap);
+    const isOne = (part: string) => isFullPhone(part) && digitsOf(part).length < SHORTEST_PAIR;
+    if (parts.every(isOne)) return parts;
+  }
+  if (length <= LONGEST_PHONE) return [run];
+  return findNumbers(run, { defaultCountry: 'US', v2: true }).map(({ startsAt, endsAt }) =>
+    run.slice(startsAt, endsAt),
+  );
+}
+
+/** Every number in a cell, each as it was written. */
+export function phonesIn(cell: string): Phone[] {
+  const text = asDigits(
+    oneLine(
+      cell
+        .slice(0, LONGEST_CONTACT_CELL)
+        .trim()
+        .replace(/[\r\n]+/g, ';'),
+    ),
+  );
+  return [...text.matchAll(NUMBER)].flatMap(({ 0: whole, 1: run = '', 2: extension, index }) => {
+    const before = /([a-z]+)[:. -]*$/i.exec(text.slice(0, index))?.[1];
+    const after = /^ ?\(?([a-z]+)(?:\)|[,;]|$)/i.exec(text.slice(index + whole.length))?.[1];
+    return parted(run)
+      .filter((number) => isFullPhone(number) && /[1-9]/.test(number) && !DATE.test(number))
+      .map((number, at, all) => ({
+        number: at === all.length - 1 ? number + extension : number,
+        label: before ?? after ?? '',
+      }));
+  });
+}
+
+/** Every address in a cell, or the cell itself if it is no list of addresses, so that it is refused. */
+export function emailsIn(cell: string): string[] {
+  const text = oneLine(cell.slice(0, LONGEST_CONTACT_CELL)).toLowerCase();
+  if (text === '' || isPlaceholder(text)) return [];
+  const addresses = text
+    .replace(/[^<>@]*<([^<>]+)>/g, ' $1 ')
+    .replace(/\b(?:mailto|e-?mail|home|work|personal|other):|\([a-z ]*\)| (?:or|and|\/) /g, ' ')
+    .split(/[\s,;|]+|:::/)
+    .filter(Boolean);
+  return addresses.every((address) => address.includes('@')) ? addresses : [text];
+}

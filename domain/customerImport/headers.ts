@@ -1,0 +1,90 @@
+import { foldText } from '../search';
+import type { ColumnRole } from './report';
+
+const LONGEST_HEADER = 80;
+
+/** "E-mail 1 - Value", "emailValue" and "EMAIL_VALUE" all read "email value". */
+export const plainHeader = (header: string): string =>
+  foldText(header.slice(0, LONGEST_HEADER).replace(/([a-z])([A-Z])/g, '$1 $2'))
+    .replace(/#/g, ' number ')
+    .replace(/[^a-z]+/g, ' ')
+    .replace(/\be mail/g, 'email')
+    .trim();
+
+const anyWordOf = (words: string) => new RegExp(`\\b(?:${words.split(/\s+/).join('|')})\\b`);
+const exactly = (words: string) => new RegExp(`^(?:${words.split(/\s+/).join('|')})$`);
+
+/** Says something about a phone or an address, or holds someone else's. */
+const BESIDE_THE_POINT = anyWordOf(
+  `label type id status opt\\w+ed opt consent verified valid bounced? \\w*subscri\\w+ accepts marketing
+  date sent count carrier provider method preference not fax pager telex tty phonetic yomi
+  assistants? managers? emergency rep agent salesperson realtor referr\\w+ by`,
+);
+const OTHER_NUMBER = anyWordOf(
+  `account acct invoice order job ref\\w* zip postal code tax ssn ein balance amount total created
+  updated time\\w* customer.n\\w+ client.n\\w+`,
+);
+
+const BY_WORD: [ColumnRole, RegExp][] = [
+  ['areaCode', /\barea code$|^(?:phone country|dial\w*|calling) code$/],
+  ['extension', /^(?:\w+ ){0,2}(?:ext|extn|extension)$/],
+  [
+    'notes',
+    anyWordOf('notes? comments? remarks? memo instructions description notas? comentarios?'),
+  ],
+  ['email', /email(?!.* name)|^mail$|\bcorreo\b/],
+  [
+    'phone',
+    anyWordOf(
+      `\\w*phone\\w* mobile\\w* mob cell cellular tel tele telno tlf ph phn whatsapp sms telefon\\w*
+      celular movil contact.(?:numbers?|num|no) callback.number best.number`,
+    ),
+  ],
+];
+
+const WHOSE =
+  /^(?:(?:customers?|clients?|cust|contacts?|shippers?|lead|person|primary|billing|billto|whatis|your)(?=.))+/;
+
+const NAME_PARTS: [ColumnRole, RegExp][] = [
+  [
+    'name',
+    exactly(
+      `(?:full|display|legal|complete)?names? customers? cliente?s? customerjob contact shipper person
+      firstn?a?m?e?(?:and)?last(?:name)? lastn?a?m?e?first(?:name)? name(?:firstlast|lastfirst|andsurname)
+      nameof(?:the)?(?:customer|client|contact|shipper) nombre(?:completo|delcliente)? nom`,
+    ),
+  ],
+  [
+    'firstName',
+    exactly('first(?:names?)? given(?:names?)? fname forenames? namefirst nombres prenom vorname'),
+  ],
+  ['middleName', exactly('middle(?:names?|initial)? mi mname additionalname')],
+  ['lastName', exactly('last(?:name)? lname surname familyname namelast apellidos? nachname')],
+  ['nameSuffix', exactly('(?:name)?suffix')],
+  ['company', exactly('(?:company|organi[sz]ation|org|business)(?:name)? accountname empresa')],
+];
+
+export function roleOfHeader(header: string): ColumnRole {
+  // A remark in brackets, as in "Phone (with area code)", does not change what the column is.
+  const plain = plainHeader(header.slice(0, LONGEST_HEADER).replace(/\((?!fax).*\)/i, ''));
+  if (BESIDE_THE_POINT.test(plain)) return 'skip';
+  const part = plain.replace(/ /g, '').replace(WHOSE, '');
+  const found =
+    BY_WORD.find(([, words]) => words.test(plain)) ??
+    NAME_PARTS.find(([, words]) => words.test(part) || words.test(plain));
+  return found?.[0] ?? 'skip';
+}
+
+/** False for a column that is not the customer's phone or e-mail, however much it looks like one. */
+export const mayHoldContact = (header: string): boolean =>
+  ![BESIDE_THE_POINT, OTHER_NUMBER].some((words) => words.test(plainHeader(header)));
+
+const PLACE = exactly(
+  'home work office business main primary secondary other alt alternate day daytime evening contact number',
+);
+
+/** "Home" or "Work" heads a phone in one file and an address in another. */
+export const namesOnlyAPlace = (header: string): boolean => PLACE.test(plainHeader(header));
+
+export const labelsNextColumn = (header: string): boolean =>
+  /phone (?:label|type)$/.test(plainHeader(header));
