@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { problem } from '../problems';
 import { foldText } from '../search';
+import { typedNumber } from '../typedNumber';
 import { cuFtSchema, nameSchema, requiredText, versionedSchema } from '../values';
 
 const named = z.object({ id: requiredText(64), name: nameSchema });
@@ -12,7 +13,7 @@ const areDistinct = (all: readonly Named[]) =>
   new Set(all.map(({ name }) => foldText(name))).size === all.length;
 
 /** For a form that names one more item or room beside `others`. */
-export const unusedNameSchema = (others: readonly Pick<Named, 'name'>[]) =>
+const unusedNameSchema = (others: readonly Pick<Named, 'name'>[]) =>
   nameSchema.refine(
     (name) => others.every((other) => foldText(other.name) !== foldText(name)),
     problem('nameRepeated'),
@@ -42,6 +43,12 @@ export const cubeSheetSchema = versionedSchema
   })
   .meta({ id: 'CubeSheet' });
 export type CubeSheet = z.infer<typeof cubeSheetSchema>;
+
+export const typedRoomSchema = (others: readonly CubeRoom[]) =>
+  z.object({ name: unusedNameSchema(others), everyRoom: z.boolean() });
+
+export const typedItemSchema = (others: readonly CubeItem[]) =>
+  z.object({ name: unusedNameSchema(others), cuFt: typedNumber(cuFtSchema), toTop: z.boolean() });
 
 /** Replaces the item or room with the same id, or adds it at the end. */
 export const withEntry = <Entry extends Named>(all: readonly Entry[], entry: Entry): Entry[] =>

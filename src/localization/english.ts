@@ -10,6 +10,7 @@ import { labels } from './en/labels';
 import { mail } from './en/mail';
 import { navigation } from './en/navigation';
 import { pickup } from './en/pickup';
+import { pricing } from './en/pricing';
 import { settings } from './en/settings';
 import { sync } from './en/sync';
 
@@ -28,6 +29,7 @@ export const english = {
   mail,
   navigation,
   pickup,
+  pricing,
   problems,
   settings,
   sync,

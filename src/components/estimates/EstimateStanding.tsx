@@ -3,12 +3,14 @@ import type { Estimate } from '../../../domain/estimates/estimate';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { isBookingPending } from '../../sync/records';
 import { MailState } from '../mail/MailState';
+import { RecordSyncNotice } from '../sync/RecordSyncNotice';
 import { Notice } from '../ui/Notice';
 
 /** What has come of an estimate: its answer, its mail, and any write that is held up. */
 export const EstimateStanding = ({ estimate }: { estimate: Estimate }) => (
   <>
     <Answer estimate={estimate} />
+    <RecordSyncNotice recordId={estimate.id} />
     {estimate.sentAt !== null && <MailState aboutId={estimate.id} />}
   </>
 );

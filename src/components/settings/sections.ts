@@ -4,6 +4,7 @@ import type { User } from '../../../domain/accounts/user';
 import { can, type Permission } from '../../../domain/permissions';
 import type { IconName } from '../primitives/Icon';
 import { CompanySection } from './company/CompanySection';
+import { CubeSheetSection } from './cubeSheet/CubeSheetSection';
 import { ProfileSection } from './profile/ProfileSection';
 import { RatesSection } from './rates/RatesSection';
 import { TeamSection } from './team/TeamSection';
@@ -46,6 +47,13 @@ const SECTIONS: readonly SettingsSection[] = [
     words: (t) => [t('settings.rates.title'), t('settings.rates.caption')],
     needs: 'manageCompany',
     Section: RatesSection,
+  },
+  {
+    key: 'cube-sheet',
+    icon: 'cube-outline',
+    words: (t) => [t('pricing.cubeSheet.title'), t('pricing.cubeSheet.caption')],
+    needs: 'manageCompany',
+    Section: CubeSheetSection,
   },
   {
     key: 'company',

@@ -1,16 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useFieldArray, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { typedFeesOf, typedFeesSchema } from '../../../../domain/estimates/form';
 import { LIMITS } from '../../../../domain/limits';
-import { space } from '../../../constants/tokens';
 import { useFormat } from '../../../context/FormatProvider';
 import type { EstimateFormHandle } from '../../../hooks/useEstimateForm';
 import { Row } from '../../primitives/Flex';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 import { FormTextField } from '../../ui/fields/FormFields';
+import { RemovableFields } from '../../ui/fields/RemovableFields';
 import { Notice } from '../../ui/Notice';
 import { Sheet } from '../../ui/overlays/Sheet';
 
@@ -52,12 +51,16 @@ export function FeesSheet({ form, onClose }: { form: EstimateFormHandle; onClose
       {fields.map(({ id }, index) => {
         const number = index + 1;
         return (
-          <Row key={id} gap="sm" align="start">
+          <RemovableFields
+            key={id}
+            shares={[3, 2]}
+            removeLabel={t('estimates.fees.remove', { number })}
+            onRemove={() => remove(index)}
+          >
             <FormTextField
               control={control}
               name={`fees.${index}.name`}
               label={t('estimates.fees.name', { number })}
-              style={styles.name}
             />
             <FormTextField
               control={control}
@@ -67,17 +70,8 @@ export function FeesSheet({ form, onClose }: { form: EstimateFormHandle; onClose
               prefix="$"
               inputMode="decimal"
               onSubmitEditing={save}
-              style={styles.amount}
             />
-            <Button
-              variant="plain"
-              iconOnly
-              icon="trash-outline"
-              label={t('estimates.fees.remove', { number })}
-              onPress={() => remove(index)}
-              style={styles.remove}
-            />
-          </Row>
+          </RemovableFields>
         );
       })}
       {sumProblem ? <Notice tone="danger" message={format.problem(sumProblem)} /> : null}
@@ -92,9 +86,3 @@ export function FeesSheet({ form, onClose }: { form: EstimateFormHandle; onClose
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  name: { flex: 3 },
-  amount: { flex: 2 },
-  remove: { marginTop: space.xl },
-});

@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
-import type { Company } from '../../../../domain/accounts/company';
-import { typedNumber } from '../../../../domain/typedNumber';
-import { hourlyRateSchema, lbsPerCuFtSchema } from '../../../../domain/values';
+import type { Rates } from '../../../../domain/accounts/company';
+import { typedRatesOf, typedRatesSchema } from '../../../../domain/estimates/ratesForm';
 import { useChangeRates } from '../../../hooks/useAdmin';
 import { useCompany } from '../../../hooks/useCompany';
 import { useSettingsForm } from '../../../hooks/useSettingsForm';
@@ -12,37 +10,28 @@ import { FormTextField } from '../../ui/fields/FormFields';
 import { SectionCard } from '../../ui/SectionCard';
 import { SaveBar } from '../SaveBar';
 import { LoadedSection, SectionPage } from '../SectionPage';
-
-const formSchema = z.object({
-  defaultHourlyRate: typedNumber(hourlyRateSchema),
-  lbsPerCuFt: typedNumber(lbsPerCuFtSchema),
-});
+import { CrewRatesCard } from './CrewRatesCard';
+import { PaceCard } from './PaceCard';
 
 export function RatesSection() {
   const { t } = useTranslation();
   return (
     <LoadedSection title={t('settings.rates.title')} record={useCompany()}>
-      {(company) => <RatesForm company={company} />}
+      {(company) => <RatesForm rates={company} />}
     </LoadedSection>
   );
 }
 
-function RatesForm({ company }: { company: Company }) {
+function RatesForm({ rates }: { rates: Rates }) {
   const { t } = useTranslation();
-  const saved = {
-    defaultHourlyRate: company.defaultHourlyRate.toFixed(2),
-    lbsPerCuFt: String(company.lbsPerCuFt),
-  };
-  const form = useSettingsForm('rates', formSchema, saved, useChangeRates());
-  const figure = {
-    control: form.control,
-    inputMode: 'decimal',
-    onSubmitEditing: form.submit,
-  } as const;
+  const form = useSettingsForm('rates', typedRatesSchema, typedRatesOf(rates), useChangeRates());
+  const { control, submit } = form;
+  const figure = { control, inputMode: 'decimal', onSubmitEditing: submit } as const;
 
   return (
     <SectionPage title={t('settings.rates.title')} footer={form.dirty && <SaveBar form={form} />}>
       <SectionCard icon="pricetag-outline" title={t('settings.rates.pricing')}>
+        <Caption>{t('settings.rates.note')}</Caption>
         <Columns>
           <FormTextField
             {...figure}
@@ -59,7 +48,8 @@ function RatesForm({ company }: { company: Company }) {
           />
         </Columns>
       </SectionCard>
-      <Caption>{t('settings.rates.note')}</Caption>
+      <CrewRatesCard control={control} onSubmit={submit} />
+      <PaceCard control={control} onSubmit={submit} />
     </SectionPage>
   );
 }

@@ -1,0 +1,31 @@
+export const pricing = {
+  crewRates: {
+    title: 'Rates by crew size',
+    hint: 'A crew of this size starts at its own rate. Any other size starts at the default.',
+    add: 'Add a crew size',
+    remove: 'Remove rate {{number}}',
+  },
+  pace: {
+    title: 'Suggestions',
+    hint: 'The editor suggests a crew, hours and a truck from the volume. A rep can type over them.',
+    smallestCrew: { label: 'Smallest crew', hint: 'However little there is to move.' },
+    cuFtPerMover: { label: 'Volume per mover', hint: 'The crew gains a mover for each such load.' },
+    cuFtPerMoverHour: { label: 'Pace per mover, an hour', hint: 'Loaded and unloaded.' },
+    travelHours: { label: 'Travel time', hint: 'Added to every move.' },
+    truckFillPct: { label: 'Usable truck space', hint: 'No load packs perfectly.' },
+    example: 'A home of {{volume}} would get {{crew}} for {{hours}}.',
+  },
+  cubeSheet: {
+    title: 'Cube sheet',
+    caption: 'Items and their volumes, by room',
+    addRoom: 'Add room',
+    editRoom: 'Edit room',
+    roomName: 'Room name',
+    everyRoom: 'Offered in every room',
+    everyRoomHint: 'For a group such as boxes, which is not a place.',
+    toTop: 'Put it at the top',
+    toTopHint: 'Reps see the first few items of a room without asking for more.',
+    removeTitle: 'Remove {{name}} from the cube sheet?',
+    removeMessage: 'Estimates that already exist do not change.',
+  },
+} as const;
