@@ -24,6 +24,7 @@ import type { Parts } from './parts';
 import { scheduleRoutes } from './schedule/routes';
 import { taskHandlers } from './tasks/handlers';
 import { timeOffRoutes } from './timeOff/routes';
+import { todayRoutes } from './today/routes';
 import { truckRoutes } from './trucks/routes';
 import { helperRoutes } from './users/helperRoutes';
 import { userRoutes } from './users/routes';
@@ -68,6 +69,7 @@ export async function createServer(parts: Parts): Promise<Server> {
     mediaRoutes,
     scheduleRoutes,
     timeOffRoutes,
+    todayRoutes,
     truckRoutes,
     userRoutes,
   ]) {

@@ -12,6 +12,7 @@ import type { MediaStore } from './media/store';
 import type { ScheduleStore } from './schedule/store';
 import type { TaskStore } from './tasks/store';
 import type { TimeOffStore } from './timeOff/store';
+import type { LooseEndStore } from './today/store';
 import type { TruckStore } from './trucks/store';
 import type { UserStore } from './users/store';
 import type { ReceiptStore } from './writes/store';
@@ -26,6 +27,7 @@ export interface Stores {
   entries: EntryStore;
   estimates: EstimateStore;
   jobs: JobStore;
+  looseEnds: LooseEndStore;
   mails: MailStore;
   media: MediaStore;
   receipts: ReceiptStore;

@@ -13,6 +13,7 @@ import { scheduleQueries } from '../schedule/queries';
 import type { Stores } from '../stores';
 import { taskQueries } from '../tasks/queries';
 import { timeOffQueries } from '../timeOff/queries';
+import { looseEndQueries } from '../today/queries';
 import { truckQueries } from '../trucks/queries';
 import { userQueries } from '../users/queries';
 import { receiptQueries } from '../writes/queries';
@@ -28,6 +29,7 @@ export const storesOn = (db: Db): Stores => ({
   entries: entryQueries(db),
   estimates: estimateQueries(db),
   jobs: jobQueries(db),
+  looseEnds: looseEndQueries(db),
   mails: mailQueries(db),
   media: mediaQueries(db),
   receipts: receiptQueries(db),

@@ -1,5 +1,5 @@
-import { useSyncExternalStore } from 'react';
-import { wallClock } from '../../domain/zones';
+import { useMemo, useSyncExternalStore } from 'react';
+import { clockAtMinute, wallClock, type WallClock } from '../../domain/zones';
 import { useTimeZone } from './useTimeZone';
 
 function everyHalfMinute(listener: () => void): () => void {
@@ -11,4 +11,11 @@ function everyHalfMinute(listener: () => void): () => void {
 export function useToday(): string {
   const timeZone = useTimeZone();
   return useSyncExternalStore(everyHalfMinute, () => wallClock(Date.now(), timeZone).date);
+}
+
+/** The company's date and time. It turns over every minute. */
+export function useWallClock(): WallClock {
+  const timeZone = useTimeZone();
+  const minute = useSyncExternalStore(everyHalfMinute, () => Math.floor(Date.now() / 60_000));
+  return useMemo(() => clockAtMinute(minute, timeZone), [minute, timeZone]);
 }

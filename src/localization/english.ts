@@ -13,6 +13,7 @@ import { pickup } from './en/pickup';
 import { pricing } from './en/pricing';
 import { settings } from './en/settings';
 import { sync } from './en/sync';
+import { today } from './en/today';
 
 // Widened, since which values a problem carries is known only when it arises.
 const problems: Record<ProblemCode, string> = problemTexts;
@@ -33,4 +34,5 @@ export const english = {
   problems,
   settings,
   sync,
+  today,
 };

@@ -13,6 +13,7 @@ import { EstimatesScreen } from '../screens/estimates/EstimatesScreen';
 import { JobsScreen } from '../screens/jobs/JobsScreen';
 import { MyJobsScreen } from '../screens/jobs/MyJobsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { TodayScreen } from '../screens/today/TodayScreen';
 import { TabBar } from './bars/TabBar';
 import { rememberSelections } from './rememberSelections';
 import type { TabParams, TabRoute } from './routes';
@@ -46,6 +47,7 @@ export function RoleTabs() {
         </TabScene>
       )}
     >
+      <Screen name="Today" component={TodayScreen} />
       <Screen name="Customers" component={CustomersScreen} />
       <Screen name="Estimates" component={EstimatesScreen} />
       <Screen name="EstimateEditor" component={EstimateEditorScreen} />

@@ -15,6 +15,7 @@ export const linking: LinkingOptions<RootParams> = {
       CreateCompany: 'create-company',
       Tabs: {
         screens: {
+          Today: 'today',
           Customers: 'customers/:customerId?',
           Estimates: 'estimates',
           EstimateEditor: 'estimates/:estimateId',

@@ -8,6 +8,7 @@ export const NEW_ESTIMATE = 'new';
 // Anyone can type an address, so params are plain strings and each screen checks its own.
 
 export type TabParams = {
+  Today: undefined;
   Customers: { customerId?: string } | undefined;
   Estimates: undefined;
   EstimateEditor: { estimateId: string; customerId?: string; draft?: string };

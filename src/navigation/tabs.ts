@@ -14,6 +14,7 @@ export interface Tab {
 }
 
 const TABS: readonly Tab[] = [
+  { name: 'Today', icon: 'today', needs: 'readAllJobs' },
   { name: 'Customers', icon: 'people', needs: 'editCustomers' },
   { name: 'Estimates', icon: 'calculator', needs: 'readEstimates', holds: ['EstimateEditor'] },
   { name: 'Jobs', icon: 'briefcase', needs: 'readAllJobs' },

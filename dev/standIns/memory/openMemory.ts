@@ -11,6 +11,7 @@ import { customerStore } from './customers';
 import { estimateStore } from './estimates';
 import { entryStore, mediaStore } from './field';
 import { jobStore } from './jobs';
+import { looseEndStore } from './looseEnds';
 import { mailStore } from './mail';
 import { scheduleStore, timeOffStore } from './schedule';
 import { changeStore, receiptStore } from './sync';
@@ -35,6 +36,7 @@ export function openMemory(log: Logger): Pick<Parts, 'database' | 'tasks'> {
     entries: entryStore(tables),
     estimates: estimateStore(tables),
     jobs: jobStore(tables),
+    looseEnds: looseEndStore(tables),
     mails: mailStore(tables),
     media: mediaStore(tables),
     receipts: receiptStore(tables),

@@ -9,15 +9,22 @@ import type { TimeOffStore } from '../../../server/timeOff/store';
 import { ownedBy } from './select';
 import type { Tables } from './tables';
 
-export function scheduleStore({ jobs, customers }: Tables): ScheduleStore {
+export const summariesWhere = (
+  { jobs, customers }: Tables,
+  companyId: string,
+  test: (row: JobRow) => boolean,
+) =>
+  jobs
+    .where((row) => row.companyId === companyId && test(row))
+    .sort((a, b) => a.date.localeCompare(b.date) || a.number - b.number)
+    .map((row) => {
+      const { name, phone } = customers.at(row.customerId);
+      return jobSummarySchema.parse({ ...row, customerName: name, customerPhone: phone });
+    });
+
+export function scheduleStore(tables: Tables): ScheduleStore {
   const summaries = async (companyId: string, test: (row: JobRow) => boolean) =>
-    jobs
-      .where((row) => row.companyId === companyId && test(row))
-      .sort((a, b) => a.date.localeCompare(b.date) || a.number - b.number)
-      .map((row) => {
-        const { name, phone } = customers.at(row.customerId);
-        return jobSummarySchema.parse({ ...row, customerName: name, customerPhone: phone });
-      });
+    summariesWhere(tables, companyId, test);
   const inRange = (companyId: string, { from, to }: ScheduleQuery) =>
     summaries(companyId, (row) => hasTripBetween(row, from, to));
 

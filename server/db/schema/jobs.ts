@@ -1,3 +1,4 @@
+import { sql, type SQLWrapper } from 'drizzle-orm';
 import {
   bigserial,
   boolean,
@@ -20,6 +21,8 @@ import { exactNumber, instant, wallTime } from '../columns';
 import { userRef } from './accounts';
 import { companyRef, trucks } from './companies';
 import { customers, estimates } from './sales';
+
+export const hasConflicts = ({ conflicts }: { conflicts: SQLWrapper }) => sql`${conflicts} <> '[]'`;
 
 export const jobs = pgTable(
   'jobs',
@@ -82,6 +85,10 @@ export const jobs = pgTable(
     unique('jobs_by_number').on(table.companyId, table.number),
     index('jobs_by_date').on(table.companyId, table.date, table.number),
     index('jobs_by_status').on(table.companyId, table.status, table.date, table.number),
+    index('jobs_under_review')
+      .on(table.companyId, table.date)
+      .where(sql`${table.needsReview}`),
+    index('jobs_in_conflict').on(table.companyId, table.date).where(hasConflicts(table)),
     index('jobs_by_customer').on(table.customerId),
     index('jobs_by_crew').using('gin', table.crewIds),
     index('jobs_by_delivery_date').on(table.companyId, table.deliveryDate),

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import {
   boolean,
   date,
@@ -94,6 +95,9 @@ export const estimates = pgTable(
     index('estimates_by_age').on(table.companyId, table.createdAt, table.id),
     index('estimates_by_status').on(table.companyId, table.status, table.createdAt, table.id),
     index('estimates_by_answer').on(table.companyId, table.status, table.answeredAt),
+    index('estimates_unanswered')
+      .on(table.companyId, table.sentAt)
+      .where(sql`${table.status} = 'sent'`),
     index('estimates_by_customer').on(table.customerId),
   ],
 );

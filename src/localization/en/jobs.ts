@@ -73,7 +73,6 @@ export const jobs = {
     wanted_other: 'The estimate calls for {{count}} movers for {{hours}}.',
     clash_one: '{{names}} is also on job #{{number}}, {{times}}.',
     clash_other: '{{names}} are also on job #{{number}}, {{times}}.',
-    planDelivery: 'Plan a separate delivery',
   },
   fields: {
     origin: 'Origin',

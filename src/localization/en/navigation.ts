@@ -7,6 +7,7 @@ export const navigation = {
     Forgot: 'Forgot password',
     Reset: 'Set a new password',
     CreateCompany: 'Create your company',
+    Today: 'Today',
     Customers: 'Customers',
     Estimates: 'Estimates',
     EstimateEditor: 'Estimate',

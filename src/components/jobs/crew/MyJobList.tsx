@@ -6,6 +6,7 @@ import type { MyTrips } from '../../../hooks/useMyTrips';
 import { useToday } from '../../../hooks/useToday';
 import { Screen } from '../../primitives/Screen';
 import { Caption } from '../../primitives/Text';
+import { HeldWorkCard } from '../../sync/HeldWorkCard';
 import { FilterPills } from '../../ui/FilterPills';
 import { GroupLabel } from '../../ui/GroupLabel';
 import { ScreenHeader } from '../../ui/ScreenHeader';
@@ -51,6 +52,7 @@ export function MyJobList({ trips, selectedId, onOpen }: MyJobListProps) {
       <PagedList
         list={{ ...trips.list, items }}
         resetKey={days}
+        header={<HeldWorkCard />}
         empty={
           <EmptyState
             icon="clipboard-outline"

@@ -1,8 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { isToCome, type Trip } from '../../../../domain/schedule/trips';
+import { isOver } from '../../../../domain/jobs/agenda';
+import { can } from '../../../../domain/permissions';
+import { isToCome, isUnassigned, type Trip } from '../../../../domain/schedule/trips';
 import { useFormat } from '../../../context/FormatProvider';
 import { useTrucks } from '../../../hooks/useCompany';
+import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useNames } from '../../../hooks/useNames';
+import { useUser } from '../../../hooks/useSession';
+import { AssignSheet } from '../../dispatch/AssignSheet';
 import { Row } from '../../primitives/Flex';
 import { Caption, Text } from '../../primitives/Text';
 import { Avatar } from '../../ui/Avatar';
@@ -18,6 +23,8 @@ export function CrewCard({ trip }: { trip: Trip }) {
   const names = useNames();
   const { job, phase, split, windowStart, windowEnd } = trip;
   const truck = useTrucks().data?.find(({ id }) => id === trip.truckId);
+  const sheet = useDisclosure();
+  const mayAssign = can(useUser(), 'assignJobs') && !isOver(trip);
   const conflicts = job.conflicts.filter((conflict) => conflict.phase === phase);
   const when = [
     format.date(trip.date),
@@ -36,6 +43,12 @@ export function CrewCard({ trip }: { trip: Trip }) {
       icon="people-outline"
       title={t(split ? `jobs.crew.${phase}` : 'jobs.crew.title')}
       caption={split ? when.filter(Boolean).join(' · ') : undefined}
+      action={
+        mayAssign && {
+          label: t(isUnassigned(trip) ? 'jobs.crew.assign' : 'common.actions.change'),
+          onPress: sheet.open,
+        }
+      }
     >
       <Inset row>
         <Text fill weight={truck && 'bold'} color={truck ? 'text' : 'supporting'}>
@@ -59,6 +72,9 @@ export function CrewCard({ trip }: { trip: Trip }) {
         </Caption>
       )}
       <ClashNotice conflicts={conflicts} />
+      {sheet.isOpen && (
+        <AssignSheet job={job} phase={split ? phase : undefined} onClose={sheet.close} />
+      )}
     </SectionCard>
   );
 }

@@ -6,6 +6,7 @@ import { space } from '../../../constants/tokens';
 import { useFormat } from '../../../context/FormatProvider';
 import { Column, Row } from '../../primitives/Flex';
 import { Caption, Text } from '../../primitives/Text';
+import { PendingUploadsLink } from '../../sync/PendingUploadsLink';
 import { Card } from '../../ui/Card';
 import { FactStrip } from '../../ui/FactStrip';
 import { NumberTag } from '../../ui/NumberTag';
@@ -31,6 +32,7 @@ export function JobHeaderCard({ job }: { job: Job }) {
             <NumberTag value={job.number} />
             <StatusPill status={job.status} />
           </Row>
+          <PendingUploadsLink job={job} />
         </Row>
         <Caption selectable>
           {[job.customerPhone, job.customerEmail].filter(Boolean).join(' · ')}

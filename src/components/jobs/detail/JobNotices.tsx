@@ -3,6 +3,7 @@ import type { Job } from '../../../../domain/jobs/job';
 import type { EventOf } from '../../../../domain/jobs/timeline';
 import { canWorkJob } from '../../../../domain/permissions';
 import { useUser } from '../../../hooks/useSession';
+import { RecordSyncNotice } from '../../sync/RecordSyncNotice';
 import { Notice } from '../../ui/Notice';
 import { JobNewsCard } from '../crew/JobNewsCard';
 import { ReviewNotice } from '../review/ReviewNotice';
@@ -16,6 +17,7 @@ export function JobNotices({ job }: { job: Job }) {
   );
   return (
     <>
+      <RecordSyncNotice recordId={job.id} />
       <ReviewNotice job={job} />
       {job.status === 'cancelled' && (
         <Notice

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { closingFormSchemas, type Closing } from '../../../../domain/jobs/forms';
+import type { JobSummary } from '../../../../domain/jobs/job';
 import { statusLooks } from '../../../constants/statusLooks';
 import { useServerForm } from '../../../hooks/useServerForm';
 import { jobEdits } from '../../../sync/edits/jobEdits';
@@ -10,13 +11,18 @@ import { Chip } from '../../ui/Chip';
 import { FormTextField } from '../../ui/fields/FormFields';
 import { Notice } from '../../ui/Notice';
 import { FormSheet } from '../../ui/overlays/FormSheet';
-import type { JobSheetProps } from './JobSheetProps';
 import { useSaveJob } from './useSaveJob';
 
 const USUAL_REASONS = ['postponed', 'calledOff', 'otherMover', 'mistake'] as const;
 
+interface CloseJobSheetProps {
+  job: JobSummary;
+  action: Closing;
+  onClose: () => void;
+}
+
 /** Ends a job from the office: cancelled, or delivered without the crew's receipt. */
-export function CloseJobSheet({ job, action, onClose }: JobSheetProps & { action: Closing }) {
+export function CloseJobSheet({ job, action, onClose }: CloseJobSheetProps) {
   const { t } = useTranslation();
   const save = useSaveJob(job, onClose);
   const { number } = job;

@@ -1,10 +1,10 @@
-import type { Job } from '../../../../domain/jobs/job';
+import type { JobSummary } from '../../../../domain/jobs/job';
 import { useToast } from '../../../context/ToastProvider';
 import { useEditor } from '../../../hooks/useEditor';
 import type { ChangeKind, EditInput } from '../../../sync/edits/define';
 
 /** Queues a sheet's write, then closes the sheet. It rejects, and the sheet stays, if that fails. */
-export function useSaveJob(opened: Job, onClose: () => void) {
+export function useSaveJob(opened: JobSummary, onClose: () => void) {
   const editor = useEditor();
   const toast = useToast();
   return async <Input extends EditInput, Typed>(

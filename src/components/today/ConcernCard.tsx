@@ -1,0 +1,82 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { Trip } from '../../../domain/schedule/trips';
+import type { ConcernKind } from '../../../domain/today/concerns';
+import type { Tone } from '../../constants/palette';
+import { statusLooks } from '../../constants/statusLooks';
+import { space } from '../../constants/tokens';
+import { useFormat } from '../../context/FormatProvider';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useClashWords } from '../jobs/ClashNotice';
+import { Row } from '../primitives/Flex';
+import type { IconName } from '../primitives/Icon';
+import { Button } from '../ui/Button';
+import { ListRow } from '../ui/ListRow';
+import type { Fix } from './FixSheet';
+import { TaskCard } from './TaskCard';
+
+const LOOKS: Record<ConcernKind, { icon: IconName; tone: Tone }> = {
+  review: { icon: 'flag-outline', tone: 'warning' },
+  late: { icon: 'alarm-outline', tone: 'danger' },
+  conflict: { icon: 'warning-outline', tone: 'danger' },
+  unassigned: { icon: 'people-outline', tone: 'info' },
+  undelivered: statusLooks.picked_up,
+};
+
+interface ConcernCardProps {
+  kind: ConcernKind;
+  trips: readonly Trip[];
+  onFix: (fix: Fix) => void;
+}
+
+/** A row opens its job, and the button beside it goes straight to the fix. */
+export function ConcernCard({ kind, trips, onFix }: ConcernCardProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const clashWords = useClashWords();
+  const { openTab } = useAppNavigation();
+
+  function troubleWith({ job, phase, date, windowEnd }: Trip) {
+    if (kind === 'late' && windowEnd) return t('today.dueBy', { time: format.time(windowEnd) });
+    if (kind === 'unassigned') return format.cuFt(job.totalCuFt);
+    const conflicts = job.conflicts.filter((conflict) => conflict.phase === phase);
+    return kind === 'conflict' && clashWords(conflicts).join(' ');
+  }
+
+  function row(trip: Trip) {
+    const { job } = trip;
+    const facts = [
+      `#${job.number}`,
+      trip.phase === 'delivery' && t('jobs.card.delivery'),
+      format.day(trip.date),
+      troubleWith(trip),
+    ];
+    return (
+      <Row key={trip.key}>
+        <ListRow
+          title={job.customerName}
+          caption={facts.filter(Boolean).join(' · ')}
+          chevron={kind === 'late'}
+          onPress={() => openTab('Jobs', { jobId: job.id })}
+          style={styles.job}
+        />
+        {kind !== 'late' && (
+          <Button
+            variant="link"
+            label={t(`today.fixes.${kind}`)}
+            aria-label={t('today.fixJob', { fix: t(`today.fixes.${kind}`), number: job.number })}
+            onPress={() => onFix({ kind, trip })}
+            style={styles.fix}
+          />
+        )}
+      </Row>
+    );
+  }
+
+  return <TaskCard {...LOOKS[kind]} title={t(`today.concerns.${kind}`)} rows={trips.map(row)} />;
+}
+
+const styles = StyleSheet.create({
+  job: { flex: 1 },
+  fix: { maxWidth: '45%', marginRight: space.xs },
+});

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { Columns } from '../../components/primitives/Columns';
+import { Screen } from '../../components/primitives/Screen';
+import { Caption } from '../../components/primitives/Text';
+import { DayByState } from '../../components/today/DayByState';
+import { DayFigures } from '../../components/today/DayFigures';
+import { NeedsYou } from '../../components/today/NeedsYou';
+import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { RecordView } from '../../components/ui/states/RecordView';
+import { useFormat } from '../../context/FormatProvider';
+import { useOfficeDay } from '../../hooks/useOfficeDay';
+
+export function TodayScreen() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const day = useOfficeDay();
+  const { schedule } = day;
+  const header = (
+    <ScreenHeader icon="today-outline" title={t('navigation.routes.Today')}>
+      <Caption>{format.date(day.now.date)}</Caption>
+    </ScreenHeader>
+  );
+  const data = schedule.loading || schedule.failure ? undefined : day;
+
+  return (
+    <RecordView record={{ ...schedule, data }} waitingHeader={header}>
+      {({ trips, now }) => (
+        <Screen header={header}>
+          {trips.length > 0 && <DayFigures trips={trips} />}
+          <Columns gap="lg">
+            <NeedsYou day={day} />
+            <DayByState trips={trips} now={now} />
+          </Columns>
+        </Screen>
+      )}
+    </RecordView>
+  );
+}
