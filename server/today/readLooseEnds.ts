@@ -1,8 +1,8 @@
-import { View } from 'react-native';
 import { can } from '../../domain/permissions';
 import { unansweredSince, undeliveredSince, type LooseEnds } from '../../domain/today/looseEnds';
 import { wallClock } from '../../domain/zones';
 import { readCompany } from '../companies/readCompany';
+import type { View } from '../writes/work';
 
 /** A rep follows up their own estimates, and an admin everyone's. */
 export async function readLooseEnds(view: View, now: Date): Promise<LooseEnds> {

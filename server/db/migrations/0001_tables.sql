@@ -299,6 +299,8 @@ CREATE INDEX "trucks_by_company" ON "trucks" USING btree ("company_id");--> stat
 CREATE INDEX "media_by_job" ON "media" USING btree ("job_id");--> statement-breakpoint
 CREATE INDEX "jobs_by_date" ON "jobs" USING btree ("company_id","date","number");--> statement-breakpoint
 CREATE INDEX "jobs_by_status" ON "jobs" USING btree ("company_id","status","date","number");--> statement-breakpoint
+CREATE INDEX "jobs_under_review" ON "jobs" USING btree ("company_id","date") WHERE "jobs"."needs_review";--> statement-breakpoint
+CREATE INDEX "jobs_in_conflict" ON "jobs" USING btree ("company_id","date") WHERE "jobs"."conflicts" <> '[]';--> statement-breakpoint
 CREATE INDEX "jobs_by_customer" ON "jobs" USING btree ("customer_id");--> statement-breakpoint
 CREATE INDEX "jobs_by_crew" ON "jobs" USING gin ("crew_ids");--> statement-breakpoint
 CREATE INDEX "jobs_by_delivery_date" ON "jobs" USING btree ("company_id","delivery_date");--> statement-breakpoint
@@ -312,6 +314,7 @@ CREATE INDEX "customers_phone_search" ON "customers" USING gin ("phone_digits" g
 CREATE INDEX "estimates_by_age" ON "estimates" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "estimates_by_status" ON "estimates" USING btree ("company_id","status","created_at","id");--> statement-breakpoint
 CREATE INDEX "estimates_by_answer" ON "estimates" USING btree ("company_id","status","answered_at");--> statement-breakpoint
+CREATE INDEX "estimates_unanswered" ON "estimates" USING btree ("company_id","sent_at") WHERE "estimates"."status" = 'sent';--> statement-breakpoint
 CREATE INDEX "estimates_by_customer" ON "estimates" USING btree ("customer_id");--> statement-breakpoint
 CREATE INDEX "time_off_by_end" ON "time_off" USING btree ("company_id","last_day");--> statement-breakpoint
 CREATE INDEX "changes_by_counter" ON "changes" USING btree ("company_id","counter");

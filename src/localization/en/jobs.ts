@@ -205,7 +205,6 @@ export const jobs = {
     reviewed: { accept: 'Crew’s work accepted', set_aside: 'Crew’s work set aside' },
     changed: '{{label}}: {{from}} → {{to}}',
     set: '{{label}}: {{to}}',
-    cleared: '{{label}}: {{from}} → none',
     several: '{{count}} × {{name}}',
     items: {
       added: 'Added: {{names}}',
