@@ -50,6 +50,11 @@ module.exports = defineConfig([
     },
   },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  // Playwright reads a fixture's needs from its first parameter, even when it has none.
+  {
+    files: ['test/e2e/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
   forbid(
     ['domain/**', 'documents/**'],
     [...reactAndExpo, 'node:*'],

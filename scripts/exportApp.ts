@@ -3,6 +3,7 @@ import { readdirSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { z } from 'zod';
 import { assertShippedOnly } from './assertShippedOnly';
+import { EXPO_CLI, offlineEnv } from './expoCli';
 
 const sourceMapSchema = z.object({ sources: z.array(z.string()) });
 
@@ -10,14 +11,9 @@ const sourceMapSchema = z.object({ sources: z.array(z.string()) });
 export function exportApp(platforms: string[], folder: string, flags: string[] = []): void {
   const targets = platforms.flatMap((platform) => ['--platform', platform]);
   const command = ['export', ...targets, '--output-dir', folder, '--source-maps', 'external'];
-  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...command, ...flags], {
+  execFileSync(process.execPath, [EXPO_CLI, ...command, ...flags], {
     stdio: ['ignore', 'ignore', 'inherit'],
-    env: {
-      ...process.env,
-      EXPO_OFFLINE: '1',
-      EXPO_NO_TELEMETRY: '1',
-      EXPO_NO_DEPENDENCY_VALIDATION: '1',
-    },
+    env: offlineEnv(),
   });
 
   const maps = readdirSync(folder, { recursive: true, encoding: 'utf8' })

@@ -1,4 +1,4 @@
-import { mkdir, writeFile } from 'node:fs/promises';
+import { mkdir, rename, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import QRCode from 'qrcode';
 import sharp from 'sharp';
@@ -46,7 +46,9 @@ export async function writeCameraFeed(file: string, shots: Shot[]): Promise<void
   );
   const header = `YUV4MPEG2 W${WIDTH} H${HEIGHT} F${FRAMES_PER_SECOND}:1 Ip A1:1 C420jpeg\n`;
   await mkdir(dirname(file), { recursive: true });
-  await writeFile(file, [Buffer.from(header), ...frames.flat()]);
+  // A camera that is open goes on reading the old file.
+  await writeFile(`${file}.new`, [Buffer.from(header), ...frames.flat()]);
+  await rename(`${file}.new`, file);
 }
 
 export const cameraFeedArgs = (file: string): string[] => [
