@@ -1,13 +1,7 @@
 import type { ListedItem } from '../jobs/item';
+import { breaksEndedAt, openBreak } from './breaks';
 import type { EntryOf, FiledEntry, Phase } from './entry';
-import {
-  blankRecord,
-  breaksEndedAt,
-  ID_IMAGE_FIELD,
-  openBreak,
-  SIGNATURE_FIELD,
-  type PhaseRecord,
-} from './phaseRecord';
+import { blankRecord, ID_IMAGE_FIELD, SIGNATURE_FIELD, type PhaseRecord } from './phaseRecord';
 import { fingerprint } from './signing';
 import { isOnJob, Tally } from './Tally';
 import type { FieldWork } from './work';

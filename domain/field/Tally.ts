@@ -73,6 +73,9 @@ export class Tally {
     const known = this.byId.get(entry.itemId) ?? this.byLabel.get(entry.label);
     if (known) {
       this.byId.set(entry.itemId, known);
+      // After an add was undone, its label can go on something else.
+      const { name, room, cuFt } = entry;
+      change(known, known.addedOnSite && known.removed, { name, room, cuFt });
       return known;
     }
     // Two tablets with no signal can both take the next number.

@@ -53,7 +53,8 @@ const fact = <Type extends string, Shape extends z.ZodRawShape>(type: Type, shap
 
 const ofItem = { itemId: itemIdSchema };
 const method = z.enum(SCAN_METHODS);
-const reason = requiredText(LIMITS.noteLength).nullable();
+export const absentReasonSchema = requiredText(LIMITS.noteLength);
+const reason = absentReasonSchema.nullable();
 
 /** A null or empty value undoes the earlier entry of its type. */
 export const entrySchema = z

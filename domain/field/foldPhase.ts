@@ -1,7 +1,8 @@
 import { seenBy } from './basis';
+import { breaksEndedAt } from './breaks';
 import type { EntryOf, FiledEntry } from './entry';
 import { finishBlockers } from './finishRule';
-import { breaksEndedAt, type PhaseRecord } from './phaseRecord';
+import type { PhaseRecord } from './phaseRecord';
 import { PhaseSheet, type Stop } from './PhaseSheet';
 import type { Tally } from './Tally';
 

@@ -21,6 +21,13 @@ export interface TimeWorked {
   suggestedHours: number;
 }
 
+interface Move {
+  pickup: PhaseRecord;
+  delivery: PhaseRecord;
+  /** Set when the delivery is a trip of its own, with other work in between. */
+  deliveryDate: string | null;
+}
+
 type Span = [from: number, to: number];
 
 // Two tablets' clocks can disagree, so a span may run backwards. It then counts for nothing.
@@ -28,10 +35,7 @@ const lengthOf = ([from, to]: Span) => Math.max(0, to - from) / MS_PER_MINUTE;
 const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
 
 /** The time from arrival at the pickup to Finish at the delivery, or to `now` until then. */
-export function timeWorked(
-  { pickup, delivery }: { pickup: PhaseRecord; delivery: PhaseRecord },
-  now: string,
-): TimeWorked {
+export function timeWorked({ pickup, delivery, deliveryDate }: Move, now: string): TimeWorked {
   const span = (from: string | null, to: string | null): Span => [
     Date.parse(from ?? now),
     Date.parse(to ?? now),
@@ -49,8 +53,9 @@ export function timeWorked(
   }
 
   const gap = span(pickup.finishedAt, delivery.arrivedAt);
+  const isDrive = deliveryDate === null && lengthOf(gap) <= LONGEST_DRIVE_MINUTES;
   const loading = split(span(pickup.arrivedAt, pickup.finishedAt));
-  const driving = split(lengthOf(gap) <= LONGEST_DRIVE_MINUTES ? gap : [0, 0]);
+  const driving = split(isDrive ? gap : [0, 0]);
   const unloading = split(span(delivery.arrivedAt, delivery.finishedAt));
   const total = loading.worked + driving.worked + unloading.worked;
   return {

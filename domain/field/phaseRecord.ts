@@ -43,11 +43,5 @@ export const blankRecord = (jobId: string): PhaseRecord => ({
   finishedAt: null,
 });
 
-export const openBreak = ({ breaks }: PhaseRecord): Break | undefined =>
-  breaks.find(({ endedAt }) => endedAt === null);
-
-export const breaksEndedAt = ({ breaks }: PhaseRecord, at: string): Break[] =>
-  breaks.map(({ startedAt, endedAt }) => ({ startedAt, endedAt: endedAt ?? at }));
-
 export const SIGNATURE_FIELD = { customer: 'customerSigId', crew: 'crewSigId' } as const;
 export const ID_IMAGE_FIELD = { front: 'idFrontId', back: 'idBackId' } as const;

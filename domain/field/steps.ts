@@ -15,3 +15,6 @@ export const STEPS_OF: Record<Phase, readonly Step[]> = {
   pickup: STEPS,
   delivery: STEPS.filter((step) => step !== 'id'),
 };
+
+export const stepAfter = (phase: Phase, step: Step): Step =>
+  STEPS_OF[phase][STEPS_OF[phase].indexOf(step) + 1] ?? 'review';

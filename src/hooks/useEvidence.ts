@@ -4,6 +4,7 @@ import { useDevice } from '../context/DeviceProvider';
 import type { Picture } from '../device/Device';
 import { useAttempt } from './useAttempt';
 import { useFieldWork } from './useFieldWork';
+import { useRecordFacts } from './useRecordFacts';
 
 /** Stores field work. Each call resolves to whether it is on the disk, and says so if it is not. */
 export function useEvidence(jobId: string, phase: Phase) {
@@ -11,7 +12,7 @@ export function useEvidence(jobId: string, phase: Phase) {
   const { newId } = useDevice();
   const { attempt } = useAttempt();
   return {
-    record: (facts: Fact | readonly Fact[]) => attempt(() => work.record(facts)),
+    record: useRecordFacts(jobId, phase),
     /** `fact` names the picture by its new id. The temporary picture is released either way. */
     keep: (picture: Picture, fact: (mediaId: string) => Fact, shown?: Job) =>
       attempt(() =>

@@ -16,6 +16,8 @@ export function useFieldWork(jobId: string, phase: Phase) {
       return job;
     }
     return {
+      /** The job at this instant, which can be ahead of the last render. */
+      current,
       /** Copies the job and the company's details to where the system cannot wipe them. */
       start: () => offlineJobs.copy(jobId),
       /** Several facts are stored together or not at all. */

@@ -6,5 +6,5 @@ export const useJobsUnderWay = (): Job[] =>
   useOptionalSelection((workspace) =>
     (workspace?.copies.all ?? [])
       .flatMap(({ job }) => workspace?.views.record.job(job.id) ?? [])
-      .filter(({ status }) => status === 'in_progress'),
+      .filter(({ status }) => status === 'in_progress' || status === 'picked_up'),
   );

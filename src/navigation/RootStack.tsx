@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from '../components/primitives/Flex';
 import { useSession } from '../hooks/useSession';
+import { useInterruptedWizard } from '../hooks/useWizardPlace';
 import { CreateCompanyScreen } from '../screens/auth/CreateCompanyScreen';
 import { ForgotScreen } from '../screens/auth/ForgotScreen';
 import { JoinScreen } from '../screens/auth/JoinScreen';
@@ -12,22 +13,38 @@ import { SignUpScreen } from '../screens/auth/SignUpScreen';
 import { VerifyScreen } from '../screens/auth/VerifyScreen';
 import { LabelsScreen } from '../screens/labels/LabelsScreen';
 import { NotFoundScreen } from '../screens/NotFoundScreen';
-import { PickupScreen } from '../screens/pickup/PickupScreen';
+import { WizardScreen } from '../screens/pickup/WizardScreen';
 import { SyncScreen } from '../screens/sync/SyncScreen';
 import { RoleTabs } from './RoleTabs';
-import type { RootParams } from './routes';
+import { WIZARD_ROUTES, type RootParams } from './routes';
 import { Scene } from './Scene';
 
 const { Navigator, Group, Screen } = createNativeStackNavigator<RootParams>();
+
+const wizards = (jobId: string | undefined) =>
+  Object.values(WIZARD_ROUTES).map((name) => (
+    <Screen
+      key={name}
+      name={name}
+      component={WizardScreen}
+      initialParams={jobId ? { jobId } : undefined}
+      // A stroke that starts at the edge of the signature pad must not close the wizard.
+      options={{ gestureEnabled: false }}
+    />
+  ));
 
 /** The session decides which screens exist, so signing in or out needs no navigating. */
 export function RootStack() {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const { status, fieldJobId } = useSession();
+  const interrupted = useInterruptedWizard();
 
   return (
     <Navigator
+      initialRouteName={
+        status === 'signedIn' && interrupted ? WIZARD_ROUTES[interrupted.phase] : undefined
+      }
       // Opens the link that someone came by, once they have signed in.
       UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
       screenOptions={({ route: { name } }) => ({
@@ -63,18 +80,12 @@ export function RootStack() {
         <Group>
           <Screen name="Tabs" component={RoleTabs} />
           <Screen name="Labels" component={LabelsScreen} />
-          {/* A stroke that starts at the edge of the signature pad must not close the wizard. */}
-          <Screen name="Pickup" component={PickupScreen} options={{ gestureEnabled: false }} />
+          {wizards(interrupted?.jobId)}
           <Screen name="Sync" component={SyncScreen} />
         </Group>
       )}
       {status === 'fieldOnly' && fieldJobId ? (
-        <Screen
-          name="Pickup"
-          navigationKey={status}
-          component={PickupScreen}
-          initialParams={{ jobId: fieldJobId }}
-        />
+        <Group navigationKey={status}>{wizards(fieldJobId)}</Group>
       ) : null}
       <Screen name="NotFound" component={NotFoundScreen} />
     </Navigator>

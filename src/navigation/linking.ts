@@ -27,6 +27,7 @@ export const linking: LinkingOptions<RootParams> = {
       },
       Labels: 'jobs/:jobId/labels',
       Pickup: 'pickup/:jobId/:step?',
+      Delivery: 'delivery/:jobId/:step?',
       Sync: 'sync',
       NotFound: '*',
     },

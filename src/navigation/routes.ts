@@ -31,9 +31,12 @@ export type RootParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Labels: { jobId: string };
   Pickup: { jobId: string; step?: string };
+  Delivery: { jobId: string; step?: string };
   Sync: undefined;
   NotFound: undefined;
 };
+
+export const WIZARD_ROUTES = { pickup: 'Pickup', delivery: 'Delivery' } as const;
 
 export type TabRoute = keyof TabParams;
 

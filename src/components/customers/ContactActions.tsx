@@ -1,8 +1,6 @@
-import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 import type { Contact } from '../../../domain/customers/duplicates';
-import { dialable } from '../../../domain/customers/phone';
-import { useToast } from '../../context/ToastProvider';
+import { useContact } from '../../hooks/useContact';
 import { Button } from '../ui/Button';
 
 const ICONS = { call: 'call-outline', text: 'chatbubble-outline', email: 'mail-outline' } as const;
@@ -10,8 +8,8 @@ const ICONS = { call: 'call-outline', text: 'chatbubble-outline', email: 'mail-o
 /** Call, Text and, given an address, E-mail: buttons for a wrapping row that may hold others. */
 export function ContactActions({ name, phone, email }: Contact) {
   const { t } = useTranslation();
-  const toast = useToast();
-  const button = (way: keyof typeof ICONS, url: string, detail: string) => (
+  const contact = useContact();
+  const button = (way: keyof typeof ICONS, address: string) => (
     <Button
       fill
       variant="quiet"
@@ -19,21 +17,14 @@ export function ContactActions({ name, phone, email }: Contact) {
       iconColor="accent"
       label={t(`common.actions.${way}`)}
       aria-label={t(`customers.contact.${way}`, { name })}
-      onPress={() =>
-        // A tablet without a SIM has no dialler.
-        openURL(url).catch(() =>
-          toast.show({ tone: 'warning', message: t('customers.contact.noApp'), detail }),
-        )
-      }
+      onPress={() => contact[way](address)}
     />
   );
   return (
     <>
-      {button('call', `tel:${dialable(phone)}`, phone)}
-      {button('text', `sms:${dialable(phone)}`, phone)}
-      {email
-        ? button('email', `mailto:${email.split('@').map(encodeURIComponent).join('@')}`, email)
-        : null}
+      {button('call', phone)}
+      {button('text', phone)}
+      {email ? button('email', email) : null}
     </>
   );
 }

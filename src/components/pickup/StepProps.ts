@@ -1,4 +1,5 @@
 import type { Phase } from '../../../domain/field/entry';
+import type { Guide } from '../../../domain/field/guide';
 import type { Step } from '../../../domain/field/steps';
 import type { Job } from '../../../domain/jobs/job';
 
@@ -7,4 +8,10 @@ export interface StepProps {
   job: Job;
   phase: Phase;
   goTo: (step: Step) => void;
+}
+
+/** What the frame's own parts get as well. */
+export interface GuidedProps extends StepProps {
+  guide: Guide;
+  step: Step;
 }

@@ -43,6 +43,7 @@ export const common = {
     crew: 'Crew',
   },
   units: { cuFt: 'cu ft', lbs: 'lbs', hours: 'h' },
+  duration: { minutes: '{{minutes}} min', hours: '{{hours}} h {{minutes}} min' },
   calendar: {
     am: 'AM',
     pm: 'PM',

@@ -225,7 +225,6 @@ export const evidence = {
     driving: 'Driving',
     unloading: 'Unloading',
     breaks: 'Breaks, not counted',
-    length: '{{hours}} h {{minutes}} min',
     worked: 'Hours worked',
     suggested: 'The clock suggests {{hours}}. The receipt shows both figures.',
     confirm: 'Confirm hours',

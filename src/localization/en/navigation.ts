@@ -17,6 +17,7 @@ export const navigation = {
     Settings: 'Settings',
     Labels: 'Labels',
     Pickup: 'Pickup',
+    Delivery: 'Delivery',
     Sync: 'Sync',
     NotFound: 'Page not found',
   },

@@ -20,5 +20,11 @@ export function numberFormats(locale: string, t: TFunction) {
     cuFt: measuredIn('cuFt'),
     lbs: measuredIn('lbs'),
     hours: measuredIn('hours'),
+    /** 45 min, or 2 h 5 min */
+    duration: (minutes: number) =>
+      t(minutes < 60 ? 'common.duration.minutes' : 'common.duration.hours', {
+        hours: Math.floor(minutes / 60),
+        minutes: minutes % 60,
+      }),
   };
 }

@@ -49,14 +49,7 @@ export function HoursCard({ job }: { job: Job }) {
             <ListRow
               key={span}
               title={t(`evidence.hours.${span}`)}
-              trailing={
-                <Text tabular>
-                  {t('evidence.hours.length', {
-                    hours: Math.floor(worked[span] / 60),
-                    minutes: worked[span] % 60,
-                  })}
-                </Text>
-              }
+              trailing={<Text tabular>{format.duration(worked[span])}</Text>}
             />
           ))}
         </RowGroup>

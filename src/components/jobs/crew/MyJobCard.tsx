@@ -1,18 +1,22 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { canRunNow, currentPhase } from '../../../../domain/field/stage';
 import type { JobSummary } from '../../../../domain/jobs/job';
 import { jobAllows } from '../../../../domain/jobs/states';
 import type { Trip } from '../../../../domain/schedule/trips';
 import { radius, space } from '../../../constants/tokens';
 import { useFormat } from '../../../context/FormatProvider';
+import { useContact } from '../../../hooks/useContact';
 import { useReadyOffline } from '../../../hooks/useFieldWork';
 import { useJobNews } from '../../../hooks/useJobNews';
 import { useNames } from '../../../hooks/useNames';
 import { useUser } from '../../../hooks/useSession';
+import { StartFieldWorkButton } from '../../pickup/StartFieldWorkButton';
 import { Row } from '../../primitives/Flex';
 import { Icon } from '../../primitives/Icon';
 import { Caption, Text } from '../../primitives/Text';
 import { Touchable } from '../../primitives/Touchable';
+import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Inset } from '../../ui/Inset';
 import { Pill } from '../../ui/Pill';
@@ -33,7 +37,9 @@ export function MyJobCard({ trip, selected, onOpen }: MyJobCardProps) {
   const format = useFormat();
   const names = useNames();
   const user = useUser();
+  const { call } = useContact();
   const { job, windowStart, windowEnd } = trip;
+  const phase = trip.split ? trip.phase : currentPhase(job);
   const mates = trip.crewIds
     .filter((id) => id !== user.id)
     .flatMap((id) => names.person(id).split(' ', 1));
@@ -71,6 +77,19 @@ export function MyJobCard({ trip, selected, onOpen }: MyJobCardProps) {
         </Row>
         <CrewFlags job={job} />
       </Touchable>
+      {canRunNow(user, job, phase) && (
+        <Row gap="sm">
+          <Button
+            size="glove"
+            variant="outline"
+            iconOnly
+            icon="call-outline"
+            label={t('customers.contact.call', { name: job.customerName })}
+            onPress={() => call(job.customerPhone)}
+          />
+          <StartFieldWorkButton fill job={job} phase={phase} />
+        </Row>
+      )}
     </Card>
   );
 }

@@ -1,7 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { canRunNow } from '../../../../domain/field/stage';
 import { tripsOf } from '../../../../domain/schedule/trips';
 import { useJob } from '../../../hooks/useJobs';
 import { useLayout } from '../../../hooks/useLayout';
+import { useUser } from '../../../hooks/useSession';
+import { StartFieldWorkButton } from '../../pickup/StartFieldWorkButton';
 import { Columns } from '../../primitives/Columns';
 import { Column } from '../../primitives/Flex';
 import { Screen } from '../../primitives/Screen';
@@ -24,9 +27,10 @@ interface JobDetailProps {
   onBack: () => void;
 }
 
-export function JobDetail({ jobId, onBack }: JobDetailProps) {
+export function JobDetail({ jobId, offersFieldWork = true, onBack }: JobDetailProps) {
   const { t } = useTranslation();
   const { isWide } = useLayout();
+  const user = useUser();
   const record = useJob(jobId);
   const title = record.data
     ? t('jobs.detail.title', { number: record.data.number })
@@ -36,7 +40,10 @@ export function JobDetail({ jobId, onBack }: JobDetailProps) {
   return (
     <RecordView record={record} waitingHeader={header}>
       {(job) => (
-        <Screen header={header}>
+        <Screen
+          header={header}
+          footer={offersFieldWork && canRunNow(user, job) && <StartFieldWorkButton job={job} />}
+        >
           <JobHeaderCard job={job} />
           <JobNotices job={job} />
           <JobActions job={job} />

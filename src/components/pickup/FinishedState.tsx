@@ -1,0 +1,75 @@
+import { useTranslation } from 'react-i18next';
+import { stageOf } from '../../../domain/field/stage';
+import { useFormat } from '../../context/FormatProvider';
+import { useGuide } from '../../hooks/useGuide';
+import { useLayout } from '../../hooks/useLayout';
+import { DocumentActions } from '../evidence/DocumentActions';
+import { Column, Row } from '../primitives/Flex';
+import { ScrollArea } from '../primitives/ScrollArea';
+import { Text } from '../primitives/Text';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { FactStrip } from '../ui/FactStrip';
+import { IconTile } from '../ui/IconTile';
+import { Notice } from '../ui/Notice';
+import { StatusPill } from '../ui/StatusPill';
+import { JobTimerCard } from './JobTimer';
+import { StartFieldWorkButton } from './StartFieldWorkButton';
+import { UploadsPill } from './UploadsPill';
+import { WizardHeader, type FrameProps } from './WizardHeader';
+
+export function FinishedState({ onDeliver, ...frame }: FrameProps & { onDeliver: () => void }) {
+  const { job, phase, onClose } = frame;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { isPhone } = useLayout();
+  const { counts } = useGuide(job, phase);
+  const isSent = job.entries.every((entry) => entry.receivedAt !== null);
+  const drivesOn = job.deliveryDate === null && stageOf(job, 'delivery') === 'ready';
+  const { finishedAt } = job[phase];
+
+  const facts = [
+    { label: t('pickup.finished.at'), value: finishedAt ? format.timestamp(finishedAt) : '' },
+    { label: t(`pickup.${phase}.scanned`), value: format.number(counts.scanned) },
+    { label: t(`pickup.${phase}.absent`), value: format.number(counts.absent) },
+    phase === 'pickup'
+      ? { label: t('pickup.steps.photos'), value: format.number(counts.photos) }
+      : { label: t('pickup.review.newDamage'), value: format.number(job.newDamageCount) },
+  ];
+
+  return (
+    <Column fill>
+      <WizardHeader {...frame}>{isPhone && <StatusPill status={job.status} />}</WizardHeader>
+      <ScrollArea width="reading">
+        <Card gap="lg">
+          <Column gap="sm" align="center">
+            <IconTile round icon="checkmark-done" tone="success" size={64} />
+            <Text variant="title" heading={2} align="center">
+              {t(`pickup.${phase}.finished`)}
+            </Text>
+            <Text role="status" color="supporting" align="center">
+              {t(isSent ? 'pickup.finished.sent' : 'pickup.finished.saved')}
+            </Text>
+            <UploadsPill job={job} />
+          </Column>
+          <FactStrip facts={facts} />
+          {job.needsReview && <Notice tone="warning" message={t('pickup.finished.underReview')} />}
+          <DocumentActions job={job} phase={phase} />
+        </Card>
+        <Row wrap gap="sm">
+          <Button
+            fill
+            size="glove"
+            variant="outline"
+            label={t('common.actions.done')}
+            onPress={onClose}
+          />
+          {job.deliveryDate === null && (
+            <StartFieldWorkButton fill job={job} phase="delivery" onStart={onDeliver} />
+          )}
+        </Row>
+        {drivesOn && <JobTimerCard job={job} />}
+      </ScrollArea>
+    </Column>
+  );
+}

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { Column } from '../primitives/Flex';
+import { ScrollArea } from '../primitives/ScrollArea';
+import { EmptyState } from '../ui/states/EmptyState';
+import { WizardHeader, type FrameProps } from './WizardHeader';
+
+type LockedStateProps = FrameProps & { why: 'notOnCrew' | 'waiting' | 'closed' };
+
+function reasonOf({ job, phase, why }: LockedStateProps) {
+  if (why === 'closed') return job.status === 'cancelled' ? 'cancelled' : 'delivered';
+  if (why === 'waiting') return phase === 'pickup' ? 'noTruck' : 'pickupFirst';
+  return why;
+}
+
+/** Says why the wizard cannot be run, in place of its steps. */
+export function LockedState(props: LockedStateProps) {
+  const { t } = useTranslation();
+  const reason = reasonOf(props);
+  return (
+    <Column fill>
+      <WizardHeader {...props} />
+      <ScrollArea>
+        <EmptyState
+          icon="lock-closed-outline"
+          tone={reason === 'cancelled' ? 'danger' : 'neutral'}
+          title={t(`pickup.locked.${reason}.title`)}
+          message={t(`pickup.locked.${reason}.message`)}
+          action={{ label: t('common.actions.back'), onPress: props.onClose }}
+        />
+      </ScrollArea>
+    </Column>
+  );
+}

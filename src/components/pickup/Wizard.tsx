@@ -1,0 +1,81 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { nextTask } from '../../../domain/field/guide';
+import type { Step } from '../../../domain/field/steps';
+import { space } from '../../constants/tokens';
+import { useToast } from '../../context/ToastProvider';
+import { useFieldWork } from '../../hooks/useFieldWork';
+import { useGuide } from '../../hooks/useGuide';
+import { useIsKeyboardOpen } from '../../hooks/useIsKeyboardOpen';
+import { useLayout } from '../../hooks/useLayout';
+import { useInterruptedWizard, useKeepWizardPlace } from '../../hooks/useWizardPlace';
+import { ifPossible } from '../../sync/failure';
+import { Column, Row } from '../primitives/Flex';
+import { GuideBar } from './guide/GuideBar';
+import type { StepProps } from './StepProps';
+import { OpenStep } from './steps/OpenStep';
+import { StepMenu } from './steps/StepMenu';
+import { StepsCard } from './steps/StepsCard';
+import { StepStrip } from './steps/StepStrip';
+import { WizardHeader } from './WizardHeader';
+
+interface WizardProps extends StepProps {
+  /** Without one, it opens where it was interrupted, or else at the next thing to do. */
+  step: Step | undefined;
+  onClose: () => void;
+}
+
+/** The frame of a pickup or a delivery: the steps, the open one, and what to do next. */
+export function Wizard({ step: asked, onClose, ...props }: WizardProps) {
+  const { job, phase } = props;
+  const { size, isWide, isPhone } = useLayout();
+  const isTyping = useIsKeyboardOpen();
+  const guide = useGuide(job, phase);
+  const left = useInterruptedWizard();
+  const [firstStep] = useState(() =>
+    left?.jobId === job.id && left.phase === phase ? left.step : nextTask(guide, 'arrival').step,
+  );
+  const [lineKey, showLine] = useState<string | null>(null);
+  const step = asked ?? firstStep;
+  const guided = { ...props, guide, step };
+
+  useKeepWizardPlace({ jobId: job.id, phase, step });
+  useSaySignAgain(guide.mustSignAgain);
+  const { start } = useFieldWork(job.id, phase);
+  useEffect(() => void ifPossible(start()), [start]);
+
+  return (
+    <Column fill>
+      <WizardHeader job={job} phase={phase} step={step} onClose={onClose}>
+        {isPhone && <StepMenu {...guided} />}
+      </WizardHeader>
+      {size === 'tablet' && <StepStrip {...guided} />}
+      <Row fill align="stretch">
+        {isWide && <StepsCard {...guided} style={styles.steps} />}
+        <Column fill>
+          <Column fill>
+            <OpenStep {...guided} lineKey={lineKey} onShowLine={showLine} />
+          </Column>
+          <GuideBar {...guided} hidden={isTyping} onShowLine={showLine} />
+        </Column>
+      </Row>
+    </Column>
+  );
+}
+
+/** Signatures can be undone from any step, or by another tablet, so the frame says it. */
+function useSaySignAgain(mustSignAgain: boolean): void {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const wasKnown = useRef(mustSignAgain);
+  const say = useEffectEvent(() => toast.show({ tone: 'warning', message: t('pickup.signAgain') }));
+  useEffect(() => {
+    if (mustSignAgain && !wasKnown.current) say();
+    wasKnown.current = mustSignAgain;
+  }, [mustSignAgain]);
+}
+
+const styles = StyleSheet.create({
+  steps: { width: 264, marginLeft: space.lg, marginVertical: space.lg },
+});

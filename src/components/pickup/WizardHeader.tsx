@@ -1,0 +1,81 @@
+import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Phase } from '../../../domain/field/entry';
+import type { Step } from '../../../domain/field/steps';
+import type { Job } from '../../../domain/jobs/job';
+import { assignmentOf } from '../../../domain/schedule/trips';
+import { space } from '../../constants/tokens';
+import { useContact } from '../../hooks/useContact';
+import { useLayout } from '../../hooks/useLayout';
+import { useNames } from '../../hooks/useNames';
+import { Button } from '../ui/Button';
+import { NumberTag } from '../ui/NumberTag';
+import { ScreenHeader } from '../ui/ScreenHeader';
+import { StatusPill } from '../ui/StatusPill';
+import { JobTimerButton } from './JobTimer';
+import { stepTitleKey } from './steps/stepTitleKey';
+import { UploadsPill } from './UploadsPill';
+
+export interface FrameProps {
+  job: Job;
+  phase: Phase;
+  onClose: () => void;
+}
+
+/** On a phone it has room only for the open step's name and for its children. */
+export function WizardHeader({
+  job,
+  phase,
+  step,
+  onClose,
+  children,
+}: PropsWithChildren<FrameProps & { step?: Step }>) {
+  const { t } = useTranslation();
+  const { isPhone, isWide } = useLayout();
+  const names = useNames();
+  const { call } = useContact();
+  const address = phase === 'pickup' ? job.origin : job.dest;
+
+  if (isPhone) {
+    return (
+      <View style={styles.header}>
+        <ScreenHeader
+          title={step ? t(stepTitleKey(phase, step)) : t(`pickup.${phase}.name`)}
+          caption={`#${job.number} · ${job.customerName}`}
+          onClose={onClose}
+        >
+          {children}
+        </ScreenHeader>
+      </View>
+    );
+  }
+
+  return (
+    <View style={styles.header}>
+      <ScreenHeader
+        title={t(`pickup.${phase}.title`, { name: job.customerName })}
+        caption={`${address} · ${names.truck(assignmentOf(job, phase).truckId)}`}
+        badges={
+          <>
+            <NumberTag value={job.number} />
+            {(isWide || !step) && <StatusPill status={job.status} />}
+          </>
+        }
+        onClose={onClose}
+      >
+        {step && <UploadsPill job={job} />}
+        {step && <JobTimerButton job={job} />}
+        <Button
+          variant="quiet"
+          icon="call-outline"
+          iconOnly={!isWide}
+          label={t('pickup.callCustomer')}
+          onPress={() => call(job.customerPhone)}
+        />
+      </ScreenHeader>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ header: { paddingHorizontal: space.lg, paddingTop: space.md } });

@@ -1,0 +1,118 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ViewProps } from 'react-native';
+import { searchLines, sectionsOf, type Line } from '../../../../domain/field/lines';
+import { readLabel } from '../../../../domain/jobs/labels';
+import { space } from '../../../constants/tokens';
+import { useFormat } from '../../../context/FormatProvider';
+import { themedStyles } from '../../../hooks/themedStyles';
+import { useLayout } from '../../../hooks/useLayout';
+import { Row } from '../../primitives/Flex';
+import { Caption } from '../../primitives/Text';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { SearchField } from '../../ui/fields/SearchField';
+import { GroupLabel } from '../../ui/GroupLabel';
+import { Inset } from '../../ui/Inset';
+import type { ScanTools } from './ErrandSheet';
+import { LineRow } from './LineRow';
+
+interface InventoryPanelProps extends ScanTools, Pick<ViewProps, 'style' | 'children'> {
+  lines: readonly Line[];
+  onShowLine: (key: string) => void;
+}
+
+export function InventoryPanel({
+  lines,
+  onShowLine,
+  style,
+  children,
+  ...tools
+}: InventoryPanelProps) {
+  const { phase, scanner, onErrand } = tools;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const styles = useStyles();
+  const { isPhone } = useLayout();
+  const [search, setSearch] = useState('');
+  const rows = sectionsOf(searchLines(lines, search)).flatMap((section) => [
+    section,
+    ...section.lines,
+  ]);
+
+  // A keyboard-style scanner types into whichever field has the focus.
+  function takeScannedCode() {
+    if (!readLabel(search)) return;
+    void scanner.scan(search, 'typed');
+    setSearch('');
+  }
+
+  return (
+    <Card
+      role="region"
+      aria-label={t('pickup.scan.inventory')}
+      padding={isPhone ? 'sm' : 'lg'}
+      gap={isPhone ? 'sm' : 'md'}
+      style={style}
+    >
+      {children}
+      <Row gap="sm">
+        <SearchField
+          label={t('pickup.scan.search')}
+          value={search}
+          onChangeText={setSearch}
+          onSubmitEditing={takeScannedCode}
+          style={styles.search}
+        />
+        {phase === 'pickup' && (
+          <Button
+            variant="outline"
+            iconOnly
+            icon="add"
+            label={t('pickup.add.title')}
+            onPress={() => onErrand({ kind: 'add', tag: null })}
+          />
+        )}
+      </Row>
+      <Inset fill padding={undefined}>
+        <FlashList
+          data={rows}
+          keyExtractor={(row) => row.key}
+          getItemType={(row) => ('lines' in row ? 'heading' : 'line')}
+          renderItem={({ item: row }) =>
+            'lines' in row ? (
+              <GroupLabel
+                title={t(`pickup.${phase}.${row.key}`)}
+                caption={format.number(row.count)}
+                style={styles.heading}
+              />
+            ) : (
+              <LineRow {...tools} line={row} onOpen={() => onShowLine(row.key)} />
+            )
+          }
+          ListEmptyComponent={
+            <Caption align="center" style={styles.empty}>
+              {t(lines.length > 0 ? 'common.fields.noMatches' : `pickup.${phase}.noItems`)}
+            </Caption>
+          }
+          // Or the list would follow a finished line down to its new place.
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+        />
+      </Inset>
+    </Card>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  search: { flex: 1 },
+  heading: {
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.page,
+  },
+  empty: { padding: space.xl },
+}));

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../../context/FormatProvider';
+import { VoidsSignatures } from '../../evidence/VoidsSignatures';
+import { Column } from '../../primitives/Flex';
+import { Figure } from '../../ui/Figure';
+import { Notice } from '../../ui/Notice';
+import { ProgressBar } from '../../ui/ProgressBar';
+import { useTaskWords } from '../guide/useTaskWords';
+import type { GuidedProps } from '../StepProps';
+
+export function ScanProgress({ small, ...guided }: GuidedProps & { small?: boolean }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const words = useTaskWords(guided);
+  const { counts, advice } = guided.guide;
+  // Review would be too late to learn that it will not all fit.
+  const overload = advice.find(({ kind }) => kind === 'overCapacity');
+
+  return (
+    <Column gap="sm">
+      <Figure
+        small={small}
+        value={t('pickup.scan.count', {
+          done: format.number(counts.scanned),
+          total: format.number(counts.items),
+        })}
+        unit={t(`pickup.${guided.phase}.countUnit`)}
+      />
+      <ProgressBar
+        label={t(`pickup.${guided.phase}.itemsScanned`)}
+        value={counts.scanned}
+        pending={counts.absent}
+        max={counts.items}
+        color={counts.left === 0 ? 'success' : 'brand'}
+      />
+      {overload && (
+        <Notice tone="warning" title={words.problem(overload)} message={words.detail(overload)} />
+      )}
+      <VoidsSignatures job={guided.job} phase={guided.phase} />
+    </Column>
+  );
+}

@@ -1,0 +1,89 @@
+import { useTranslation } from 'react-i18next';
+import { assignmentOf } from '../../../../domain/schedule/trips';
+import { useFormat } from '../../../context/FormatProvider';
+import { useNames } from '../../../hooks/useNames';
+import { useToday } from '../../../hooks/useToday';
+import { ContactActions } from '../../customers/ContactActions';
+import { JobNewsCard } from '../../jobs/crew/JobNewsCard';
+import { Columns } from '../../primitives/Columns';
+import { Column, Row } from '../../primitives/Flex';
+import { ScrollArea } from '../../primitives/ScrollArea';
+import { Caption, Text } from '../../primitives/Text';
+import { FactStrip } from '../../ui/FactStrip';
+import { Inset } from '../../ui/Inset';
+import { Notice } from '../../ui/Notice';
+import { RouteStops } from '../../ui/RouteStops';
+import { SectionCard } from '../../ui/SectionCard';
+import { JobTimerCard } from '../JobTimer';
+import type { StepProps } from '../StepProps';
+
+const EVEN_HEIGHT = { flexGrow: 1 };
+
+/** What to know before knocking. The guide's bar under it records the arrival. */
+export function ArrivalStep({ job, phase }: StepProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const names = useNames();
+  const today = useToday();
+  const { date, windowStart, windowEnd, truckId, crewIds } = assignmentOf(job, phase);
+  const { arrivedAt } = job[phase];
+  const window = windowStart && windowEnd ? format.window(windowStart, windowEnd) : null;
+  const load = t('pickup.arrival.load', {
+    count: phase === 'pickup' ? job.itemCount : job.scannedCount,
+    volume: format.cuFt(job.totalCuFt),
+  });
+
+  return (
+    <ScrollArea>
+      {arrivedAt !== null && (
+        <Notice
+          tone="success"
+          message={t('pickup.arrival.done', { time: format.timestamp(arrivedAt) })}
+        />
+      )}
+      {arrivedAt === null && date !== today && (
+        <Notice
+          tone="warning"
+          title={t('pickup.arrival.otherDay', { date: format.date(date) })}
+          message={t('pickup.arrival.otherDayCheck')}
+        />
+      )}
+      <JobNewsCard jobId={job.id} />
+      <SectionCard icon="clipboard-outline" title={t('pickup.arrival.plan')}>
+        <FactStrip
+          facts={[
+            { label: format.day(date), value: window ?? t('pickup.arrival.anyTime') },
+            { label: t(`pickup.${phase}.toMove`), value: load },
+            { label: t('pickup.arrival.truck'), value: names.truck(truckId) },
+            { label: t('pickup.arrival.crew'), value: format.list(crewIds.map(names.person), 3) },
+          ]}
+        />
+        {job.notes ? (
+          <Inset gap="xxs">
+            <Caption>{t('pickup.arrival.instructions')}</Caption>
+            <Text selectable>{job.notes}</Text>
+          </Inset>
+        ) : null}
+      </SectionCard>
+      <Columns>
+        <SectionCard icon="navigate-outline" title={t('pickup.arrival.route')} style={EVEN_HEIGHT}>
+          <RouteStops
+            origin={job.origin}
+            destination={job.dest}
+            notes={{ origin: job.originAccess, destination: job.destAccess }}
+          />
+        </SectionCard>
+        <SectionCard icon="person-outline" title={t('pickup.arrival.customer')} style={EVEN_HEIGHT}>
+          <Column>
+            <Text weight="medium">{job.customerName}</Text>
+            <Caption selectable>{job.customerPhone}</Caption>
+          </Column>
+          <Row wrap gap="sm">
+            <ContactActions name={job.customerName} phone={job.customerPhone} email={null} />
+          </Row>
+        </SectionCard>
+      </Columns>
+      <JobTimerCard job={job} />
+    </ScrollArea>
+  );
+}
