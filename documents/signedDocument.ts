@@ -108,7 +108,14 @@ function signatureBlock({ inks, snapshot }: SignedPaper, signature: EntryOf<'sig
   </figure>`;
 }
 
-export const signedHeading = ({ snapshot, logo }: SignedPaper) => ({
+const partsOf = ({ parts }: Snapshot): Html[] =>
+  parts.map(
+    (part) =>
+      html`<h2>${part.title}</h2>
+        ${contentOf(part)}`,
+  );
+
+export const signedHeading = ({ snapshot, logo }: Pick<SignedPaper, 'snapshot' | 'logo'>) => ({
   company: { ...snapshot.letterhead, logo },
   title: snapshot.title,
   subtitle: `Job #${snapshot.jobNumber}`,
@@ -116,11 +123,7 @@ export const signedHeading = ({ snapshot, logo }: SignedPaper) => ({
 
 export function signedBody(paper: SignedPaper): Html {
   const { snapshot, document } = paper;
-  return html`${snapshot.parts.map(
-      (part) =>
-        html`<h2>${part.title}</h2>
-          ${contentOf(part)}`,
-    )}
+  return html`${partsOf(snapshot)}
     <section class="whole">
       <h2>Signatures</h2>
       <p>${snapshot.statement}</p>
@@ -141,3 +144,25 @@ export const signedDocumentPage = (paper: SignedPaper): string =>
     style: SIGNED_STYLE,
     body: signedBody(paper),
   });
+
+/** A copy to read ahead of the move, with lines to sign on paper. */
+export function unsignedPage(snapshot: Snapshot, logo: string | null) {
+  const name = `${snapshot.title} ${snapshot.jobNumber}, not signed`;
+  const lines = Object.values(SIGNED_AS).map(
+    (signer) =>
+      html`<figure>
+        <div class="ink"></div>
+        <p><small>${signer}: name, signature and date</small></p>
+      </figure>`,
+  );
+  const body = html`${partsOf(snapshot)}
+    <section class="whole">
+      <h2>Signatures</h2>
+      <p>${snapshot.statement}</p>
+      <div class="signatures">${lines}</div>
+    </section>`;
+  return {
+    name,
+    html: page({ ...signedHeading({ snapshot, logo }), footer: name, style: SIGNED_STYLE, body }),
+  };
+}

@@ -1,12 +1,20 @@
 import { z } from 'zod';
 import { can, type Permission, type Role } from './permissions';
 
-export const MAIL_KINDS = ['code', 'estimate', 'invitation'] as const;
+export const MAIL_KINDS = [
+  'billOfLading',
+  'code',
+  'deliveryReceipt',
+  'estimate',
+  'invitation',
+] as const;
 export type MailKind = (typeof MAIL_KINDS)[number];
 
 /** Who may see how each kind stands. A person's own code is nobody else's business. */
 const WATCHERS: Record<MailKind, Permission | null> = {
+  billOfLading: 'readAllJobs',
   code: null,
+  deliveryReceipt: 'readAllJobs',
   estimate: 'readEstimates',
   invitation: 'manageCompany',
 };

@@ -9,6 +9,7 @@ import { companyRoutes } from './companies/routes';
 import { cubeSheetRoutes } from './cubeSheet/routes';
 import { customerImportRoutes } from './customerImport/routes';
 import { customerRoutes } from './customers/routes';
+import { documentRoutes } from './documents/routes';
 import { entryRoutes } from './entries/routes';
 import { notFound } from './errors';
 import { estimateRoutes } from './estimates/routes';
@@ -60,6 +61,7 @@ export async function createServer(parts: Parts): Promise<Server> {
     cubeSheetRoutes,
     customerImportRoutes(),
     customerRoutes,
+    documentRoutes,
     entryRoutes,
     estimateRoutes,
     healthRoutes,

@@ -3,7 +3,7 @@ import { basisOf } from '../../domain/field/basis';
 import type { Fact } from '../../domain/field/entry';
 import { signedFact } from '../../domain/field/signing';
 import type { Job } from '../../domain/jobs/job';
-import { billOfLading } from '../../domain/paperwork/billOfLading';
+import { snapshotToSign } from '../../domain/paperwork/toSign';
 import type { Clerk, Office } from './Office';
 import { idCard, photoOfItem, PHOTOGRAPHED_ITEMS, signatureOf } from './pictures';
 
@@ -71,7 +71,7 @@ export async function workPickup(
       { type: 'form_field', field: 'valuation', value: 'released' },
       { type: 'form_checked' },
     ]);
-    const snapshot = billOfLading({ ...office, job });
+    const snapshot = snapshotToSign({ ...office, job }, 'pickup');
     const sign = (signer: 'customer' | 'crew', name: string) =>
       signedFact(job, 'pickup', { signer, name, snapshot, mediaId: keep(signatureOf(name)) });
     await record(job.hours * 28, [sign('customer', job.customerName), sign('crew', lead.name)]);

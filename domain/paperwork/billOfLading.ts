@@ -3,7 +3,14 @@ import { CHECKED, conditionInCodes, itemList, LEGEND } from './inventory';
 import { appliesTo, prefilledLading, type LadingField } from './ladingForm';
 import { printed } from './printed';
 import { DOCUMENT_TITLES } from './signedDocument';
-import { passage, section, writeSnapshot, type Part, type Stated } from './snapshot';
+import {
+  passage,
+  section,
+  composeSnapshot,
+  type Snapshot,
+  type Part,
+  type Stated,
+} from './snapshot';
 import type { Sources } from './sources';
 import { valuationInWords, valuationOf } from './valuation';
 
@@ -85,13 +92,13 @@ function formParts(sources: Sources): Part[] {
   ];
 }
 
-/** The bill of lading with its inventory, as the text that both sides sign at pickup. */
-export function billOfLading(sources: Sources): string {
+/** The bill of lading with its inventory, which both sides sign at pickup. */
+export function billOfLading(sources: Sources): Snapshot {
   const { job, company } = sources;
-  const loaded = job.items.filter((item) => item.scanned);
-  const left = job.items.filter((item) => !item.scanned);
+  const loaded = job.items.filter((item) => item.notPickedUpReason === null);
+  const left = job.items.filter((item) => item.notPickedUpReason !== null);
 
-  return writeSnapshot(company, {
+  return composeSnapshot(company, {
     title: DOCUMENT_TITLES.pickup,
     jobNumber: job.number,
     parts: [
@@ -104,11 +111,11 @@ export function billOfLading(sources: Sources): string {
       ),
       passage('Terms', company.terms),
       itemList('Inventory', loaded, {
-        Loaded: ({ scanMethod }) => CHECKED[scanMethod ?? 'manual'],
+        Loaded: ({ scanMethod }) => (scanMethod ? CHECKED[scanMethod] : 'Not yet'),
         'Condition at pickup': ({ condition }) => conditionInCodes(condition),
       }),
       itemList('Not picked up', left, {
-        Reason: (item) => item.notPickedUpReason ?? 'Not scanned',
+        Reason: (item) => item.notPickedUpReason ?? '',
       }),
       LEGEND,
       passage('Customer’s disagreement', job.pickup.formFields.customerRemarks),

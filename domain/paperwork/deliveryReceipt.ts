@@ -7,7 +7,7 @@ import { agreedTotal, chargesFor, formulaInWords } from './charges';
 import { CHECKED, conditionInCodes, itemList, LEGEND } from './inventory';
 import { printed } from './printed';
 import { DOCUMENT_TITLES, signedDocumentOf } from './signedDocument';
-import { passage, section, writeSnapshot, type Part } from './snapshot';
+import { passage, section, composeSnapshot, type Snapshot, type Part } from './snapshot';
 import { nameIn, type Sources } from './sources';
 
 const STATEMENT =
@@ -67,8 +67,8 @@ function chargesPart(job: Job): Part {
 
 const atDelivery = (item: Item) => handlingOf(item, 'delivery');
 
-/** The delivery receipt, as the text that both sides sign at the destination. */
-export function deliveryReceipt(sources: Sources): string {
+/** The delivery receipt, which both sides sign at the destination. */
+export function deliveryReceipt(sources: Sources): Snapshot {
   const { job, company } = sources;
   const items = job.items.filter((item) => isPartOf('delivery', item));
   const delivered = items.filter((item) => atDelivery(item).scanned);
@@ -77,7 +77,7 @@ export function deliveryReceipt(sources: Sources): string {
   const asItLeft = { 'Condition at pickup': (item: Item) => conditionInCodes(item.condition) };
   const lading = signedDocumentOf(job, 'pickup');
 
-  return writeSnapshot(company, {
+  return composeSnapshot(company, {
     title: DOCUMENT_TITLES.delivery,
     jobNumber: job.number,
     parts: [

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { PHASES, SIGNERS, type EntryOf, type Phase } from '../field/entry';
 import type { Media } from '../field/media';
 import { signatureOf } from '../field/signing';
@@ -5,6 +6,10 @@ import type { Job } from '../jobs/job';
 import { emailSchema } from '../values';
 
 export const DOCUMENT_TITLES = { pickup: 'Bill of lading', delivery: 'Delivery receipt' } as const;
+
+export const COPY_MAIL = { pickup: 'billOfLading', delivery: 'deliveryReceipt' } as const;
+
+export const copyRequestSchema = z.object({ to: emailSchema });
 
 /** What both sides signed at one end of a move, once Finish has sealed it. */
 export interface SignedDocument {

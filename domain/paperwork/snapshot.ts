@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { Company } from '../accounts/company';
 import { isTimeZone } from '../zones';
 
-export const SNAPSHOT_FORMAT = 1;
+const SNAPSHOT_FORMAT = 1;
 
 const letterheadSchema = z.object({
   name: z.string(),
@@ -69,16 +69,15 @@ type Contents = Pick<Snapshot, 'title' | 'jobNumber' | 'parts' | 'statement'>;
 const isBlank = (each: Part): boolean =>
   ('rows' in each ? each.rows : 'fields' in each ? each.fields : each.text).length === 0;
 
-/** The text that is signed and hashed. Parts with nothing to say are left out. */
-export const writeSnapshot = (company: Company, contents: Contents): string =>
-  JSON.stringify({
-    format: SNAPSHOT_FORMAT,
-    timeZone: company.timeZone,
-    letterhead: letterheadSchema.parse(company),
-    ...contents,
-    parts: contents.parts.filter((each) => !isBlank(each)),
-    consent: CONSENT,
-  } satisfies Snapshot);
+/** Parts with nothing to say are left out. */
+export const composeSnapshot = (company: Company, contents: Contents): Snapshot => ({
+  format: SNAPSHOT_FORMAT,
+  timeZone: company.timeZone,
+  letterhead: letterheadSchema.parse(company),
+  ...contents,
+  parts: contents.parts.filter((each) => !isBlank(each)),
+  consent: CONSENT,
+});
 
 /** Null for text in a format that this program does not know. */
 export function readSnapshot(text: string): Snapshot | null {

@@ -10,9 +10,9 @@ import { valuationOf } from './valuation';
 
 const WRITERS = { pickup: billOfLading, delivery: deliveryReceipt };
 
-/** The second signer is shown the very text that the first one signed. */
+/** The text to sign and hash. The second signer is shown the very text that the first one signed. */
 export const snapshotToSign = (sources: Sources, phase: Phase): string =>
-  standingSignatures(sources.job, phase)[0]?.snapshot ?? WRITERS[phase](sources);
+  standingSignatures(sources.job, phase)[0]?.snapshot ?? JSON.stringify(WRITERS[phase](sources));
 
 export type Unsettled = 'items' | 'hours' | 'valuation';
 

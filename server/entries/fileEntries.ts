@@ -3,6 +3,7 @@ import type { Entry, HoldReason } from '../../domain/field/entry';
 import { withEntries } from '../../domain/field/foldJob';
 import type { EntriesReceipt, Job } from '../../domain/jobs/job';
 import { canReadJob, canWorkPhase } from '../../domain/permissions';
+import { followUpDocuments } from '../documents/followUp';
 import { notAllowed } from '../errors';
 import { assertItemsFit, holdJob, saveJob } from '../jobs/revise';
 import type { Work } from '../writes/work';
@@ -34,6 +35,7 @@ export async function fileEntries(
     const version = before.version + (grew || job.status !== before.status ? 1 : 0);
     await stores.entries.append(jobId, fresh);
     job = await saveJob(work, { ...job, version }, milestonesBetween(before, job));
+    await followUpDocuments(work, before, job);
   }
   return { acceptedIds: entries.map(({ id }) => id), job: canReadJob(user, job) ? job : undefined };
 }

@@ -1,6 +1,7 @@
 import type { ReviewDecision } from '../../domain/field/review';
 import type { Job } from '../../domain/jobs/job';
 import { withVerdict } from '../../domain/jobs/reviewCase';
+import { followUpDocuments } from '../documents/followUp';
 import { assertVersion, invalidState } from '../errors';
 import { byCaller, saveJob } from '../jobs/revise';
 import { rescheduling } from '../jobs/schedule';
@@ -22,5 +23,6 @@ export const settleReview = (
       byCaller(work, { type: 'reviewed', decision }),
       ...milestonesBetween(before, job),
     ];
+    await followUpDocuments(work, before, job);
     return saveJob(work, job, events);
   });

@@ -1,5 +1,6 @@
 import type { MailKind } from '../../domain/mail';
 import { codeLetter } from '../auth/codeLetter';
+import { copyLetter } from '../documents/copyLetter';
 import { estimateLetter } from '../estimates/estimateLetter';
 import type { Parts } from '../parts';
 import { AddressRefused, type Letter } from './Mailer';
@@ -9,7 +10,9 @@ import type { Mail } from './store';
 type Writer = (parts: Parts, mail: Mail) => Promise<Letter | null>;
 
 const WRITERS: Record<MailKind, Writer> = {
+  billOfLading: copyLetter,
   code: codeLetter,
+  deliveryReceipt: copyLetter,
   estimate: estimateLetter,
   invitation: codeLetter,
 };

@@ -1,10 +1,10 @@
 import { createReadStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
-import pLimit from 'p-limit';
 import sharp from 'sharp';
 import type { MediaKind } from '../../domain/field/media';
 import { Refusal } from '../errors';
 import type { Upload } from '../http/upload';
+import { decodeInTurn, shrunk } from './decoding';
 
 export interface Inspected {
   contentType: string;
@@ -14,15 +14,9 @@ export interface Inspected {
 
 const THUMBNAIL_PX = 480;
 
-// Each upload is read once.
-sharp.cache(false);
-
-// Decoding is what takes memory, so a burst of uploads queues for it.
-const inTurn = pLimit(2);
-
 /** Judges a file by its bytes, never by its name or declared type. */
 export const inspectFile = (upload: Upload, kind: MediaKind): Promise<Inspected> =>
-  kind === 'document_pdf' ? inspectPdf(upload) : inTurn(() => inspectImage(upload));
+  kind === 'document_pdf' ? inspectPdf(upload) : decodeInTurn(() => inspectImage(upload));
 
 async function inspectImage({ path }: Upload): Promise<Inspected> {
   const refuse = () => {
@@ -32,13 +26,7 @@ async function inspectImage({ path }: Upload): Promise<Inspected> {
   const { format } = await image.metadata().catch(refuse);
   if (format !== 'jpeg' && format !== 'png') refuse();
   // Only decoding shows that an image is whole, and it gives the thumbnail too.
-  const thumbnail = await image
-    .autoOrient()
-    .resize(THUMBNAIL_PX, THUMBNAIL_PX, { fit: 'inside', withoutEnlargement: true })
-    .flatten({ background: 'white' })
-    .jpeg()
-    .toBuffer()
-    .catch(refuse);
+  const thumbnail = await shrunk(image, THUMBNAIL_PX).catch(refuse);
   return { contentType: `image/${format}`, extension: format === 'png' ? 'png' : 'jpg', thumbnail };
 }
 

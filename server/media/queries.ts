@@ -1,6 +1,8 @@
+import { and, eq, getTableColumns, lte } from 'drizzle-orm';
 import { first, ownRow, wroteRow, type Db } from '../db/drizzle';
-import { media } from '../db/schema/field';
-import type { MediaStore } from './store';
+import { isKeptIdImage, media } from '../db/schema/field';
+import { jobs } from '../db/schema/jobs';
+import { DELETED, type MediaStore } from './store';
 
 export const mediaQueries = (db: Db): MediaStore => ({
   find: (companyId, id) =>
@@ -12,4 +14,16 @@ export const mediaQueries = (db: Db): MediaStore => ({
     ),
 
   add: (file) => wroteRow(db.insert(media).values(file).onConflictDoNothing()),
+
+  idImagesOfJobsClosedBy: (instant, limit) =>
+    db
+      .select(getTableColumns(media))
+      .from(media)
+      .innerJoin(jobs, eq(jobs.id, media.jobId))
+      .where(and(isKeptIdImage(media), lte(jobs.closedAt, instant)))
+      .limit(limit),
+
+  async markDeleted(id) {
+    await db.update(media).set(DELETED).where(eq(media.id, id));
+  },
 });

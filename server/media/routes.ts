@@ -43,8 +43,8 @@ mediaRoutes.openapi(
   async (c) => {
     const asThumbnail = c.req.valid('query').size === 'thumb';
     const file = await openMedia(
-      viewOf(c),
-      c.get('parts').files,
+      c.get('parts'),
+      c.get('user'),
       c.req.valid('param').id,
       asThumbnail,
     );

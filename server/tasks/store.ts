@@ -1,4 +1,4 @@
-export type TaskName = 'sendMail';
+export type TaskName = 'printDocuments' | 'sendMail';
 
 export interface TaskStore {
   /** The task is queued with the transaction's commit, and once for each record at a time. */

@@ -46,18 +46,25 @@ const jsonOrBytes: AxiosResponseTransformer = (bytes: ArrayBuffer, headers) =>
     ? JSON.parse(new TextDecoder().decode(bytes))
     : bytes;
 
-/** As a data URI, which no image cache keeps and a printed document can hold inline. */
-export async function getImage(api: Api, id: string, size: MediaSize): Promise<string> {
+/** `type` is the start of the MIME type that the reply must have. */
+export async function getFile(api: Api, type: string, url: string, params?: object) {
   const { data, headers } = await exchange<ArrayBuffer>(
     api,
     {
-      url: `/media/${id}`,
-      params: size === 'thumb' ? { size } : undefined,
+      url,
+      params,
       responseType: 'arraybuffer',
       transformResponse: jsonOrBytes,
-      timeout: 4 * TIMEOUT_MS,
+      timeout: 8 * TIMEOUT_MS,
     },
-    (reply) => String(reply.headers['content-type']).startsWith('image/'),
+    (reply) => String(reply.headers['content-type']).startsWith(type),
   );
-  return `data:${headers['content-type']};base64,${fromByteArray(new Uint8Array(data))}`;
+  return { mimeType: String(headers['content-type']), content: new Uint8Array(data) };
+}
+
+/** As a data URI, which no image cache keeps and a printed document can hold inline. */
+export async function getImage(api: Api, id: string, size: MediaSize): Promise<string> {
+  const params = size === 'thumb' ? { size } : undefined;
+  const { mimeType, content } = await getFile(api, 'image/', `/media/${id}`, params);
+  return `data:${mimeType};base64,${fromByteArray(content)}`;
 }

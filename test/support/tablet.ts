@@ -7,7 +7,7 @@ import { signedFact } from '../../domain/field/signing';
 import { workOf } from '../../domain/field/work';
 import { nextItemNumber } from '../../domain/jobs/item';
 import { itemIdFrom, labelFor } from '../../domain/jobs/labels';
-import { billOfLading } from '../../domain/paperwork/billOfLading';
+import { snapshotToSign } from '../../domain/paperwork/toSign';
 import { startingCompany } from '../../server/companies/createCompany';
 
 const PLAIN_COMPANY = startingCompany({ name: 'Prairie Van Lines', timeZone: 'America/Chicago' });
@@ -82,7 +82,7 @@ export function tabletFor(person, job) {
     /** `known` may give the `company`, `team` and `trucks` that the document is filled in from. */
     sign(signers = ['customer', 'crew'], known = {}) {
       const sources = { company: PLAIN_COMPANY, team: [person], trucks: [], ...known };
-      const snapshot = billOfLading({ ...sources, job: tablet.job });
+      const snapshot = snapshotToSign({ ...sources, job: tablet.job }, tablet.phase);
       for (const signer of signers) {
         tablet.record(
           signedFact(tablet.job, tablet.phase, {

@@ -1,5 +1,6 @@
+import { isIdImage } from '../../../domain/field/media';
 import type { EntryStore } from '../../../server/entries/store';
-import type { MediaStore } from '../../../server/media/store';
+import { DELETED, type MediaStore } from '../../../server/media/store';
 import { ownedBy } from './select';
 import type { Tables } from './tables';
 
@@ -11,7 +12,20 @@ export const entryStore = ({ entries }: Tables): EntryStore => ({
   },
 });
 
-export const mediaStore = ({ media }: Tables): MediaStore => ({
+export const mediaStore = ({ media, jobs }: Tables): MediaStore => ({
   find: async (companyId, id) => ownedBy(companyId, media.get(id)),
   add: async (file) => media.insert(file.id, file),
+  idImagesOfJobsClosedBy: async (instant, limit) =>
+    media
+      .where(({ kind, storageKey, jobId }) => {
+        const { closedAt } = jobs.at(jobId);
+        return (
+          isIdImage(kind) &&
+          storageKey !== DELETED.storageKey &&
+          closedAt !== null &&
+          closedAt <= instant
+        );
+      })
+      .slice(0, limit),
+  markDeleted: async (id) => media.patch(id, DELETED),
 });

@@ -297,6 +297,7 @@ CREATE INDEX "audit_by_company" ON "audit_log" USING btree ("company_id","id");-
 CREATE INDEX "audit_by_topic" ON "audit_log" USING btree ("company_id","topic","id");--> statement-breakpoint
 CREATE INDEX "trucks_by_company" ON "trucks" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "media_by_job" ON "media" USING btree ("job_id");--> statement-breakpoint
+CREATE INDEX "kept_id_images" ON "media" USING btree ("job_id") WHERE "media"."kind" in ('id_front', 'id_back') and "media"."storage_key" <> '';--> statement-breakpoint
 CREATE INDEX "jobs_by_date" ON "jobs" USING btree ("company_id","date","number");--> statement-breakpoint
 CREATE INDEX "jobs_by_status" ON "jobs" USING btree ("company_id","status","date","number");--> statement-breakpoint
 CREATE INDEX "jobs_under_review" ON "jobs" USING btree ("company_id","date") WHERE "jobs"."needs_review";--> statement-breakpoint

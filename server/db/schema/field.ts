@@ -1,3 +1,4 @@
+import { sql, type Column } from 'drizzle-orm';
 import {
   bigserial,
   index,
@@ -27,6 +28,9 @@ export const entries = pgTable(
   (table) => [primaryKey({ columns: [table.jobId, table.id] })],
 );
 
+export const isKeptIdImage = ({ kind, storageKey }: Record<'kind' | 'storageKey', Column>) =>
+  sql`${kind} in ('id_front', 'id_back') and ${storageKey} <> ''`;
+
 export const media = pgTable(
   'media',
   {
@@ -42,5 +46,8 @@ export const media = pgTable(
     createdAt: instant().notNull(),
     takenBy: userRef().notNull(),
   },
-  (table) => [index('media_by_job').on(table.jobId)],
+  (table) => [
+    index('media_by_job').on(table.jobId),
+    index('kept_id_images').on(table.jobId).where(isKeptIdImage(table)),
+  ],
 );

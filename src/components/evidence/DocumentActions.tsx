@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { signedDocumentOf } from '../../../domain/paperwork/signedDocument';
 import { useDevice } from '../../context/DeviceProvider';
 import { useAttempt } from '../../hooks/useAttempt';
-import { useSignedPaper } from '../../hooks/useSignedPaper';
+import { useSignedPaper } from '../../hooks/useDocuments';
 import { Row } from '../primitives/Flex';
 import { Button } from '../ui/Button';
 import type { PhaseProps } from './PhaseProps';
@@ -13,7 +13,7 @@ const BUTTON = { fill: true, variant: 'outline', size: 'glove' } as const;
 export function DocumentActions({ job, phase }: PhaseProps) {
   const { t } = useTranslation();
   const { sharing } = useDevice();
-  const layOut = useSignedPaper(job);
+  const { layOut, share } = useSignedPaper(job);
   const printing = useAttempt();
   const sending = useAttempt();
   const document = signedDocumentOf(job, phase);
@@ -31,9 +31,9 @@ export function DocumentActions({ job, phase }: PhaseProps) {
       <Button
         {...BUTTON}
         icon="share-outline"
-        label={t('evidence.documents.sharePdf')}
+        label={t('common.actions.sharePdf')}
         busy={sending.busy}
-        onPress={() => sending.attempt(async () => sharing.sharePdf(await layOut(document)))}
+        onPress={() => sending.attempt(() => share(document))}
       />
     </Row>
   );

@@ -18,6 +18,7 @@ export const common = {
     save: 'Save',
     search: 'Search',
     share: 'Share',
+    sharePdf: 'Share PDF',
     text: 'Text',
     undo: 'Undo',
     view: 'View',

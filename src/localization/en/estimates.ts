@@ -150,9 +150,6 @@ export const estimates = {
   preview: {
     title: 'Preview',
     hint: 'Print it, or share it as a PDF',
-    document: 'The estimate as the customer gets it',
-    share: 'Share PDF',
-    failed: 'The PDF could not be made. Try again.',
   },
   send: {
     title: 'Send the estimate',

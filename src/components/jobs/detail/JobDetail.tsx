@@ -5,6 +5,9 @@ import { useJob } from '../../../hooks/useJobs';
 import { useLayout } from '../../../hooks/useLayout';
 import { useUser } from '../../../hooks/useSession';
 import { StartFieldWorkButton } from '../../pickup/StartFieldWorkButton';
+import { DocumentsCard } from '../../evidence/onFile/DocumentsCard';
+import { PhotosCard } from '../../evidence/onFile/PhotosCard';
+import { SignaturesCard } from '../../evidence/onFile/SignaturesCard';
 import { Columns } from '../../primitives/Columns';
 import { Column } from '../../primitives/Flex';
 import { Screen } from '../../primitives/Screen';
@@ -55,9 +58,12 @@ export function JobDetail({ jobId, offersFieldWork = true, onBack }: JobDetailPr
               ))}
               <InventoryCard job={job} />
               <CustomerCard job={job} />
+              <SignaturesCard job={job} />
             </Column>
             <Column gap="md">
               <NotesCard job={job} />
+              <DocumentsCard job={job} />
+              <PhotosCard job={job} />
               <TimelineCard job={job} />
             </Column>
           </Columns>

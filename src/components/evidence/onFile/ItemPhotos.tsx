@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { PHASES, type Phase } from '../../../../domain/field/entry';
+import type { Media } from '../../../../domain/field/media';
+import { handlingOf } from '../../../../domain/field/work';
+import type { Item } from '../../../../domain/jobs/item';
+import type { Job } from '../../../../domain/jobs/job';
+import { photosFor } from '../../../../domain/paperwork/photos';
+import { Column, Row } from '../../primitives/Flex';
+import { Caption, Text } from '../../primitives/Text';
+import { NumberTag } from '../../ui/NumberTag';
+import { useConditionWords } from '../condition/useConditionWords';
+import { LossPill } from '../LossPill';
+import { PhotoTile } from '../photos/PhotoTile';
+
+interface ItemPhotosProps {
+  job: Job;
+  /** Null for photos of the home and the truck. */
+  item: Item | null;
+  /** Left out for someone who may know that the photos exist, but not see them. */
+  onOpen?: (photo: Media) => void;
+}
+
+export function ItemPhotos({ job, item, onOpen }: ItemPhotosProps) {
+  const { t } = useTranslation();
+  const words = useConditionWords();
+
+  function end(phase: Phase) {
+    const photos = photosFor(job, phase, item?.id ?? null);
+    const handling = item && handlingOf(item, phase);
+    const notes = [
+      handling?.absentReason,
+      ...words.lines(handling?.condition ?? null),
+      !onOpen && photos.length > 0 && t('evidence.photos.count', { count: photos.length }),
+    ].filter(Boolean);
+    if (photos.length + notes.length === 0) return null;
+    return (
+      <Column key={phase} gap="xs">
+        <Caption>{[t(`evidence.at.${phase}`), ...notes].join(' · ')}</Caption>
+        {onOpen && photos.length > 0 && (
+          <Row wrap gap="sm">
+            {photos.map((photo) => (
+              <PhotoTile key={photo.id} photo={photo} onPress={() => onOpen(photo)} />
+            ))}
+          </Row>
+        )}
+      </Column>
+    );
+  }
+
+  return (
+    <Column gap="sm">
+      <Row gap="sm">
+        {item && <NumberTag value={String(item.number)} />}
+        <Text fill weight="medium" heading={3}>
+          {item?.name ?? t('evidence.photos.general')}
+        </Text>
+        {item && <LossPill item={item} />}
+      </Row>
+      {PHASES.map(end)}
+    </Column>
+  );
+}
