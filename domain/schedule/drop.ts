@@ -1,7 +1,8 @@
-import type { JobFields } from '../jobs/edit';
+import { MINUTES_PER_DAY } from '../calendar';
+import { scheduleProblems, withFields } from '../jobs/edit';
 import type { Schedule } from './Schedule';
-import { fieldsFor, type Assignment, type Trip } from './trips';
-import { startMinute, windowFrom } from './workingDay';
+import { fieldsFor, tripOf, type Assignment, type Trip } from './trips';
+import { busyMinutes, startMinute, STEP_MINUTES, windowFrom } from './workingDay';
 
 /** Where a card can be let go. `start` is in minutes from midnight. */
 export type DropTarget =
@@ -42,13 +43,6 @@ function dropped(schedule: Schedule, trip: Trip, target: DropTarget): Assignment
   return keepsCrew ? placed : { ...placed, ...(crewOfTruck(schedule, placed) ?? NOBODY), truckId };
 }
 
-/** The edit that a drop asks for. On a truck that has no crew that day, it leaves the trip none. */
-export const dropFields = (
-  schedule: Schedule,
-  trip: Trip,
-  target: DropTarget,
-): Partial<JobFields> => fieldsFor(trip.phase, dropped(schedule, trip, target));
-
 /** Letting go here would leave the card where it was. */
 export function isHome(trip: Trip, target: DropTarget): boolean {
   if (target.kind === 'unassigned') return trip.truckId === null;
@@ -56,4 +50,41 @@ export function isHome(trip: Trip, target: DropTarget): boolean {
   return (
     target.kind === 'day' || (target.truckId === trip.truckId && target.start === startMinute(trip))
   );
+}
+
+/** What a drop would do: the edit, the trip as it would then be, and what speaks against it. */
+export function outcomeOf(schedule: Schedule, lifted: Trip, target: DropTarget) {
+  const fields = fieldsFor(lifted.phase, dropped(schedule, lifted, target));
+  const trip = tripOf(withFields(lifted.job, fields), lifted.phase);
+  // The truck has no crew that day, so one is still to be chosen.
+  const needsCrew = target.kind === 'truck' && trip.crewIds.length === 0;
+  const warnings = schedule
+    .warningsOf(trip)
+    .filter(({ kind }) => !needsCrew || kind !== 'shortCrew');
+  return {
+    fields,
+    trip,
+    needsCrew,
+    warnings,
+    problem: Object.values(scheduleProblems(trip.job))[0],
+  };
+}
+
+/**
+ * When a trip that is held over a minute of the day would start. One that was `grabbedAt` a minute
+ * moves as far as the hand has. Any other keeps its promised window while it is held over it.
+ */
+export function droppedStart(trip: Trip, minute: number, grabbedAt: number | null): number {
+  const was = startMinute(trip);
+  if (
+    grabbedAt === null &&
+    trip.windowStart &&
+    minute >= was - STEP_MINUTES &&
+    minute < was + busyMinutes(trip)
+  ) {
+    return was;
+  }
+  const inSteps = (minutes: number) => Math.round(minutes / STEP_MINUTES) * STEP_MINUTES;
+  const start = grabbedAt === null ? inSteps(minute) : was + inSteps(minute - grabbedAt);
+  return start === was ? was : Math.min(Math.max(start, 0), MINUTES_PER_DAY - STEP_MINUTES);
 }

@@ -4,7 +4,11 @@ import { dateSchema, idSchema } from '../values';
 
 /** Whole days, the first and the last included. */
 export const newTimeOffSchema = z
-  .object({ userId: idSchema, from: dateSchema, to: dateSchema })
+  .object({
+    userId: z.string(problem('required')).pipe(idSchema),
+    from: dateSchema,
+    to: dateSchema,
+  })
   .refine(({ from, to }) => to >= from, { path: ['to'], error: problem('lastDayOrder') });
 export type NewTimeOff = z.infer<typeof newTimeOffSchema>;
 

@@ -25,6 +25,8 @@ export async function changeTeammate(
     throw invalidState('A company needs at least one active admin.');
   }
 
+  if (!changed.signsIn && changed.role !== 'crew') throw invalidState('A helper can only be crew.');
+
   const { name, role, active } = changed;
   await work.stores.users.update(id, { name, role, active });
   if (!active) await work.stores.sessions.removeAllOf(id);

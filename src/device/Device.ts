@@ -83,6 +83,8 @@ export interface DateTimeInputProps {
   label: string;
   /** What a phone shows in the field: the value in words, or a prompt. */
   text: string;
+  /** A browser shows `text` too, and opens its picker on a click anywhere in the field. */
+  inWords?: boolean;
   /** Closes the picker on iOS. */
   doneLabel: string;
   colors: { scheme: 'light' | 'dark'; text: string; accent: string; sheet: string; scrim: string };

@@ -13,7 +13,7 @@ export type TabParams = {
   Estimates: undefined;
   EstimateEditor: { estimateId: string; customerId?: string; draft?: string };
   Jobs: { jobId?: string } | undefined;
-  Dispatch: { date?: string } | undefined;
+  Dispatch: { date?: string; view?: string } | undefined;
   MyJobs: { jobId?: string } | undefined;
   Settings: { section?: string } | undefined;
 };

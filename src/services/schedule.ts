@@ -3,7 +3,7 @@ import type { Teammate } from '../../domain/accounts/user';
 import type { JobSummary } from '../../domain/jobs/job';
 import type { ScheduleQuery } from '../../domain/schedule/query';
 import { timeOffSchema, type NewTimeOff, type TimeOff } from '../../domain/schedule/timeOff';
-import { call, getPage, type Api } from './api';
+import { call, command, getPage, type Api } from './api';
 
 export const getSchedule = (api: Api, range: ScheduleQuery) =>
   getPage<JobSummary>(api, '/schedule', range);
@@ -18,12 +18,7 @@ export const listTimeOff = async (api: Api, from: string) =>
 export const addTimeOff = (api: Api, data: NewTimeOff) =>
   call<TimeOff>(api, { method: 'POST', url: '/time-off', data }, timeOffSchema);
 
-export const removeTimeOff = (api: Api, id: string) =>
-  call<unknown>(
-    api,
-    { method: 'DELETE', url: `/time-off/${id}` },
-    z.object({ ok: z.literal(true) }),
-  );
+export const removeTimeOff = (api: Api, id: string) => command(api, 'DELETE', `/time-off/${id}`);
 
 export const addHelper = (api: Api, data: { name: string }) =>
   call<Teammate>(

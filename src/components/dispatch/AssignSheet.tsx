@@ -80,7 +80,7 @@ export function AssignSheet({
     const fields = scheduleFieldsOf(result);
     if (sameJson(fields, scheduleFieldsOf(opened))) return onClose();
     const saved = tripOf(result, phase);
-    const news = words.news(saved, drafted?.warningsOf(saved) ?? []);
+    const news = words.news(tripOf(opened, phase), saved, drafted?.warningsOf(saved) ?? []);
     if (await moveJobs([{ job: opened, fields }], news)) onClose();
   }
 

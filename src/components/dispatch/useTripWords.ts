@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Warning } from '../../../domain/schedule/Schedule';
-import type { Trip } from '../../../domain/schedule/trips';
+import { isUnassigned, type Trip } from '../../../domain/schedule/trips';
 import { useFormat } from '../../context/FormatProvider';
 import type { Toast } from '../../context/ToastProvider';
 import { useNames } from '../../hooks/useNames';
@@ -59,16 +59,55 @@ export function useTripWords() {
         ? format.window(windowStart, windowEnd)
         : t('dispatch.card.noWindow');
 
-    /** Says where a trip has gone, and the first thing that is wrong with it there. */
-    function news(trip: Trip, [first]: readonly Warning[]): Toast {
-      const place = { number: trip.job.number, truck: names.truck(trip.truckId) };
-      const message = t(`dispatch.moves.${trip.truckId ? 'assigned' : 'unassigned'}`, place);
-      if (first) return { tone: 'warning', message, detail: warningLine(first) };
-      const facts = [format.date(trip.date), window(trip), crew(trip)];
-      return { message, detail: facts.filter(Boolean).join(' · ') };
+    const name = ({ job, phase }: Trip): string =>
+      t(`dispatch.card.name.${phase}`, { number: job.number, customer: job.customerName });
+
+    /** How far the crew has come, the most telling first. */
+    function progress({ job, phase, split }: Trip): string[] {
+      const { status, arrivedAt, deliveryArrivedAt, scannedCount, pendingUploads } = job;
+      const steps: string[] = [];
+      const arrived = (at: string) => t('dispatch.card.arrived', { time: format.timestamp(at) });
+      if (phase === 'pickup' && status === 'in_progress' && arrivedAt) {
+        steps.push(t('dispatch.card.scanned', { done: scannedCount, total: job.itemCount }));
+        steps.push(job.signed ? t('dispatch.card.signed') : arrived(arrivedAt));
+      }
+      if ((phase === 'delivery' || !split) && status === 'picked_up' && deliveryArrivedAt) {
+        steps.push(t('dispatch.card.unloaded', { done: job.unloadedCount, total: scannedCount }));
+        steps.push(arrived(deliveryArrivedAt));
+      }
+      if (pendingUploads > 0) steps.push(t('dispatch.card.uploads', { count: pendingUploads }));
+      return steps;
     }
 
-    return { ...names, warning, warningLine, crew, window, news };
+    const summary = (trip: Trip, warnings: readonly Warning[], late: boolean) =>
+      [
+        name(trip),
+        late ? t('dispatch.card.late') : t(`common.status.${trip.status}`),
+        window(trip),
+        names.truck(trip.truckId),
+        crew(trip),
+        ...progress(trip),
+        ...warnings.map(warningLine),
+        isUnassigned(trip) && t('dispatch.card.assign'),
+      ]
+        .filter(Boolean)
+        .join(', ');
+
+    /** Says where a trip has gone, and the first thing that is wrong with it there. */
+    function news(before: Trip, trip: Trip, [first]: readonly Warning[]): Toast {
+      const date = format.date(trip.date);
+      const change = trip.truckId ? 'assigned' : 'unassigned';
+      const redated = trip.date !== before.date && trip.truckId === before.truckId;
+      const message = t(`dispatch.moves.${trip.phase}.${redated ? 'redated' : change}`, {
+        number: trip.job.number,
+        truck: names.truck(trip.truckId),
+        date,
+      });
+      if (first) return { tone: 'warning', message, detail: warningLine(first) };
+      return { message, detail: [window(trip), crew(trip)].filter(Boolean).join(' · ') };
+    }
+
+    return { ...names, warning, warningLine, crew, window, name, progress, summary, news };
   }, [t, format, names]);
 }
 

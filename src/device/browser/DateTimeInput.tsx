@@ -1,4 +1,6 @@
 import { useState, type CSSProperties } from 'react';
+import { Text } from 'react-native';
+import { typography, weights } from '../../constants/typography';
 import type { DateTimeInputProps } from '../Device';
 
 const BARE: CSSProperties = {
@@ -13,13 +15,21 @@ const BARE: CSSProperties = {
   font: '16px -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
 };
 
+const UNSEEN: CSSProperties = {
+  position: 'absolute',
+  inset: 0,
+  width: '100%',
+  opacity: 0,
+  cursor: 'pointer',
+};
+
 const DATE_RANGE = { min: '1900-01-01', max: '9999-12-31' };
 
 export function DateTimeInput(field: DateTimeInputProps) {
   // Typing 2027 passes through the years 2, 20 and 202, which the form should never hear of.
   const [halfTyped, setHalfTyped] = useState<string | null>(null);
 
-  return (
+  const input = (
     <input
       type={field.mode}
       {...(field.mode === 'date' && DATE_RANGE)}
@@ -35,7 +45,26 @@ export function DateTimeInput(field: DateTimeInputProps) {
         setHalfTyped(null);
         field.onBlur?.();
       }}
-      style={{ ...BARE, color: field.colors.text, colorScheme: field.colors.scheme }}
+      onClick={({ currentTarget }) => field.inWords && currentTarget.showPicker()}
+      style={{
+        ...BARE,
+        ...(field.inWords && UNSEEN),
+        color: field.colors.text,
+        colorScheme: field.colors.scheme,
+      }}
     />
+  );
+  if (!field.inWords) return input;
+  return (
+    <>
+      <Text
+        aria-hidden
+        numberOfLines={1}
+        style={[typography.body, { color: field.colors.text, fontWeight: weights.bold }]}
+      >
+        {field.text}
+      </Text>
+      {input}
+    </>
   );
 }

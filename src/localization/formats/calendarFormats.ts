@@ -55,6 +55,8 @@ export function calendarFormats(locale: string, t: TFunction, timeZone: string) 
     time,
     /** 8:06 AM, whatever the day */
     timeOf: (instant: Instant) => time(wallClock(instant, timeZone).time),
+    /** 8:00 */
+    dial,
     /** 8 AM */
     hour: (at: string) => `${dialHour(at)} ${halfOfDay(at)}`,
     /** 8:00 – 11:30 AM, or 8:00 AM – 12:00 PM */

@@ -30,7 +30,7 @@ export function PeopleCard({ people, onOpen, ...heading }: PeopleCardProps) {
               key={id}
               leading={<Avatar name={name} size={40} solid={id === user.id} />}
               title={id === user.id ? t('settings.team.you', { name }) : name}
-              caption={email ?? undefined}
+              caption={email ?? t('dispatch.helpers.tag')}
               trailing={
                 <Pill
                   tone={active && role === 'admin' ? 'accent' : 'neutral'}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Teammate } from '../../../../domain/accounts/user';
 import { useTeam } from '../../../hooks/useCompany';
 import { useDisclosure } from '../../../hooks/useDisclosure';
+import { AddHelper } from '../../dispatch/people/AddHelper';
 import { EmptyState } from '../../ui/states/EmptyState';
 import { LoadedSection, SectionPage } from '../SectionPage';
 import { InviteSheet } from './InviteSheet';
@@ -53,6 +54,7 @@ export function TeamSection() {
               message={t('settings.team.alone.message')}
             />
           )}
+          <AddHelper />
           {inviting.isOpen && <InviteSheet onClose={inviting.close} />}
           {open && <TeammateSheet person={open} onClose={() => setOpen(null)} />}
         </SectionPage>

@@ -1,7 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { profileSchema, roleSchema, type Teammate } from '../../../../domain/accounts/user';
+import { can } from '../../../../domain/permissions';
+import { useConfirm } from '../../../context/DialogProvider';
 import { useChangeTeammate } from '../../../hooks/useAdmin';
 import { useServerForm } from '../../../hooks/useServerForm';
+import { useComingJobsText } from '../../dispatch/people/useComingJobsText';
 import { FormRadioGroup, FormTextField } from '../../ui/fields/FormFields';
 import { FormSheet } from '../../ui/overlays/FormSheet';
 import { StandingButton } from '../StandingButton';
@@ -14,7 +17,13 @@ export function TeammateSheet({ person, onClose }: { person: Teammate; onClose()
   const { id, name, email, role, active, signsIn } = person;
   const change = useChangeTeammate();
   const roleField = useRoleField();
+  const confirm = useConfirm();
+  const comingJobsText = useComingJobsText();
   const form = useServerForm(formSchema, { name, role }, async (edited) => {
+    const message = can(edited, 'joinCrew') ? '' : await comingJobsText(person);
+    const title = t('dispatch.leavesCrews', { name });
+    if (message && !(await confirm({ title, message, confirmLabel: t('common.actions.save') })))
+      return;
     // Mending a name must not hand back a role that another admin has just taken away.
     await change(id, edited.role === role ? { name: edited.name } : edited);
     onClose();
@@ -29,6 +38,7 @@ export function TeammateSheet({ person, onClose }: { person: Teammate; onClose()
       otherAction={
         <StandingButton
           active={active}
+          scheduled={person}
           label={t(active ? 'settings.team.deactivate' : 'settings.team.reactivate')}
           question={{
             title: t('settings.team.deactivateTitle', { name }),

@@ -51,6 +51,7 @@ export function TruckSheet({ truck, onClose }: { truck?: Truck; onClose(): void 
         truck && (
           <StandingButton
             active={truck.active}
+            scheduled={truck}
             label={t(truck.active ? 'settings.trucks.retire' : 'settings.trucks.restore')}
             question={{
               title: t('settings.trucks.retireTitle', { name }),

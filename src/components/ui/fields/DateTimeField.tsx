@@ -9,7 +9,7 @@ import { Icon } from '../../primitives/Icon';
 import { Field, useFieldBoxStyles, type FieldProps } from './Field';
 
 export type DateTimeFieldProps = FieldProps &
-  Pick<DateTimeInputProps, 'value' | 'onChange' | 'onBlur' | 'disabled'>;
+  Pick<DateTimeInputProps, 'value' | 'onChange' | 'onBlur' | 'disabled' | 'inWords'>;
 
 const MODES = {
   date: { icon: 'calendar-outline', prompt: 'common.fields.chooseDate', words: 'fullDate' },
@@ -22,6 +22,7 @@ function DateTimeField({
   onChange,
   onBlur,
   disabled,
+  inWords,
   ...field
 }: DateTimeFieldProps & Pick<DateTimeInputProps, 'mode'>) {
   const { t } = useTranslation();
@@ -37,6 +38,7 @@ function DateTimeField({
       <View
         style={[
           frame.box,
+          inWords && { borderColor: colors.hairline },
           Boolean(field.error) && frame.invalid,
           disabled && frame.locked,
           isFocused && frame.focused,
@@ -53,6 +55,7 @@ function DateTimeField({
             onBlur?.();
           }}
           disabled={disabled}
+          inWords={inWords}
           label={field.label}
           text={value ? format[words](value) : t(prompt)}
           doneLabel={t('common.actions.done')}
