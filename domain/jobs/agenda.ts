@@ -7,17 +7,17 @@ export interface Agenda {
 }
 
 /** Its crew has nothing left to do. A pickup with a separate delivery ends once it is loaded. */
-export const isOver = ({ status, split }: Trip): boolean =>
+export const isDone = ({ status, split }: Trip): boolean =>
   !jobAllows(status, split ? 'assign' : 'planDelivery');
 
 /** A crew member's trips. Today also holds what is left open from earlier days. */
 export function agendaOf(trips: readonly Trip[], today: string): Agenda {
   function urgency(trip: Trip): number {
-    if (isOver(trip)) return 3;
+    if (isDone(trip)) return 3;
     if (trip.status === 'in_progress') return 0;
     return trip.date === today ? 1 : 2;
   }
-  const isLeftOpen = (trip: Trip) => trip.date < today && (!isOver(trip) || trip.job.needsReview);
+  const isLeftOpen = (trip: Trip) => trip.date < today && (!isDone(trip) || trip.job.needsReview);
   return {
     today: trips
       .filter((trip) => trip.date === today || isLeftOpen(trip))

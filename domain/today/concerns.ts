@@ -1,5 +1,5 @@
 import { shiftDate } from '../calendar';
-import { isOver } from '../jobs/agenda';
+import { isDone } from '../jobs/agenda';
 import { can, ROLES, type Role } from '../permissions';
 import { isLate, isUnassigned, type Trip } from '../schedule/trips';
 import type { WallClock } from '../zones';
@@ -28,7 +28,7 @@ const CONCERNS = {
     roles: ROLES.filter((role) => can({ role }, 'assignJobs')),
     applies: (trip, now) =>
       trip.date >= now.date &&
-      !isOver(trip) &&
+      !isDone(trip) &&
       trip.job.conflicts.some(({ phase }) => phase === trip.phase),
   },
   unassigned: {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { isOver } from '../../../domain/jobs/agenda';
+import { isDone } from '../../../domain/jobs/agenda';
 import { isToCome, type Trip } from '../../../domain/schedule/trips';
 import { statusLooks } from '../../constants/statusLooks';
 import { useFormat } from '../../context/FormatProvider';
@@ -11,7 +11,7 @@ export function DayFigures({ trips }: { trips: readonly Trip[] }) {
   const format = useFormat();
   const standing = trips.filter(({ status }) => status !== 'cancelled');
   const toCome = standing.filter(isToCome).length;
-  const done = standing.filter(isOver).length;
+  const done = standing.filter(isDone).length;
   return (
     <Row gap="md">
       <FigureTile

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { isOver } from '../../../../domain/jobs/agenda';
+import { isDone } from '../../../../domain/jobs/agenda';
 import { can } from '../../../../domain/permissions';
 import { isToCome, isUnassigned, type Trip } from '../../../../domain/schedule/trips';
 import { useFormat } from '../../../context/FormatProvider';
@@ -24,7 +24,7 @@ export function CrewCard({ trip }: { trip: Trip }) {
   const { job, phase, split, windowStart, windowEnd } = trip;
   const truck = useTrucks().data?.find(({ id }) => id === trip.truckId);
   const sheet = useDisclosure();
-  const mayAssign = can(useUser(), 'assignJobs') && !isOver(trip);
+  const mayAssign = can(useUser(), 'assignJobs') && !isDone(trip);
   const conflicts = job.conflicts.filter((conflict) => conflict.phase === phase);
   const when = [
     format.date(trip.date),
