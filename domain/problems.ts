@@ -22,6 +22,8 @@ export const problemTexts = {
   passwordCommon: 'That password is too common. A few unrelated words make a good one.',
   passwordWrong: 'That is not your current password.',
   alreadyOnTeam: 'This person is already on the team.',
+  passwordNotChosen: 'That is not the password that you signed up with.',
+  deactivatedPerson: 'This person is deactivated. Reactivate them in the team list.',
   lastAdmin: 'A company needs at least one active admin.',
   inAnotherCompany: 'This address already belongs to a company.',
   serverAddress: 'Enter an address, such as moves.example.com.',

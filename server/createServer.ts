@@ -15,14 +15,17 @@ import { notFound } from './errors';
 import { estimateRoutes } from './estimates/routes';
 import { healthRoutes } from './health/routes';
 import { answerError } from './http/answerError';
+import { API_HEADERS } from './http/apiHeaders';
 import { jsonLimit } from './http/jsonLimit';
 import type { Listener } from './http/listen';
 import type { Env } from './http/router';
+import { invitationRoutes } from './invitations/routes';
 import { jobRoutes } from './jobs/routes';
 import { mailRoutes } from './mail/routes';
 import { mediaRoutes } from './media/routes';
 import type { Parts } from './parts';
 import { scheduleRoutes } from './schedule/routes';
+import { sessionRoutes } from './sessions/routes';
 import { taskHandlers } from './tasks/handlers';
 import { timeOffRoutes } from './timeOff/routes';
 import { todayRoutes } from './today/routes';
@@ -42,7 +45,7 @@ export async function createServer(parts: Parts): Promise<Server> {
 
   app.use((c, next) => {
     c.set('parts', parts);
-    c.header('Cache-Control', 'no-store');
+    for (const [name, value] of API_HEADERS) c.header(name, value);
     return next();
   });
   app.on(['POST', 'PATCH', 'PUT'], '*', jsonLimit);
@@ -66,10 +69,12 @@ export async function createServer(parts: Parts): Promise<Server> {
     estimateRoutes,
     healthRoutes,
     helperRoutes,
+    invitationRoutes,
     jobRoutes,
     mailRoutes,
     mediaRoutes,
     scheduleRoutes,
+    sessionRoutes,
     timeOffRoutes,
     todayRoutes,
     truckRoutes,

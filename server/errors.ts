@@ -17,6 +17,12 @@ export class Refusal extends Error {
   }
 }
 
+export class TooManyTries extends Refusal {
+  constructor(readonly waitMs: number) {
+    super('rate_limited', `Too many tries. Try again in ${Math.ceil(waitMs / 60_000)} min.`);
+  }
+}
+
 export const notAllowed = () => new Refusal('forbidden', 'You are not allowed to do this.');
 
 export const notFound = (what: string) => new Refusal('not_found', `There is no such ${what}.`);

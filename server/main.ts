@@ -20,7 +20,11 @@ runUntilStopped(async () => {
     printer: chromiumPrinter(settings.CHROMIUM_PATH),
     clock: () => new Date(),
     log,
-    options: { publicUrl, openSignup: settings.OPEN_SIGNUP },
+    options: {
+      publicUrl,
+      openSignup: settings.OPEN_SIGNUP,
+      trustedProxies: settings.TRUSTED_PROXIES,
+    },
   });
   server.app.route('/', webApp('dist/web'));
 

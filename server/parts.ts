@@ -1,3 +1,4 @@
+import type { BlockList } from 'node:net';
 import type { Logger } from 'pino';
 import type { FileStore } from './files/FileStore';
 import type { Mailer } from './mail/Mailer';
@@ -14,5 +15,5 @@ export interface Parts {
   printer: Printer;
   clock: () => Date;
   log: Logger;
-  options: { publicUrl: string; openSignup: boolean };
+  options: { publicUrl: string; openSignup: boolean; trustedProxies?: BlockList };
 }

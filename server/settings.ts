@@ -1,11 +1,14 @@
 import { existsSync } from 'node:fs';
 import { z } from 'zod';
+import { subnetList } from './http/networks';
 import { StartupError } from './startup';
 
 const url = (protocol: RegExp, example: string) =>
   z.url({ protocol, error: `must be an address such as ${example}` });
 
 const PORT_RULE = 'must be a whole number from 1 to 65535';
+
+const subnet = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
 
 export const settingsSchema = z.object({
   DATABASE_URL: url(/^postgres(ql)?$/, 'postgres://user:password@localhost:5432/ladewell'),
@@ -24,6 +27,15 @@ export const settingsSchema = z.object({
   MEDIA_DIR: z.string().default('.data/media'),
   CHROMIUM_PATH: z.string().optional(),
   OPEN_SIGNUP: z.stringbool('must be true or false').default(false),
+  TRUSTED_PROXIES: z
+    .string()
+    .transform((list) => list.split(/[\s,]+/).filter(Boolean))
+    .refine(
+      (entries) => z.array(subnet).safeParse(entries).success,
+      'must list addresses or subnets, such as 127.0.0.1,10.0.0.0/8',
+    )
+    .transform(subnetList)
+    .optional(),
 });
 
 /** The environment wins over `.env`. An empty value counts as not given. */

@@ -1,5 +1,5 @@
 import type { AuditStore } from './audit/store';
-import type { ChallengeStore, SessionStore } from './auth/store';
+import type { ChallengeStore } from './auth/store';
 import type { ChangeStore } from './changes/store';
 import type { CompanyStore } from './companies/store';
 import type { CubeSheetStore } from './cubeSheet/store';
@@ -10,7 +10,9 @@ import type { JobStore } from './jobs/store';
 import type { MailStore } from './mail/store';
 import type { MediaStore } from './media/store';
 import type { ScheduleStore } from './schedule/store';
+import type { SessionStore } from './sessions/store';
 import type { TaskStore } from './tasks/store';
+import type { Limiters } from './throttle/limiters';
 import type { TimeOffStore } from './timeOff/store';
 import type { LooseEndStore } from './today/store';
 import type { TruckStore } from './trucks/store';
@@ -49,6 +51,8 @@ export interface Database {
   transaction<Result>(work: (stores: Transaction) => Promise<Result>): Promise<Result>;
   /** Tells of commits by any process. Null means that some may have been missed. */
   onChange(listener: (companyId: string | null) => void): void;
+  /** Counts tries across all processes. */
+  limiter: Limiters;
   ping(): Promise<void>;
   close(): Promise<void>;
 }

@@ -4,6 +4,9 @@ import { nameSchema } from '../values';
 
 export const roleSchema = z.enum(ROLES);
 
+export const LANGUAGES = ['en', 'es'] as const;
+export type Language = (typeof LANGUAGES)[number];
+
 /** A member of a company, as they see themselves. */
 export const userSchema = z.object({
   id: z.string(),
@@ -12,6 +15,8 @@ export const userSchema = z.object({
   name: z.string(),
   role: roleSchema,
   active: z.boolean(),
+  /** Until they choose one, the app follows the device. */
+  language: z.enum(LANGUAGES).nullish(),
 });
 export type User = z.infer<typeof userSchema>;
 
@@ -25,6 +30,7 @@ export const hasCompany = (account: Account): account is User => account.company
 
 /** A row of the staff list. Only admins get the e-mail address. */
 export const teammateSchema = userSchema
+  .omit({ language: true })
   .extend({
     email: z.string().nullable(),
     /** False for a helper, who has no account but can be put on a crew. */
@@ -39,7 +45,11 @@ export const signedInSchema = z.object({ token: z.string(), user: accountSchema 
 export type SignedIn = z.infer<typeof signedInSchema>;
 
 export const profileSchema = z.object({ name: nameSchema });
-export type ProfileChanges = Partial<z.infer<typeof profileSchema>>;
+
+export const profileChangesSchema = profileSchema
+  .extend({ language: userSchema.shape.language })
+  .partial();
+export type ProfileChanges = z.infer<typeof profileChangesSchema>;
 
 export const teammateChangesSchema = profileSchema
   .extend({ role: roleSchema, active: z.boolean() })

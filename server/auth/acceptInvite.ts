@@ -1,24 +1,34 @@
 import { randomUUID } from 'node:crypto';
-import { hash } from '@node-rs/argon2';
 import type { Joining } from '../../domain/accounts/credentials';
 import type { SignedIn } from '../../domain/accounts/user';
+import { problemTexts } from '../../domain/problems';
+import { audit } from '../audit/audit';
 import { invalidState } from '../errors';
+import type { Caller } from '../http/caller';
 import type { Parts } from '../parts';
 import { redeemCode } from './challenges';
+import { hashNewPassword } from './passwords';
 import { openSession } from './sessions';
 
-export const acceptInvite = (parts: Parts, joining: Joining): Promise<SignedIn> =>
-  redeemCode(parts, 'invite', joining, async (stores, { companyId, role }) => {
-    const { email, name, password } = joining;
+export async function acceptInvite(parts: Parts, joining: Joining & Caller): Promise<SignedIn> {
+  const { email, name, password, userAgent } = joining;
+  const passwordHash = await hashNewPassword(password);
+
+  return redeemCode(parts, 'invite', joining, async (stores, { companyId, role }) => {
     // People often sign up by themselves before they find their invitation.
     const earlier = (await stores.users.findLogin(email))?.account;
-    if (earlier?.companyId) throw invalidState('This address already belongs to a company.');
+    if (earlier?.companyId) throw invalidState(problemTexts.inAnotherCompany);
 
-    const user = { id: earlier?.id ?? randomUUID(), companyId, email, name, role, active: true };
-    const row = { ...user, passwordHash: await hash(password) };
-    await (earlier ? stores.users.update(user.id, row) : stores.users.add(row));
-    await stores.sessions.removeAllOf(user.id);
-    const signedIn = await openSession(stores, user, parts.clock());
-    await stores.changes.publish(companyId, [{ kind: 'user', id: user.id }]);
+    const { id = randomUUID(), language = null } = earlier ?? {};
+    const user = { id, companyId, email, name, role, active: true, language };
+    const row = { ...user, passwordHash };
+    await (earlier ? stores.users.update(id, row) : stores.users.add(row));
+    if (earlier) await stores.sessions.removeAllOf(id);
+
+    const now = parts.clock();
+    const signedIn = await openSession(stores, user, now, userAgent);
+    await audit({ stores, user, now: now.toISOString() }, { type: 'joined', role });
+    await stores.changes.publish(companyId, [{ kind: 'user', id }]);
     return signedIn;
   });
+}

@@ -1,54 +1,90 @@
 import { randomUUID } from 'node:crypto';
-import { verify } from '@node-rs/argon2';
 import type { MailedCode } from '../../domain/accounts/credentials';
 import { Refusal } from '../errors';
+import type { Caller } from '../http/caller';
 import { queueMail } from '../mail/queueMail';
 import type { Parts } from '../parts';
 import type { Transaction } from '../stores';
-import type { Challenge, Grant } from './store';
+import { limitGuesses } from '../throttle/throttle';
+import { holderOf } from './passwords';
+import type { Challenge, Grant, Purpose } from './store';
 
 const MAX_WRONG_TRIES = 5;
 
-type GrantFor<Purpose> = Extract<Grant, { purpose: Purpose }>;
+type GrantFor<For extends Purpose> = Extract<Grant, { purpose: For }>;
 
+export const wrongCode = () => new Refusal('invalid_code', 'That code is wrong or has expired.');
+
+export const isFor =
+  <For extends Purpose>(purpose: For) =>
+  (challenge: Challenge): challenge is Challenge & { grant: GrantFor<For> } =>
+    challenge.grant.purpose === purpose;
+
+export const hasLapsed = ({ expiresAt, wrongTries }: Challenge, now: string): boolean =>
+  wrongTries >= MAX_WRONG_TRIES || (expiresAt !== null && expiresAt <= now);
+
+const idsOf = (challenges: Challenge[]) => challenges.map(({ id }) => id);
+const senderOf = (grant: Grant) => (grant.purpose === 'invite' ? grant.companyId : null);
+
+/** Sign-ups stand side by side, so that a stranger's cancels nobody's. */
+const replaces = (next: Grant, earlier: Grant) =>
+  next.purpose !== 'signup' &&
+  next.purpose === earlier.purpose &&
+  senderOf(next) === senderOf(earlier);
+
+/** Does the same for every address. Whether it has an account matters only when the mail is written. */
 export async function issueChallenge(
-  { stores, companyId, now }: { stores: Transaction; companyId: string | null; now: string },
+  stores: Transaction,
   email: string,
   grant: Grant,
+  now: string,
 ): Promise<void> {
+  await stores.lock(email);
+  const earlier = await stores.challenges.listFor(email);
+  await stores.challenges.remove(idsOf(earlier.filter((each) => replaces(grant, each.grant))));
+
   const id = randomUUID();
+  const companyId = senderOf(grant);
+  const kind = companyId ? 'invitation' : 'code';
   await stores.challenges.add({ id, email, grant, codeHash: null, expiresAt: null, wrongTries: 0 });
-  await queueMail(stores, { companyId, kind: 'code', aboutId: id, to: email, queuedAt: now });
+  await queueMail(stores, { companyId, kind, aboutId: id, to: email, queuedAt: now });
 }
 
-async function opens({ codeHash, expiresAt, wrongTries }: Challenge, code: string, now: Date) {
-  const live = expiresAt !== null && expiresAt > now.toISOString() && wrongTries < MAX_WRONG_TRIES;
-  return live && codeHash !== null && verify(codeHash, code);
-}
-
-/** Spends a code and acts on it in one transaction. All other codes for the address end too. */
-export async function redeemCode<Purpose extends Grant['purpose'], Result>(
+/** Spends a code, and all others of its purpose for the address, and acts in the same transaction. */
+export function redeemCode<For extends Purpose, Result>(
   { database, clock }: Parts,
-  purpose: Purpose,
-  { email, code }: MailedCode,
-  act: (stores: Transaction, grant: GrantFor<Purpose>) => Promise<Result>,
+  purpose: For,
+  { email, code, network }: MailedCode & Caller,
+  act: (stores: Transaction, grant: GrantFor<For>, all: GrantFor<For>[]) => Promise<Result>,
 ): Promise<Result> {
-  const redeemed = await database.transaction(async (stores) => {
+  async function tryCode(stores: Transaction) {
     await stores.lock(email);
-    const open = (await stores.challenges.listFor(email)).filter(
-      (each): each is Challenge & { grant: GrantFor<Purpose> } => each.grant.purpose === purpose,
-    );
-    for (const challenge of open) {
-      if (!(await opens(challenge, code, clock()))) continue;
-      await stores.challenges.removeAllFor(email);
-      return { result: await act(stores, challenge.grant) };
+    const now = clock().toISOString();
+    const all = (await stores.challenges.listFor(email)).filter(isFor(purpose));
+    const open = all.filter((each) => !hasLapsed(each, now));
+    const mailed = open.flatMap(({ codeHash, ...each }) => (codeHash ? { ...each, codeHash } : []));
+
+    const match = await holderOf(code, mailed, ({ codeHash }) => codeHash);
+    if (match) {
+      await stores.challenges.remove(idsOf(all));
+      return {
+        result: await act(
+          stores,
+          match.grant,
+          open.map(({ grant }) => grant),
+        ),
+      };
     }
-    // Refused only after the commit, or the count would be rolled back.
-    for (const { id, wrongTries } of open) {
+    for (const { id, wrongTries } of mailed) {
       await stores.challenges.update(id, { wrongTries: wrongTries + 1 });
     }
     return null;
+  }
+
+  return limitGuesses(database, 'codeGuess', { email, network }, async () => {
+    // Refused only after the commit, or the count of tries would be rolled back.
+    const redeemed = await database.transaction(tryCode);
+    if (!redeemed) throw wrongCode();
+    return redeemed.result;
   });
-  if (!redeemed) throw new Refusal('invalid_code', 'That code is wrong or has expired.');
-  return redeemed.result;
 }

@@ -17,18 +17,34 @@ const PURPOSES = {
   },
 };
 
+const alreadyRegistered = (publicUrl: string): Letter => ({
+  fromName: 'Ladewell',
+  subject: 'You already have a Ladewell account',
+  text: [
+    'Someone, perhaps you, tried to create an account with this address. It has one already, and nothing was changed.',
+    `Sign in, or choose "Forgot password?", here:\n${publicUrl}/app/sign-in`,
+  ].join('\n\n'),
+});
+
 /** Draws the code only now, so that it is never stored in the clear, not even in the queue. */
 export async function codeLetter(parts: Parts, mail: Mail): Promise<Letter | null> {
-  const { challenges, companies } = parts.database.stores;
+  const { challenges, companies, users } = parts.database.stores;
+  const { publicUrl } = parts.options;
   const challenge = await challenges.find(mail.aboutId);
   if (!challenge) return null;
 
-  const { screen, life, subject } = PURPOSES[challenge.grant.purpose];
-  const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
-  const expiresAt = add(parts.clock(), life).toISOString();
-  await challenges.update(challenge.id, { codeHash: await hash(code), expiresAt });
+  const { purpose } = challenge.grant;
+  const { screen, life, subject } = PURPOSES[purpose];
+  await challenges.update(challenge.id, { expiresAt: add(parts.clock(), life).toISOString() });
+  const account = (await users.findLogin(mail.to))?.account;
+  if (purpose === 'signup' && account) return alreadyRegistered(publicUrl);
+  if (purpose === 'reset' && !account?.active) return null;
 
-  const company = mail.companyId ? await companies.find(mail.companyId) : undefined;
+  const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+  await challenges.update(challenge.id, { codeHash: await hash(code) });
+
+  const companyId = mail.companyId ?? account?.companyId;
+  const company = companyId ? await companies.find(companyId) : undefined;
   const fromName = company?.name ?? 'Ladewell';
   const filledIn = new URLSearchParams({ email: mail.to, code });
   return {
@@ -36,8 +52,9 @@ export async function codeLetter(parts: Parts, mail: Mail): Promise<Letter | nul
     subject: subject(fromName),
     text: [
       `Your code is ${code}`,
-      `Enter it in Ladewell, or open this link:\n${parts.options.publicUrl}/app/${screen}?${filledIn}`,
-      `It works once, for ${formatDuration(life)}. If you did not expect it, ignore this message.`,
+      `${subject(fromName)} by opening this link:\n${publicUrl}/app/${screen}?${filledIn}`,
+      `Or enter the code in the Ladewell app. If it asks for a server, yours is ${publicUrl}`,
+      `The code works once, for ${formatDuration(life)}. If you did not expect it, ignore this message.`,
     ].join('\n\n'),
   };
 }

@@ -1,18 +1,26 @@
-import { hash } from '@node-rs/argon2';
 import type { Reset } from '../../domain/accounts/credentials';
+import type { Caller } from '../http/caller';
 import type { Parts } from '../parts';
-import { issueChallenge, redeemCode } from './challenges';
+import { throttle } from '../throttle/throttle';
+import { issueChallenge, redeemCode, wrongCode } from './challenges';
+import { hashNewPassword } from './passwords';
 
-export const mailResetCode = ({ database, clock }: Parts, email: string): Promise<void> =>
-  database.transaction(async (stores) => {
-    const account = (await stores.users.findLogin(email))?.account;
-    if (!account?.active) return;
-    const sender = { stores, companyId: account.companyId, now: clock().toISOString() };
-    await issueChallenge(sender, email, { purpose: 'reset', userId: account.id });
-  });
+export async function mailResetCode(
+  { database, clock }: Parts,
+  { email, network }: { email: string } & Caller,
+): Promise<void> {
+  await throttle(database, 'codeRequest', { email, network });
+  await database.transaction((stores) =>
+    issueChallenge(stores, email, { purpose: 'reset' }, clock().toISOString()),
+  );
+}
 
-export const resetPassword = (parts: Parts, reset: Reset): Promise<void> =>
-  redeemCode(parts, 'reset', reset, async (stores, { userId }) => {
-    await stores.users.update(userId, { passwordHash: await hash(reset.password) });
-    await stores.sessions.removeAllOf(userId);
+export async function resetPassword(parts: Parts, reset: Reset & Caller): Promise<void> {
+  const passwordHash = await hashNewPassword(reset.password);
+  await redeemCode(parts, 'reset', reset, async (stores) => {
+    const account = (await stores.users.findLogin(reset.email))?.account;
+    if (!account?.active) throw wrongCode();
+    await stores.users.update(account.id, { passwordHash });
+    await stores.sessions.removeAllOf(account.id);
   });
+}

@@ -2,14 +2,17 @@ import {
   forgotSchema,
   joiningSchema,
   loginSchema,
-  mailedCodeSchema,
+  passwordChangeSchema,
   registrationSchema,
   resetSchema,
+  verificationSchema,
 } from '../../domain/accounts/credentials';
 import { signedInSchema } from '../../domain/accounts/user';
+import { callerOf } from '../http/caller';
 import { forSignedIn } from '../http/guards';
 import { answers, answersDone, DONE, jsonBody, router } from '../http/router';
 import { acceptInvite } from './acceptInvite';
+import { changePassword } from './changePassword';
 import { mailResetCode, resetPassword } from './resetPassword';
 import { signIn } from './signIn';
 import { register, verifyAddress } from './signUp';
@@ -25,7 +28,7 @@ authRoutes.openapi(
     responses: answersDone,
   },
   async (c) => {
-    await register(c.get('parts'), c.req.valid('json'));
+    await register(c.get('parts'), { ...c.req.valid('json'), ...callerOf(c) });
     return c.json(DONE, 200);
   },
 );
@@ -35,10 +38,13 @@ authRoutes.openapi(
     method: 'post',
     path: '/auth/verify',
     summary: 'Open the account with the mailed code',
-    request: { body: jsonBody(mailedCodeSchema) },
+    request: { body: jsonBody(verificationSchema) },
     responses: answers(signedInSchema),
   },
-  async (c) => c.json(await verifyAddress(c.get('parts'), c.req.valid('json')), 200),
+  async (c) => {
+    const proof = { ...c.req.valid('json'), ...callerOf(c) };
+    return c.json(await verifyAddress(c.get('parts'), proof), 200);
+  },
 );
 
 authRoutes.openapi(
@@ -49,7 +55,10 @@ authRoutes.openapi(
     request: { body: jsonBody(loginSchema) },
     responses: answers(signedInSchema),
   },
-  async (c) => c.json(await signIn(c.get('parts'), c.req.valid('json')), 200),
+  async (c) => {
+    const proof = { ...c.req.valid('json'), ...callerOf(c) };
+    return c.json(await signIn(c.get('parts'), proof), 200);
+  },
 );
 
 authRoutes.openapi(
@@ -60,7 +69,10 @@ authRoutes.openapi(
     request: { body: jsonBody(joiningSchema) },
     responses: answers(signedInSchema),
   },
-  async (c) => c.json(await acceptInvite(c.get('parts'), c.req.valid('json')), 200),
+  async (c) => {
+    const proof = { ...c.req.valid('json'), ...callerOf(c) };
+    return c.json(await acceptInvite(c.get('parts'), proof), 200);
+  },
 );
 
 authRoutes.openapi(
@@ -72,7 +84,7 @@ authRoutes.openapi(
     responses: answersDone,
   },
   async (c) => {
-    await mailResetCode(c.get('parts'), c.req.valid('json').email);
+    await mailResetCode(c.get('parts'), { ...c.req.valid('json'), ...callerOf(c) });
     return c.json(DONE, 200);
   },
 );
@@ -86,7 +98,7 @@ authRoutes.openapi(
     responses: answersDone,
   },
   async (c) => {
-    await resetPassword(c.get('parts'), c.req.valid('json'));
+    await resetPassword(c.get('parts'), { ...c.req.valid('json'), ...callerOf(c) });
     return c.json(DONE, 200);
   },
 );
@@ -101,6 +113,22 @@ authRoutes.openapi(
   },
   async (c) => {
     await c.get('parts').database.stores.sessions.remove(c.get('sessionId'));
+    return c.json(DONE, 200);
+  },
+);
+
+authRoutes.openapi(
+  {
+    method: 'post',
+    path: '/me/password',
+    summary: "Change one's password and end one's other sessions",
+    ...forSignedIn,
+    request: { body: jsonBody(passwordChangeSchema) },
+    responses: answersDone,
+  },
+  async (c) => {
+    const self = { email: c.get('account').email, sessionId: c.get('sessionId') };
+    await changePassword(c.get('parts'), self, { ...c.req.valid('json'), ...callerOf(c) });
     return c.json(DONE, 200);
   },
 );

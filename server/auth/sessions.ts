@@ -2,21 +2,32 @@ import { hash, randomBytes, randomUUID } from 'node:crypto';
 import type { Account, SignedIn } from '../../domain/accounts/user';
 import { Refusal } from '../errors';
 import type { Parts } from '../parts';
+import { describeDevice } from '../sessions/describeDevice';
 import type { Stores } from '../stores';
 
-const HOUR_MS = 60 * 60_000;
-
 /** Counted from the last use. */
-export const SESSION_LIFE_MS = 30 * 24 * HOUR_MS;
+const SESSION_LIFE_MS = 30 * 24 * 60 * 60_000;
+
+/** Most requests only read, and should stay so. */
+const USE_NOTED_EVERY_MS = 5 * 60_000;
+
+export const oldestLiveUse = (now: Date) => new Date(now.getTime() - SESSION_LIFE_MS).toISOString();
 
 const digestOf = (token: string) => hash('sha256', token);
 
-export async function openSession(stores: Stores, user: Account, now: Date): Promise<SignedIn> {
+export async function openSession(
+  stores: Stores,
+  user: Account,
+  now: Date,
+  userAgent = '',
+): Promise<SignedIn> {
   const token = randomBytes(32).toString('base64url');
   await stores.sessions.add({
     id: randomUUID(),
     userId: user.id,
     tokenHash: digestOf(token),
+    device: describeDevice(userAgent),
+    createdAt: now.toISOString(),
     lastUsedAt: now.toISOString(),
   });
   return { token, user };
@@ -30,7 +41,10 @@ export async function resumeSession({ database, clock }: Parts, token: string | 
   if (!session?.account.active || idleMs > SESSION_LIFE_MS) {
     throw new Refusal('unauthorized', 'Sign in to go on.');
   }
-  // Most requests only read, and should stay so.
-  if (idleMs > HOUR_MS) await sessions.touch(session.id, now.toISOString());
+  if (idleMs > USE_NOTED_EVERY_MS) {
+    // The next request may be handed this same object, from memory.
+    session.lastUsedAt = now.toISOString();
+    await sessions.touch(session.id, session.lastUsedAt);
+  }
   return session;
 }

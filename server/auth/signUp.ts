@@ -1,34 +1,47 @@
 import { randomUUID } from 'node:crypto';
-import { hash } from '@node-rs/argon2';
-import type { MailedCode, Registration } from '../../domain/accounts/credentials';
+import type { Registration, Verification } from '../../domain/accounts/credentials';
 import type { SignedIn } from '../../domain/accounts/user';
-import { Refusal } from '../errors';
+import { problem } from '../../domain/problems';
+import { describeServer } from '../about/describeServer';
+import { invalidInput, Refusal } from '../errors';
+import type { Caller } from '../http/caller';
 import type { Parts } from '../parts';
 import type { Stores } from '../stores';
-import { issueChallenge, redeemCode } from './challenges';
+import { throttle } from '../throttle/throttle';
+import { issueChallenge, redeemCode, wrongCode } from './challenges';
+import { hashNewPassword, holderOf } from './passwords';
 import { openSession } from './sessions';
 
 export async function assertSignupOpen({ options }: Parts, stores: Stores): Promise<void> {
-  if (options.openSignup || !(await stores.companies.exists())) return;
+  if ((await describeServer(options, stores)).signupOpen) return;
   throw new Refusal('signup_closed', 'Sign-up is closed. Ask your admin for an invitation.');
 }
 
 /** No account exists until the code comes back, so registering an address claims nothing. */
-export async function register(parts: Parts, { name, email, password }: Registration) {
-  await assertSignupOpen(parts, parts.database.stores);
-  const passwordHash = await hash(password);
-  await parts.database.transaction(async (stores) => {
-    await stores.lock(email);
-    if (await stores.users.findLogin(email)) return;
-    const sender = { stores, companyId: null, now: parts.clock().toISOString() };
-    await issueChallenge(sender, email, { purpose: 'signup', name, passwordHash });
-  });
+export async function register(
+  parts: Parts,
+  { name, email, password, network }: Registration & Caller,
+) {
+  const { database, clock } = parts;
+  await assertSignupOpen(parts, database.stores);
+  const grant = { purpose: 'signup', name, passwordHash: await hashNewPassword(password) } as const;
+  await throttle(database, 'codeRequest', { email, network });
+  await database.transaction((stores) =>
+    issueChallenge(stores, email, grant, clock().toISOString()),
+  );
 }
 
-export const verifyAddress = (parts: Parts, mailed: MailedCode): Promise<SignedIn> =>
-  redeemCode(parts, 'signup', mailed, async (stores, { name, passwordHash }) => {
-    const { email } = mailed;
+export const verifyAddress = (parts: Parts, proof: Verification & Caller): Promise<SignedIn> =>
+  redeemCode(parts, 'signup', proof, async (stores, mailed, all) => {
+    const { email, password, userAgent } = proof;
+    if (await stores.users.findLogin(email)) throw wrongCode();
+
+    // The owner of the address cannot tell their own mail from one that a stranger set off.
+    const own = password ? await holderOf(password, all, (each) => each.passwordHash) : mailed;
+    if (!own) throw invalidInput({ password: problem('passwordNotChosen') });
+
+    const { name, passwordHash } = own;
     const account = { id: randomUUID(), companyId: null, email, name, role: null, active: true };
     await stores.users.add({ ...account, passwordHash });
-    return openSession(stores, account, parts.clock());
+    return openSession(stores, { ...account, language: null }, parts.clock(), userAgent);
   });

@@ -1,15 +1,19 @@
-import { sql } from 'drizzle-orm';
+import { getTableName, sql } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { Pool, type PoolClient } from 'pg';
 import type { Logger } from 'pino';
+import { RateLimiterPostgres } from 'rate-limiter-flexible';
 import { CHANGE_CHANNEL } from '../changes/queries';
 import type { Parts } from '../parts';
+import { rememberSessions } from '../sessions/rememberSessions';
 import type { Database, Transaction } from '../stores';
 import { graphileRunner } from '../tasks/graphileRunner';
+import { limitersBy } from '../throttle/limiters';
 import { connectionTo, unreachable } from './connection';
 import type { Db } from './drizzle';
 import { listenTo } from './listenTo';
 import { migrateDatabase } from './migrate';
+import { rateLimits } from './schema/accounts';
 import { storesOn } from './storesOn';
 
 /** Connects and migrates. The task queue lives in the same database, so it comes along. */
@@ -32,6 +36,17 @@ export async function openPostgres(
     stores: storesOn(orm(pool)),
     transaction: transactionsOn(pool),
     onChange: notices.subscribe,
+    limiter: limitersBy(
+      ({ points, duration }) =>
+        new RateLimiterPostgres({
+          points,
+          duration,
+          storeClient: pool,
+          storeType: 'pool',
+          tableName: getTableName(rateLimits),
+          tableCreated: true,
+        }),
+    ),
     async ping() {
       await pool.query('select 1');
     },
@@ -39,7 +54,7 @@ export async function openPostgres(
       await Promise.all([notices.close(), pool.end()]);
     },
   };
-  return { database, tasks: graphileRunner(pool, log) };
+  return { database: rememberSessions(database), tasks: graphileRunner(pool, log) };
 }
 
 const orm = (client: Pool | PoolClient): Db => drizzle({ client, casing: 'snake_case' });

@@ -1,5 +1,5 @@
 import { auditQueries } from '../audit/queries';
-import { challengeQueries, sessionQueries } from '../auth/queries';
+import { challengeQueries } from '../auth/queries';
 import { changeQueries } from '../changes/queries';
 import { companyQueries } from '../companies/queries';
 import { cubeSheetQueries } from '../cubeSheet/queries';
@@ -10,6 +10,7 @@ import { jobQueries } from '../jobs/queries';
 import { mailQueries } from '../mail/queries';
 import { mediaQueries } from '../media/queries';
 import { scheduleQueries } from '../schedule/queries';
+import { sessionQueries } from '../sessions/queries';
 import type { Stores } from '../stores';
 import { taskQueries } from '../tasks/queries';
 import { timeOffQueries } from '../timeOff/queries';

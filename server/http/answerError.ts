@@ -1,7 +1,7 @@
 import type { Context } from 'hono';
 import { HTTPException } from 'hono/http-exception';
 import { ERROR_STATUS } from '../../domain/apiError';
-import { invalidInput, Refusal } from '../errors';
+import { invalidInput, Refusal, TooManyTries } from '../errors';
 import type { Env } from './router';
 
 export function answerError(error: Error, c: Context<Env>): Response {
@@ -13,6 +13,8 @@ export function answerError(error: Error, c: Context<Env>): Response {
       'Request failed',
     );
   }
+  if (refusal instanceof TooManyTries)
+    c.header('Retry-After', String(Math.ceil(refusal.waitMs / 1_000)));
   return c.json(refusal.body, status);
 }
 

@@ -4,6 +4,7 @@ import { hasCompany } from '../../domain/accounts/user';
 import { can, type Permission } from '../../domain/permissions';
 import { resumeSession } from '../auth/sessions';
 import { notAllowed } from '../errors';
+import { acknowledgeRepeat } from '../writes/acknowledgeRepeat';
 import type { Env } from './router';
 
 async function admitSignedIn(c: Context<Env>): Promise<void> {
@@ -13,18 +14,21 @@ async function admitSignedIn(c: Context<Env>): Promise<void> {
   c.set('account', account);
 }
 
-export async function admitStaff(c: Context<Env>, permission?: Permission): Promise<void> {
+export async function admitStaff(c: Context<Env>): Promise<void> {
   await admitSignedIn(c);
   const account = c.get('account');
-  if (!hasCompany(account) || (permission && !can(account, permission))) throw notAllowed();
+  if (!hasCompany(account)) throw notAllowed();
   c.set('user', account);
 }
 
-const guard = (admit: (c: Context<Env>) => Promise<void>) => ({
+const guard = (admit: (c: Context<Env>) => Promise<void>, permission?: Permission) => ({
   security: [{ session: [] }],
   middleware: createMiddleware<Env>(async (c, next) => {
     await admit(c);
-    await next();
+    if (!permission || can(c.get('user'), permission)) return next();
+    const acknowledgement = await acknowledgeRepeat(c);
+    if (!acknowledgement) throw notAllowed();
+    return acknowledgement;
   }),
 });
 
@@ -32,4 +36,4 @@ const guard = (admit: (c: Context<Env>) => Promise<void>) => ({
 export const forSignedIn = guard(admitSignedIn);
 
 /** Members of a company: all of them, or those with a permission. */
-export const forStaff = (permission?: Permission) => guard((c) => admitStaff(c, permission));
+export const forStaff = (permission?: Permission) => guard(admitStaff, permission);

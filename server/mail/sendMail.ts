@@ -3,6 +3,7 @@ import { codeLetter } from '../auth/codeLetter';
 import { copyLetter } from '../documents/copyLetter';
 import { estimateLetter } from '../estimates/estimateLetter';
 import type { Parts } from '../parts';
+import { throttle } from '../throttle/throttle';
 import { AddressRefused, type Letter } from './Mailer';
 import type { Mail } from './store';
 
@@ -20,8 +21,14 @@ const WRITERS: Record<MailKind, Writer> = {
 export async function sendMail(parts: Parts, id: string): Promise<void> {
   const mail = await parts.database.stores.mails.find(id);
   if (mail?.status !== 'queued' && mail?.status !== 'failing') return;
+  // Past the company's limit the task fails, and so the mail waits in the queue.
+  const { companyId, to: email } = mail;
+  const takeBack = companyId
+    ? await throttle(parts.database, 'companyMail', { companyId, email })
+    : null;
   const status = await deliver(parts, mail).catch(async (error: unknown) => {
     if (error instanceof AddressRefused) return 'refused' as const;
+    await takeBack?.();
     await report(parts, mail, 'failing');
     throw error;
   });

@@ -1,5 +1,7 @@
 import type { Teammate, TeammateChanges } from '../../domain/accounts/user';
 import { can } from '../../domain/permissions';
+import { problemTexts } from '../../domain/problems';
+import { audit } from '../audit/audit';
 import { found, invalidState } from '../errors';
 import { takeOffComingJobs } from '../schedule/takeOffComingJobs';
 import type { Work } from '../writes/work';
@@ -14,22 +16,25 @@ export async function changeTeammate(
   // The whole team is held, or two admins could remove each other at once.
   await work.hold('team');
   const team = await work.stores.users.list(work.companyId);
-  const changed = {
-    ...found(
-      team.find((person) => person.id === id),
-      'user',
-    ),
-    ...changes,
-  };
+  const before = found(
+    team.find((person) => person.id === id),
+    'user',
+  );
+  const changed = { ...before, ...changes };
   if (!team.some((person) => runsCompany(person.id === id ? changed : person))) {
-    throw invalidState('A company needs at least one active admin.');
+    throw invalidState(problemTexts.lastAdmin);
   }
 
   if (!changed.signsIn && changed.role !== 'crew') throw invalidState('A helper can only be crew.');
 
   const { name, role, active } = changed;
   await work.stores.users.update(id, { name, role, active });
-  if (!active) await work.stores.sessions.removeAllOf(id);
+  if (role !== before.role)
+    await audit(work, { type: 'roleChanged', name, from: before.role, to: role });
+  if (active !== before.active) {
+    await work.stores.sessions.removeAllOf(id);
+    await audit(work, { type: active ? 'reactivated' : 'deactivated', name });
+  }
   if (!active || !can(changed, 'joinCrew')) await takeOffComingJobs(work, id);
   work.changed('user', id);
   return changed;

@@ -4,7 +4,7 @@ import { first, type Db } from '../db/drizzle';
 import { users } from '../db/schema/accounts';
 import type { UserStore } from './store';
 
-export const accountColumns = {
+const personColumns = {
   id: users.id,
   companyId: users.companyId,
   email: sql<string>`${users.email}`,
@@ -13,8 +13,10 @@ export const accountColumns = {
   active: users.active,
 };
 
+export const accountColumns = { ...personColumns, language: users.language };
+
 const teammateColumns = {
-  ...accountColumns,
+  ...personColumns,
   companyId: sql<string>`${users.companyId}`,
   email: users.email,
   role: sql<Role>`${users.role}`,

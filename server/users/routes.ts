@@ -1,17 +1,16 @@
-import { inviteSchema } from '../../domain/accounts/credentials';
 import {
   accountSchema,
-  profileSchema,
+  profileChangesSchema,
   teammateChangesSchema,
   teammateSchema,
 } from '../../domain/accounts/user';
 import { pageOf } from '../../domain/values';
+import { found } from '../errors';
 import { forSignedIn, forStaff } from '../http/guards';
-import { answers, answersDone, byId, DONE, jsonBody, router, viewOf, write } from '../http/router';
+import { answers, byId, jsonBody, router, viewOf, write } from '../http/router';
+import { changeProfile } from './changeProfile';
 import { changeTeammate } from './changeTeammate';
-import { inviteTeammate } from './inviteTeammate';
 import { listTeam } from './listTeam';
-import { renameSelf } from './renameSelf';
 
 export const userRoutes = router();
 
@@ -23,20 +22,24 @@ userRoutes.openapi(
     ...forSignedIn,
     responses: answers(accountSchema),
   },
-  (c) => c.json(c.get('account'), 200),
+  async (c) => {
+    // Read afresh: a device asks the moment that any process has told it of a change.
+    const login = await c.get('parts').database.stores.users.findLogin(c.get('account').email);
+    return c.json(found(login, 'user').account, 200);
+  },
 );
 
 userRoutes.openapi(
   {
     method: 'patch',
     path: '/me',
-    summary: "Change one's own name",
+    summary: "Change one's own name or language",
     ...forSignedIn,
-    request: { body: jsonBody(profileSchema) },
+    request: { body: jsonBody(profileChangesSchema) },
     responses: answers(accountSchema),
   },
   async (c) =>
-    c.json(await renameSelf(c.get('parts'), c.get('account'), c.req.valid('json').name), 200),
+    c.json(await changeProfile(c.get('parts'), c.get('account'), c.req.valid('json')), 200),
 );
 
 userRoutes.openapi(
@@ -48,21 +51,6 @@ userRoutes.openapi(
     responses: answers(pageOf(teammateSchema)),
   },
   async (c) => c.json({ items: await listTeam(viewOf(c)), nextCursor: null }, 200),
-);
-
-userRoutes.openapi(
-  {
-    method: 'post',
-    path: '/users/invite',
-    summary: 'Mail an invitation',
-    ...forStaff('manageCompany'),
-    request: { body: jsonBody(inviteSchema) },
-    responses: answersDone,
-  },
-  async (c) => {
-    await write(c, (work) => inviteTeammate(work, c.req.valid('json')));
-    return c.json(DONE, 200);
-  },
 );
 
 userRoutes.openapi(

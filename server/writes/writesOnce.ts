@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { nameSchema } from '../../domain/values';
 import { invalidInput } from '../errors';
 import { write, type Env } from '../http/router';
+import { requestLineOf } from './acknowledgeRepeat';
 import type { View, Work } from './work';
 
 export const keyHeader = z.object({ 'idempotency-key': nameSchema.optional() });
@@ -20,7 +21,7 @@ export const writesOnce =
   <Result extends Written>(read: (view: View, id: string) => Promise<Result>) =>
   async (c: Context<Env>, act: (work: Work) => Promise<Result>): Promise<Result> => {
     const key = c.req.header('Idempotency-Key');
-    const request = `${c.req.method} ${c.req.path}`;
+    const request = requestLineOf(c);
 
     const { record, version } = await write(c, async (work) => {
       const { stores, user, now } = work;

@@ -26,6 +26,7 @@ onBothStores('accounts', (server) => {
       companyId: null,
       role: null,
       active: true,
+      language: null,
     });
     expect(await nobody().send('POST', '/auth/verify', { email, code })).toMatchObject(
       refused(400, 'invalid_code'),

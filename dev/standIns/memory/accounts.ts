@@ -1,5 +1,6 @@
 import { accountSchema, teammateSchema } from '../../../domain/accounts/user';
-import type { ChallengeStore, SessionStore } from '../../../server/auth/store';
+import type { ChallengeStore } from '../../../server/auth/store';
+import type { SessionStore } from '../../../server/sessions/store';
 import type { UserStore } from '../../../server/users/store';
 import type { Tables } from './tables';
 
@@ -23,19 +24,28 @@ export const sessionStore = ({ sessions, users }: Tables): SessionStore => ({
     const [session] = sessions.where((row) => row.tokenHash === tokenHash);
     return session && { ...session, account: accountSchema.parse(users.at(session.userId)) };
   },
+  listOf: async (userId) => sessions.where((row) => row.userId === userId),
   add: async (session) => sessions.put(session.id, session),
   touch: async (id, lastUsedAt) => sessions.patch(id, { lastUsedAt }),
   remove: async (id) => sessions.remove((row) => row.id === id),
-  removeAllOf: async (userId) => sessions.remove((row) => row.userId === userId),
+  removeAllOf: async (userId, exceptId) =>
+    sessions.remove((row) => row.userId === userId && row.id !== exceptId),
   removeUnusedSince: async (instant) => sessions.remove((row) => row.lastUsedAt < instant),
+  // No other process remembers these sessions.
+  stamp: async () => undefined,
+  renewStamp: async () => undefined,
 });
 
 export const challengeStore = ({ challenges }: Tables): ChallengeStore => ({
   find: async (id) => challenges.get(id),
   listFor: async (email) => challenges.where((row) => row.email === email),
+  invitationsOf: async (companyId) =>
+    challenges
+      .where(({ grant }) => grant.purpose === 'invite' && grant.companyId === companyId)
+      .sort((a, b) => a.email.localeCompare(b.email)),
   add: async (challenge) => challenges.put(challenge.id, challenge),
   update: async (id, changes) => challenges.patch(id, changes),
-  removeAllFor: async (email) => challenges.remove((row) => row.email === email),
+  remove: async (ids) => challenges.remove((row) => ids.includes(row.id)),
   removeExpiredBy: async (instant) =>
     challenges.remove(({ expiresAt }) => expiresAt !== null && expiresAt < instant),
 });

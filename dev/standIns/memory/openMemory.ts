@@ -1,7 +1,9 @@
 import pLimit from 'p-limit';
 import type { Logger } from 'pino';
+import { RateLimiterMemory } from 'rate-limiter-flexible';
 import type { Parts } from '../../../server/parts';
 import type { Database, Stores } from '../../../server/stores';
+import { limitersBy } from '../../../server/throttle/limiters';
 import { inProcessTasks } from '../inProcessTasks';
 import { challengeStore, sessionStore, userStore } from './accounts';
 import { auditStore } from './audit';
@@ -65,6 +67,7 @@ export function openMemory(log: Logger): Pick<Parts, 'database' | 'tasks'> {
         return result;
       }),
     onChange: (listener) => void listeners.push(listener),
+    limiter: limitersBy((limit) => new RateLimiterMemory(limit)),
     ping: async () => undefined,
     close: async () => undefined,
   };

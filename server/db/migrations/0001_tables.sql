@@ -7,10 +7,23 @@ CREATE TABLE "challenges" (
 	"wrong_tries" integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" text PRIMARY KEY NOT NULL,
+	"points" integer NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "session_stamp" (
+	"single" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"stamp" uuid NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
 	"token_hash" text NOT NULL,
+	"device" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
 	"last_used_at" timestamp with time zone NOT NULL,
 	CONSTRAINT "sessions_by_token" UNIQUE("token_hash")
 );
@@ -23,6 +36,7 @@ CREATE TABLE "users" (
 	"name" text NOT NULL,
 	"role" text,
 	"active" boolean NOT NULL,
+	"language" text,
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint

@@ -1,4 +1,5 @@
-import { boolean, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, boolean, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { LANGUAGES } from '../../../domain/accounts/user';
 import { ROLES } from '../../../domain/permissions';
 import type { Grant } from '../../auth/store';
 import { instant } from '../columns';
@@ -14,6 +15,7 @@ export const users = pgTable(
     name: text().notNull(),
     role: text({ enum: ROLES }),
     active: boolean().notNull(),
+    language: text({ enum: LANGUAGES }),
   },
   (table) => [index('users_by_company').on(table.companyId)],
 );
@@ -26,6 +28,8 @@ export const sessions = pgTable(
     id: uuid().primaryKey(),
     userId: userRef().notNull(),
     tokenHash: text().notNull().unique('sessions_by_token'),
+    device: text().notNull(),
+    createdAt: instant().notNull(),
     lastUsedAt: instant().notNull(),
   },
   (table) => [index('sessions_by_user').on(table.userId)],
@@ -43,3 +47,15 @@ export const challenges = pgTable(
   },
   (table) => [index('challenges_by_email').on(table.email)],
 );
+
+export const sessionStamp = pgTable('session_stamp', {
+  single: boolean().primaryKey().default(true),
+  stamp: uuid().notNull(),
+});
+
+/** Read and written by rate-limiter-flexible, which needs these columns in this order. */
+export const rateLimits = pgTable('rate_limits', {
+  key: text().primaryKey(),
+  points: integer().notNull(),
+  expire: bigint({ mode: 'number' }),
+});
