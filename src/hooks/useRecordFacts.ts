@@ -1,18 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import type { Fact, Phase } from '../../domain/field/entry';
+import type { Job } from '../../domain/jobs/job';
+import { useDevice } from '../context/DeviceProvider';
 import { useFormat } from '../context/FormatProvider';
 import { useToast } from '../context/ToastProvider';
+import type { Picture } from '../device/Device';
 import { useFieldWork } from './useFieldWork';
 
-/** Records field work, and says so if it could not. Resolves to whether it is on the disk. */
-export function useRecordFacts(jobId: string, phase: Phase) {
+/** Resolves to whether the work is on the disk, and says so if it is not. */
+function useOutcome(): (storing: Promise<unknown>) => Promise<boolean> {
   const { t } = useTranslation();
   const format = useFormat();
   const toast = useToast();
-  const { record } = useFieldWork(jobId, phase);
-
-  return (facts: Fact | readonly Fact[]): Promise<boolean> =>
-    record(facts).then(
+  return (storing) =>
+    storing.then(
       () => true,
       (error: unknown) => {
         toast.show({
@@ -23,4 +24,19 @@ export function useRecordFacts(jobId: string, phase: Phase) {
         return false;
       },
     );
+}
+
+export function useRecordFacts(jobId: string, phase: Phase) {
+  const outcomeOf = useOutcome();
+  const { record } = useFieldWork(jobId, phase);
+  return (facts: Fact | readonly Fact[]) => outcomeOf(record(facts));
+}
+
+/** `fact` names the picture by its new id. The temporary picture is released either way. */
+export function useRecordPicture(jobId: string, phase: Phase) {
+  const outcomeOf = useOutcome();
+  const { newId } = useDevice();
+  const { recordWithPicture } = useFieldWork(jobId, phase);
+  return (picture: Picture, fact: (mediaId: string) => Fact, shown?: Job) =>
+    outcomeOf(recordWithPicture(fact(newId()), picture.uri, shown).finally(picture.release));
 }

@@ -3,7 +3,7 @@ import { PACKING_CODES } from '../../../domain/field/condition';
 import { handlingOf } from '../../../domain/field/work';
 import type { Item } from '../../../domain/jobs/item';
 import { LIMITS } from '../../../domain/limits';
-import { useEvidence } from '../../hooks/useEvidence';
+import { useRecordFacts } from '../../hooks/useRecordFacts';
 import { Columns } from '../primitives/Columns';
 import { Column } from '../primitives/Flex';
 import { Button } from '../ui/Button';
@@ -30,7 +30,7 @@ interface ConditionSheetProps extends PhaseProps {
 export function ConditionSheet({ job, phase, item: opened, onClose }: ConditionSheetProps) {
   const { t } = useTranslation();
   const words = useConditionWords();
-  const { record } = useEvidence(job.id, phase);
+  const record = useRecordFacts(job.id, phase);
   const item = job.items.find(({ id }) => id === opened.id) ?? opened;
   const handling = handlingOf(item, phase);
   const condition = useConditionDraft(handling.condition);

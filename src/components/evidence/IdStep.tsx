@@ -10,7 +10,7 @@ import { nameOnLicence } from '../../../domain/paperwork/licence';
 import { shortTextSchema } from '../../../domain/values';
 import { useDevice } from '../../context/DeviceProvider';
 import type { Picture } from '../../device/Device';
-import { useEvidence } from '../../hooks/useEvidence';
+import { useRecordFacts, useRecordPicture } from '../../hooks/useRecordFacts';
 import { useSelfSavingForm } from '../../hooks/useSelfSavingForm';
 import { StillCamera } from '../camera/StillCamera';
 import { Columns } from '../primitives/Columns';
@@ -27,7 +27,8 @@ import { ScrollArea } from '../primitives/ScrollArea';
 export function IdStep({ job, phase }: StepProps) {
   const { t } = useTranslation();
   const { pictures } = useDevice();
-  const { record, keep } = useEvidence(job.id, phase);
+  const record = useRecordFacts(job.id, phase);
+  const keep = useRecordPicture(job.id, phase);
   const [shooting, setShooting] = useState<IdSide>();
   const [offered, setOffered] = useState<string | null>(null);
   const { idName } = job[phase];

@@ -4,7 +4,7 @@ import type { Item } from '../../../domain/jobs/item';
 import { photosFor } from '../../../domain/paperwork/photos';
 import { radius, space } from '../../constants/tokens';
 import { themedStyles } from '../../hooks/themedStyles';
-import { useEvidence } from '../../hooks/useEvidence';
+import { useRecordPicture } from '../../hooks/useRecordFacts';
 import { StillCamera } from '../camera/StillCamera';
 import { Row } from '../primitives/Flex';
 import { MediaImage } from './MediaImage';
@@ -22,7 +22,7 @@ const LATEST_SHOWN = 4;
 export function PhotoCamera({ job, phase, item, onClose }: PhotoCameraProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { keep } = useEvidence(job.id, phase);
+  const keep = useRecordPicture(job.id, phase);
   const itemId = item?.id ?? null;
   const photos = photosFor(job, phase, itemId);
 

@@ -9,7 +9,7 @@ import type { Sources } from '../../../domain/paperwork/sources';
 import { snapshotToSign, unsettledBeforeSigning } from '../../../domain/paperwork/toSign';
 import { useToast } from '../../context/ToastProvider';
 import type { Picture } from '../../device/Device';
-import { useEvidence } from '../../hooks/useEvidence';
+import { useRecordPicture } from '../../hooks/useRecordFacts';
 import { usePaperworkSources } from '../../hooks/usePaperworkSources';
 import { useUser } from '../../hooks/useSession';
 import type { StepProps } from '../pickup/StepProps';
@@ -36,7 +36,7 @@ export function SignaturesStep(step: StepProps) {
   const user = useUser();
   const toast = useToast();
   const sources = usePaperworkSources(job);
-  const { keep } = useEvidence(job.id, phase);
+  const keep = useRecordPicture(job.id, phase);
   const [turn, setTurn] = useState<Turn>();
   const unsettled = unsettledBeforeSigning(job, phase);
   const likelyNames = { customer: job.pickup.idName || job.customerName, crew: user.name };

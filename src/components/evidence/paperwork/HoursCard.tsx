@@ -7,7 +7,7 @@ import { timeWorked, workedHoursSchema } from '../../../../domain/field/hours';
 import type { Job } from '../../../../domain/jobs/job';
 import { typedNumber } from '../../../../domain/typedNumber';
 import { useFormat } from '../../../context/FormatProvider';
-import { useEvidence } from '../../../hooks/useEvidence';
+import { useRecordFacts } from '../../../hooks/useRecordFacts';
 import { Columns } from '../../primitives/Columns';
 import { Column } from '../../primitives/Flex';
 import { Text } from '../../primitives/Text';
@@ -26,7 +26,7 @@ const SPANS = ['loading', 'driving', 'unloading', 'breaks'] as const;
 export function HoursCard({ job }: { job: Job }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { record } = useEvidence(job.id, 'delivery');
+  const record = useRecordFacts(job.id, 'delivery');
   // Read once, so that the figure does not move while the lead and the customer look at it.
   const [openedAt] = useState(() => new Date().toISOString());
   const worked = timeWorked(job, openedAt);

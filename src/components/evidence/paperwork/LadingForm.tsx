@@ -8,7 +8,7 @@ import {
 } from '../../../../domain/paperwork/ladingForm';
 import type { Sources } from '../../../../domain/paperwork/sources';
 import { valuationOf } from '../../../../domain/paperwork/valuation';
-import { useEvidence } from '../../../hooks/useEvidence';
+import { useRecordFacts } from '../../../hooks/useRecordFacts';
 import { Columns } from '../../primitives/Columns';
 import { ScrollArea } from '../../primitives/ScrollArea';
 import { Button } from '../../ui/Button';
@@ -23,7 +23,7 @@ import { ValuationChoice } from './ValuationChoice';
 export function LadingForm({ sources, onChecked }: { sources: Sources; onChecked: () => void }) {
   const { t } = useTranslation();
   const { job } = sources;
-  const { record } = useEvidence(job.id, 'pickup');
+  const record = useRecordFacts(job.id, 'pickup');
   const prefilled = useMemo(() => prefilledLading(sources), [sources]);
   const form = usePaperForm({ job, phase: 'pickup' }, ladingFormSchema.shape, prefilled);
   const field = (name: LadingField) => ({

@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 import type { Job } from '../../../../domain/jobs/job';
 import { valuationOf, VALUATIONS } from '../../../../domain/paperwork/valuation';
 import { useCompany } from '../../../hooks/useCompany';
-import { useEvidence } from '../../../hooks/useEvidence';
+import { useRecordFacts } from '../../../hooks/useRecordFacts';
 import { RadioGroup } from '../../ui/fields/RadioGroup';
 
 /** Nothing is chosen for the customer. The company's own statement stands under the choice. */
 export function ValuationChoice({ job }: { job: Job }) {
   const { t } = useTranslation();
-  const { record } = useEvidence(job.id, 'pickup');
+  const record = useRecordFacts(job.id, 'pickup');
   return (
     <RadioGroup
       label={t('evidence.valuation.title')}

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import type { z } from 'zod';
 import type { Fact } from '../../../../domain/field/entry';
-import { useEvidence } from '../../../hooks/useEvidence';
+import { useRecordFacts } from '../../../hooks/useRecordFacts';
 import { useSelfSavingForm } from '../../../hooks/useSelfSavingForm';
 import type { PhaseProps } from '../PhaseProps';
 
@@ -11,7 +11,7 @@ export function usePaperForm(
   rules: Record<string, z.ZodType<string, string>>,
   prefilled: Record<string, string>,
 ) {
-  const { record } = useEvidence(job.id, phase);
+  const record = useRecordFacts(job.id, phase);
   const { formFields } = job[phase];
   const saved = useMemo(() => ({ ...prefilled, ...formFields }), [prefilled, formFields]);
   const factOf = ([field, value]: [string, string]): Fact => ({

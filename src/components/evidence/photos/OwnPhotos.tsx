@@ -3,7 +3,7 @@ import type { Media } from '../../../../domain/field/media';
 import type { Item } from '../../../../domain/jobs/item';
 import { photosFor } from '../../../../domain/paperwork/photos';
 import { useDisclosure } from '../../../hooks/useDisclosure';
-import { useEvidence } from '../../../hooks/useEvidence';
+import { useRecordFacts } from '../../../hooks/useRecordFacts';
 import { PhotoCamera } from '../PhotoCamera';
 import type { PhaseProps } from '../PhaseProps';
 import { PhotoGrid } from './PhotoGrid';
@@ -11,7 +11,7 @@ import { PhotoGrid } from './PhotoGrid';
 /** The photos that the crew is taking of an item or of the job. After Finish none can be removed. */
 export function OwnPhotos({ job, phase, item }: PhaseProps & { item: Item | null }) {
   const { t } = useTranslation();
-  const { record } = useEvidence(job.id, phase);
+  const record = useRecordFacts(job.id, phase);
   const camera = useDisclosure();
   const remove = ({ id }: Media) => record({ type: 'photo_removed', mediaId: id });
   return (
