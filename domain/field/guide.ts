@@ -109,7 +109,7 @@ export function guideFor(job: Job, phase: Phase, truckCapacity: number | null): 
     if (step === 'review') return blockers.length === 0;
     // A delivery with no new damage needs no photo.
     if (step === 'photos' && phase === 'pickup' && counts.photos === 0) return false;
-    return !toDo.some((each) => each.step === step);
+    return !toDo.some((each) => each.step === step && each.kind !== 'endBreak');
   }
 
   return {

@@ -1,6 +1,9 @@
 import { useSyncExternalStore } from 'react';
 import { Keyboard } from 'react-native';
 
+// With a hardware keyboard or a scanner, iOS reports its shortcut bar as a keyboard.
+const TALLEST_BAR = 100;
+
 function onKeyboardChange(listener: () => void) {
   const subscriptions = [
     Keyboard.addListener('keyboardDidShow', listener),
@@ -10,4 +13,7 @@ function onKeyboardChange(listener: () => void) {
 }
 
 export const useIsKeyboardOpen = () =>
-  useSyncExternalStore(onKeyboardChange, () => Keyboard.isVisible());
+  useSyncExternalStore(
+    onKeyboardChange,
+    () => Keyboard.isVisible() && (Keyboard.metrics()?.height ?? 0) > TALLEST_BAR,
+  );

@@ -20,7 +20,7 @@ import { oneAtATime } from '../sync/storage/oneAtATime';
 import { useFieldWork } from './useFieldWork';
 import { useRecordFacts } from './useRecordFacts';
 
-type Named = Pick<Item, 'id' | 'name' | 'room' | 'number'>;
+type Named = Pick<Item, 'id' | 'name' | 'room' | 'number'> & Partial<Pick<Item, 'condition'>>;
 
 type Outcome =
   | { kind: 'counted' | 'added'; items: readonly Named[]; method: ScanMethod; undo: Fact[] }

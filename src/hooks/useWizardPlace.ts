@@ -12,11 +12,22 @@ interface Place {
 
 const PLACE = 'wizardPlace';
 
-/** Keeps the open step on the disk. Leaving the wizard clears it, and a kill does not. */
+/** Keeps the open step on the disk, for the next launch to return to. */
 export function useKeepWizardPlace({ jobId, phase, step }: Place): void {
   const draft = useDraft<Place>(PLACE);
   useEffect(() => void draft.save({ jobId, phase, step }), [draft, jobId, phase, step]);
-  useEffect(() => () => void draft.clear(), [draft]);
+}
+
+/** Leaving a wizard forgets its place. A kill runs no clean-up, and so does not. */
+export function useForgetWizardPlace(jobId: string, phase: Phase): void {
+  const draft = useDraft<Place>(PLACE);
+  useEffect(
+    () => () => {
+      const place = draft.read();
+      if (place?.jobId === jobId && place.phase === phase) void draft.clear();
+    },
+    [draft, jobId, phase],
+  );
 }
 
 /** Where the wizard stood when the app was killed. Read at launch, and not followed. */

@@ -1,10 +1,8 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { nextTask } from '../../../domain/field/guide';
 import type { Step } from '../../../domain/field/steps';
 import { space } from '../../constants/tokens';
-import { useToast } from '../../context/ToastProvider';
 import { useFieldWork } from '../../hooks/useFieldWork';
 import { useGuide } from '../../hooks/useGuide';
 import { useIsKeyboardOpen } from '../../hooks/useIsKeyboardOpen';
@@ -13,6 +11,7 @@ import { useInterruptedWizard, useKeepWizardPlace } from '../../hooks/useWizardP
 import { ifPossible } from '../../sync/failure';
 import { Column, Row } from '../primitives/Flex';
 import { GuideBar } from './guide/GuideBar';
+import { useGuideAlerts } from './guide/useGuideAlerts';
 import type { StepProps } from './StepProps';
 import { OpenStep } from './steps/OpenStep';
 import { StepMenu } from './steps/StepMenu';
@@ -41,7 +40,7 @@ export function Wizard({ step: asked, onClose, ...props }: WizardProps) {
   const guided = { ...props, guide, step };
 
   useKeepWizardPlace({ jobId: job.id, phase, step });
-  useSaySignAgain(guide.mustSignAgain);
+  useGuideAlerts(guided);
   const { start } = useFieldWork(job.id, phase);
   useEffect(() => void ifPossible(start()), [start]);
 
@@ -62,18 +61,6 @@ export function Wizard({ step: asked, onClose, ...props }: WizardProps) {
       </Row>
     </Column>
   );
-}
-
-/** Signatures can be undone from any step, or by another tablet, so the frame says it. */
-function useSaySignAgain(mustSignAgain: boolean): void {
-  const { t } = useTranslation();
-  const toast = useToast();
-  const wasKnown = useRef(mustSignAgain);
-  const say = useEffectEvent(() => toast.show({ tone: 'warning', message: t('pickup.signAgain') }));
-  useEffect(() => {
-    if (mustSignAgain && !wasKnown.current) say();
-    wasKnown.current = mustSignAgain;
-  }, [mustSignAgain]);
 }
 
 const styles = StyleSheet.create({

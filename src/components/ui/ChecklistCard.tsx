@@ -47,6 +47,7 @@ export function ChecklistCard({
       <ProgressBar label={progress} value={done} max={steps.length} />
       <ScrollView
         alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
         style={styles.list}
         contentContainerStyle={styles.steps}
       >

@@ -3,6 +3,7 @@ import type { KeyboardScannerProps } from '../Device';
 
 const LONGEST_KEY_GAP_MS = 500;
 const SHORTEST_CODE = 3;
+const ENDINGS = ['Enter', 'Tab'];
 
 export function KeyboardScanner({ onCode }: KeyboardScannerProps): null {
   const report = useEffectEvent(onCode);
@@ -12,19 +13,21 @@ export function KeyboardScanner({ onCode }: KeyboardScannerProps): null {
     let lastKeyAt = 0;
 
     function hear(event: KeyboardEvent) {
-      if (event.target instanceof Element && event.target.matches('input, textarea')) return;
+      const isInField = event.target instanceof Element && event.target.matches('input, textarea');
+      if (isInField || event.ctrlKey || event.metaKey) return;
       if (event.timeStamp - lastKeyAt > LONGEST_KEY_GAP_MS) typed = '';
       lastKeyAt = event.timeStamp;
-      if (event.key.length === 1) typed += event.key;
-      if (event.key !== 'Enter') return;
 
       const code = typed.trim();
-      typed = '';
-      if (code.length < SHORTEST_CODE) return;
-      // The scanner's Enter must not also press whichever button has the focus.
+      const isEnding = ENDINGS.includes(event.key);
+      if (isEnding) typed = '';
+      else if (event.key.length === 1) typed += event.key;
+      if (code.length < (isEnding ? SHORTEST_CODE : 1)) return;
+
+      // A code's spaces, slashes and Enter must not also press a button or start a search.
       event.preventDefault();
       event.stopPropagation();
-      report(code);
+      if (isEnding) report(code);
     }
 
     window.addEventListener('keydown', hear, true);

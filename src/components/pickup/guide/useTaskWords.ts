@@ -6,14 +6,14 @@ import { assignmentOf } from '../../../../domain/schedule/trips';
 import { useFormat } from '../../../context/FormatProvider';
 import { useNames } from '../../../hooks/useNames';
 import type { GuidedProps } from '../StepProps';
-
-const NAMES_SHOWN = 3;
+import { useLineList } from './useLineList';
 
 /** Puts the guide's tasks into words. */
 export function useTaskWords({ job, phase, guide }: GuidedProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const names = useNames();
+  const listLines = useLineList();
   const volume = format.cuFt(job.totalCuFt);
 
   function detail({ kind, items }: Task): string {
@@ -23,7 +23,7 @@ export function useTaskWords({ job, phase, guide }: GuidedProps) {
       case 'noPhoto':
       case 'damageWithoutPhoto':
       case 'highValueWithoutPhoto':
-        return format.list([...new Set(items.map(({ name }) => name))], NAMES_SHOWN);
+        return listLines(items);
       case 'arrival':
         return t(`pickup.${phase}.arrivalDoes`);
       case 'photos':

@@ -43,7 +43,8 @@ export function InventoryPanel({
 
   // A keyboard-style scanner types into whichever field has the focus.
   function takeScannedCode() {
-    if (!readLabel(search)) return;
+    const isTag = lines.some(({ items }) => items.some(({ label }) => label === search));
+    if (!isTag && !readLabel(search)) return;
     void scanner.scan(search, 'typed');
     setSearch('');
   }

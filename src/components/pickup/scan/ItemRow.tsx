@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { stateOfItem } from '../../../../domain/field/lines';
 import { absentFacts, withdrawnFacts } from '../../../../domain/field/scanning';
 import type { WorkItem } from '../../../../domain/field/work';
+import { useConfirm } from '../../../context/DialogProvider';
 import { useFormat } from '../../../context/FormatProvider';
 import { Column } from '../../primitives/Flex';
 import { Caption, Text } from '../../primitives/Text';
@@ -12,6 +13,7 @@ import type { ScanTools } from './ErrandSheet';
 export function ItemRow({ item, phase, scanner, onErrand }: ScanTools & { item: WorkItem }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const confirm = useConfirm();
   const { id: itemId, number, scanned, scannedAt, scanMethod, absentReason } = item;
   const title = t('pickup.itemNumber', { number });
   const hasPhoto = item.photoIds.length > 0;
@@ -20,14 +22,26 @@ export function ItemRow({ item, phase, scanner, onErrand }: ScanTools & { item: 
       ? t(`pickup.line.${scanMethod}`, { time: format.timestamp(scannedAt) })
       : (absentReason ?? t('pickup.line.notScanned'));
 
+  async function withdraw() {
+    const isMeant = await confirm({
+      title: t('pickup.line.withdrawQuestion', { name: item.name }),
+      confirmLabel: t('common.actions.remove'),
+      destructive: true,
+    });
+    if (isMeant) await scanner.undo([item], withdrawnFacts([item]));
+  }
+
   function setAside(): Action {
     if (absentReason !== null) {
       const onPress = () => void scanner.undo([item], absentFacts([item], phase, null));
       return { icon: 'arrow-undo-outline', label: t('pickup.line.restore', { number }), onPress };
     }
     if (item.addedOnSite && phase === 'pickup') {
-      const onPress = () => void scanner.undo([item], withdrawnFacts([item]));
-      return { icon: 'trash-outline', label: t('pickup.line.withdraw', { number }), onPress };
+      return {
+        icon: 'trash-outline',
+        label: t('pickup.line.withdraw', { number }),
+        onPress: withdraw,
+      };
     }
     const onPress = () => onErrand({ kind: 'absent', items: [item] });
     return {

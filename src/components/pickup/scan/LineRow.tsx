@@ -23,6 +23,8 @@ export function LineRow({
   const isDone = state === 'scanned';
 
   function standing(): string {
+    const [next, another] = left;
+    if (next && !another) return t('pickup.itemNumber', { number: next.number });
     if (state === 'left') return t('pickup.scan.left', { count: left.length });
     if (state === 'absent') return t(`pickup.${phase}.absentCount`, { count: absent.length });
     return format.timestamp(line.lastScannedAt);

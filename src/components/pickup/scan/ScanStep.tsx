@@ -38,6 +38,11 @@ export function ScanStep({ lineKey, onShowLine, ...guided }: GuidedProps & Shown
 
   const lines = useMemo(() => linesOf(guide.work.items), [guide]);
   const openLine = lines.find(({ key }) => key === lineKey);
+  // A line goes with its last item, and must not spring open if it comes back.
+  useEffect(() => {
+    if (!openLine) onShowLine(null);
+  }, [openLine, onShowLine]);
+
   const showsCamera = !isPhone || view === 'camera';
   const tools = { phase, scanner, onErrand: setErrand };
   const result = scanner.result && <ScanResultCard {...tools} result={scanner.result} />;

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Phase } from '../../../../domain/field/entry';
 import type { ScanResult } from '../../../hooks/useScanner';
+import { useConditionWords } from '../../evidence/condition/useConditionWords';
 
 interface ResultWords {
   title: string;
@@ -11,6 +12,7 @@ interface ResultWords {
 
 export function useResultWords(result: ScanResult, phase: Phase): ResultWords {
   const { t } = useTranslation();
+  const conditionWords = useConditionWords();
   if (result.kind === 'otherJob') {
     return {
       title: t('pickup.result.otherJob', { number: result.jobNumber }),
@@ -25,18 +27,18 @@ export function useResultWords(result: ScanResult, phase: Phase): ResultWords {
   }
 
   const count = result.items.length;
-  const { name = '', room = '', number = 0 } = result.items[0] ?? {};
+  const { name = '', room = '', number = 0, condition = null } = result.items[0] ?? {};
   const what = t('pickup.result.items', { count, name });
   const which = count === 1 && t('pickup.itemNumber', { number });
   const line = (...parts: (string | false)[]) => parts.filter(Boolean).join(' · ');
-  const showsRoom = phase === 'delivery';
+  const before = conditionWords.lines(count === 1 ? condition : null).join('; ');
+  const atPickup = before && t('pickup.result.atPickup', { condition: before });
 
   switch (result.kind) {
     case 'counted': {
+      if (phase === 'delivery') return { room, title: what, detail: line(which, atPickup) };
       const how = t(result.method === 'manual' ? 'pickup.result.byHand' : 'pickup.result.counted');
-      return showsRoom && room
-        ? { room, title: line(what, which) }
-        : { title: what, detail: line(how, which, room) };
+      return { title: what, detail: line(how, which, room) };
     }
     case 'added': {
       const marking = t('pickup.result.mark', { count, first: number, last: number + count - 1 });
@@ -46,7 +48,9 @@ export function useResultWords(result: ScanResult, phase: Phase): ResultWords {
       };
     }
     case 'repeat':
-      return { title: t('pickup.result.repeat'), detail: line(name, which, room) };
+      return phase === 'delivery'
+        ? { room, title: t('pickup.result.repeat'), detail: line(name, which, atPickup) }
+        : { title: t('pickup.result.repeat'), detail: line(name, which, room) };
     case 'unexpected':
       return { title: t(`pickup.${phase}.unexpected`), detail: line(name, which, room) };
     case 'undone':

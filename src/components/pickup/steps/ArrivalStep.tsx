@@ -14,13 +14,14 @@ import { Inset } from '../../ui/Inset';
 import { Notice } from '../../ui/Notice';
 import { RouteStops } from '../../ui/RouteStops';
 import { SectionCard } from '../../ui/SectionCard';
-import { JobTimerCard } from '../JobTimer';
-import type { StepProps } from '../StepProps';
+import type { GuidedProps } from '../StepProps';
+import { RoomsCard } from './RoomsCard';
 
 const EVEN_HEIGHT = { flexGrow: 1 };
 
 /** What to know before knocking. The guide's bar under it records the arrival. */
-export function ArrivalStep({ job, phase }: StepProps) {
+export function ArrivalStep(guided: GuidedProps) {
+  const { job, phase, guide } = guided;
   const { t } = useTranslation();
   const format = useFormat();
   const names = useNames();
@@ -28,10 +29,7 @@ export function ArrivalStep({ job, phase }: StepProps) {
   const { date, windowStart, windowEnd, truckId, crewIds } = assignmentOf(job, phase);
   const { arrivedAt } = job[phase];
   const window = windowStart && windowEnd ? format.window(windowStart, windowEnd) : null;
-  const load = t('pickup.arrival.load', {
-    count: phase === 'pickup' ? job.itemCount : job.scannedCount,
-    volume: format.cuFt(job.totalCuFt),
-  });
+  const load = t('pickup.arrival.load', { count: guide.counts.items });
 
   return (
     <ScrollArea>
@@ -83,7 +81,7 @@ export function ArrivalStep({ job, phase }: StepProps) {
           </Row>
         </SectionCard>
       </Columns>
-      <JobTimerCard job={job} />
+      <RoomsCard {...guided} />
     </ScrollArea>
   );
 }

@@ -20,9 +20,8 @@ const EVIDENCE_STEPS = {
 export function OpenStep({ lineKey, onShowLine, ...guided }: GuidedProps & ShownLine) {
   const { t } = useTranslation();
   const { job, phase, goTo, step } = guided;
-  const props = { job, phase, goTo };
 
-  if (step === 'arrival') return <ArrivalStep {...props} />;
+  if (step === 'arrival') return <ArrivalStep {...guided} />;
   if (step === 'review') return <ReviewStep {...guided} />;
   if (job[phase].arrivedAt === null) {
     return (
@@ -37,5 +36,5 @@ export function OpenStep({ lineKey, onShowLine, ...guided }: GuidedProps & Shown
   }
   if (step === 'scan') return <ScanStep {...guided} lineKey={lineKey} onShowLine={onShowLine} />;
   const Step = EVIDENCE_STEPS[step];
-  return <Step {...props} />;
+  return <Step job={job} phase={phase} goTo={goTo} />;
 }
