@@ -8,6 +8,7 @@ import { createI18n } from '../localization/createI18n';
 import { DeviceProvider } from './DeviceProvider';
 import { DialogProvider } from './DialogProvider';
 import { FormatProvider } from './FormatProvider';
+import { LanguageProvider } from './LanguageProvider';
 import { OverlayProvider } from './OverlayProvider';
 import { PreferencesProvider } from './PreferencesProvider';
 import { SessionProvider } from './SessionProvider';
@@ -24,6 +25,7 @@ const LAYERS = [
   ToastProvider,
   DialogProvider,
   SessionProvider,
+  LanguageProvider,
   FormatProvider,
 ];
 

@@ -154,6 +154,8 @@ export interface Device extends DeviceStorage {
   timeZone(): string;
   /** A language tag such as `es-MX`. */
   language(): string;
+  /** Tells screen readers and spell checkers which language the app is in. */
+  applyLanguage(tag: string): void;
   /** Fires once a newer version is on the device. `restart` switches to it. */
   onUpdateReady(listener: (restart: () => void) => void): () => void;
 }

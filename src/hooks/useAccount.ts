@@ -5,6 +5,9 @@ import { useSessionContext } from '../context/SessionProvider';
 import * as auth from '../services/auth';
 import { createCompany } from '../services/company';
 import { useRegistration } from '../store/registration';
+import { useOnlineCall } from './useOnlineCall';
+
+export const useChangePassword = () => useOnlineCall(auth.changePassword, 'user');
 
 /** The steps that make or change one's own account. Each leaves the session where it should be. */
 export function useAccount() {

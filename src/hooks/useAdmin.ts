@@ -1,7 +1,9 @@
 import { changeCompany, changeRates } from '../services/company';
-import { changeTeammate, invite } from '../services/team';
+import { changeTeammate, invite, listInvitations, withdrawInvitation } from '../services/team';
 import { addTruck, changeTruck } from '../services/trucks';
+import { valueRead } from '../sync/reads/values';
 import { useOnlineCall } from './useOnlineCall';
+import { useCachedRead } from './useRead';
 
 export const useChangeCompany = () => useOnlineCall(changeCompany, 'company');
 export const useChangeRates = () => useOnlineCall(changeRates, 'company');
@@ -11,3 +13,7 @@ export const useChangeTruck = () => useOnlineCall(changeTruck, 'truck');
 
 export const useInvite = () => useOnlineCall(invite, 'user');
 export const useChangeTeammate = () => useOnlineCall(changeTeammate, 'user');
+
+const invitationsRead = valueRead('invitations', ['user', 'mail'], listInvitations);
+export const useInvitations = () => useCachedRead(invitationsRead).data ?? [];
+export const useWithdrawInvitation = () => useOnlineCall(withdrawInvitation, 'mail');

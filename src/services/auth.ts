@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type {
   Joining,
   Login,
+  PasswordChange,
   Registration,
   Reset,
   Verification,
@@ -32,6 +33,9 @@ export const askForReset = (api: Api, email: string) =>
   command(api, 'POST', '/auth/forgot', { email });
 
 export const resetPassword = (api: Api, data: Reset) => command(api, 'POST', '/auth/reset', data);
+
+export const changePassword = (api: Api, data: PasswordChange) =>
+  command(api, 'POST', '/me/password', data);
 
 export const logout = (api: Api) => command(api, 'POST', '/auth/logout');
 

@@ -1,4 +1,5 @@
 import type { Invite } from '../../domain/accounts/credentials';
+import type { Invitation } from '../../domain/accounts/invitation';
 import type { Teammate, TeammateChanges } from '../../domain/accounts/user';
 import { call, command, echoOf, getPage, type Api } from './api';
 
@@ -8,3 +9,9 @@ export const invite = (api: Api, data: Invite) => command(api, 'POST', '/users/i
 
 export const changeTeammate = (api: Api, id: string, data: TeammateChanges) =>
   call<Teammate>(api, { method: 'PATCH', url: `/users/${id}`, data }, echoOf(id));
+
+export const listInvitations = async (api: Api) =>
+  (await getPage<Invitation>(api, '/invitations')).items;
+
+export const withdrawInvitation = (api: Api, id: string) =>
+  command(api, 'DELETE', `/invitations/${id}`);

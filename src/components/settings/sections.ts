@@ -4,9 +4,12 @@ import type { User } from '../../../domain/accounts/user';
 import { can, type Permission } from '../../../domain/permissions';
 import type { IconName } from '../primitives/Icon';
 import { CompanySection } from './company/CompanySection';
+import { ConnectSection } from './connect/ConnectSection';
 import { CubeSheetSection } from './cubeSheet/CubeSheetSection';
+import { LogSection } from './log/LogSection';
 import { ProfileSection } from './profile/ProfileSection';
 import { RatesSection } from './rates/RatesSection';
+import { SecuritySection } from './security/SecuritySection';
 import { TeamSection } from './team/TeamSection';
 import { TrucksSection } from './trucks/TrucksSection';
 
@@ -26,6 +29,18 @@ const SECTIONS: readonly SettingsSection[] = [
     icon: 'person-outline',
     words: (t) => [t('settings.profile.title'), t('settings.profile.caption')],
     Section: ProfileSection,
+  },
+  {
+    key: 'security',
+    icon: 'lock-closed-outline',
+    words: (t) => [t('settings.security.title'), t('settings.security.caption')],
+    Section: SecuritySection,
+  },
+  {
+    key: 'connect',
+    icon: 'qr-code-outline',
+    words: (t) => [t('settings.connect.title'), t('settings.connect.caption')],
+    Section: ConnectSection,
   },
   {
     key: 'team',
@@ -61,6 +76,13 @@ const SECTIONS: readonly SettingsSection[] = [
     words: (t) => [t('settings.company.title'), t('settings.company.caption')],
     needs: 'manageCompany',
     Section: CompanySection,
+  },
+  {
+    key: 'log',
+    icon: 'reader-outline',
+    words: (t) => [t('settings.log.title'), t('settings.log.caption')],
+    needs: 'manageCompany',
+    Section: LogSection,
   },
 ];
 

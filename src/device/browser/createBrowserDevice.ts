@@ -72,6 +72,7 @@ export function createBrowserDevice({ serverAddress = location.origin } = {}): D
     applyTheme,
     timeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
     language: () => navigator.language,
+    applyLanguage: (tag) => void (document.documentElement.lang = tag),
     onUpdateReady,
   };
 }

@@ -111,6 +111,8 @@ export function createNativeDevice(): Device {
     applyTheme,
     timeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
     language: () => Intl.DateTimeFormat().resolvedOptions().locale,
+    // A phone's screen reader keeps to the system's language.
+    applyLanguage: () => undefined,
     onUpdateReady: neverFires,
   };
 }

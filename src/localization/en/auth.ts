@@ -11,6 +11,16 @@ export const auth = {
     codeHint: 'The {{length}} digits in the e-mail.',
   },
   resend: { action: 'Send a new code', done: 'A new code is on its way.' },
+  server: {
+    title: 'Connect to your company',
+    intro: 'Scan the code in a colleague’s Settings, or type the address from your invitation.',
+    scan: 'Scan the code',
+    whereToScan: 'A colleague finds it in Settings, under Connect a device.',
+    typeInstead: 'You can also type the address.',
+    address: 'Server address',
+    submit: 'Connect',
+    change: 'Server: {{host}}',
+  },
   signIn: {
     submit: 'Sign in',
     forgot: 'Forgot password?',

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Columns } from '../../components/primitives/Columns';
 import { Screen } from '../../components/primitives/Screen';
 import { Caption } from '../../components/primitives/Text';
+import { FirstRunChecklist } from '../../components/settings/FirstRunChecklist';
 import { DayByState } from '../../components/today/DayByState';
 import { DayFigures } from '../../components/today/DayFigures';
 import { NeedsYou } from '../../components/today/NeedsYou';
@@ -26,6 +27,7 @@ export function TodayScreen() {
     <RecordView record={{ ...schedule, data }} waitingHeader={header}>
       {({ trips, now }) => (
         <Screen header={header}>
+          <FirstRunChecklist />
           {trips.length > 0 && <DayFigures trips={trips} />}
           <Columns gap="lg">
             <NeedsYou day={day} />

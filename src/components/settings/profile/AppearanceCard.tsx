@@ -1,6 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { LANGUAGES } from '../../../../domain/accounts/user';
 import { THEME_CHOICES, usePreferences } from '../../../context/PreferencesProvider';
+import { useAccount } from '../../../hooks/useAccount';
 import { useAttempt } from '../../../hooks/useAttempt';
+import { LANGUAGE_NAMES, languageFor } from '../../../localization/languages';
 import { RadioGroup } from '../../ui/fields/RadioGroup';
 import { SectionCard } from '../../ui/SectionCard';
 
@@ -11,8 +14,9 @@ const THEME_ICONS = {
 } as const;
 
 export function AppearanceCard() {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { preferences, setPreferences } = usePreferences();
+  const { changeProfile } = useAccount();
   const { attempt } = useAttempt();
 
   return (
@@ -26,6 +30,13 @@ export function AppearanceCard() {
         }))}
         value={preferences.theme}
         onChange={(theme) => attempt(() => setPreferences({ theme }))}
+      />
+      <RadioGroup
+        label={t('settings.profile.language')}
+        hint={t('settings.profile.languageHint')}
+        options={LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))}
+        value={languageFor(i18n.language)}
+        onChange={(language) => attempt(() => changeProfile({ language }))}
       />
     </SectionCard>
   );

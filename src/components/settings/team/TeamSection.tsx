@@ -6,6 +6,7 @@ import { useDisclosure } from '../../../hooks/useDisclosure';
 import { AddHelper } from '../../dispatch/people/AddHelper';
 import { EmptyState } from '../../ui/states/EmptyState';
 import { LoadedSection, SectionPage } from '../SectionPage';
+import { InvitationsCard } from './InvitationsCard';
 import { InviteSheet } from './InviteSheet';
 import { PeopleCard } from './PeopleCard';
 import { TeammateSheet } from './TeammateSheet';
@@ -38,6 +39,7 @@ export function TeamSection() {
             onPress: inviting.open,
           }}
         >
+          <InvitationsCard />
           {GROUPS.map(([group, icon]) => (
             <PeopleCard
               key={group}

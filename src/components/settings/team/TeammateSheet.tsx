@@ -5,8 +5,10 @@ import { useConfirm } from '../../../context/DialogProvider';
 import { useChangeTeammate } from '../../../hooks/useAdmin';
 import { useServerForm } from '../../../hooks/useServerForm';
 import { useComingJobsText } from '../../dispatch/people/useComingJobsText';
+import { Field } from '../../ui/fields/Field';
 import { FormRadioGroup, FormTextField } from '../../ui/fields/FormFields';
 import { FormSheet } from '../../ui/overlays/FormSheet';
+import { DeviceList } from '../security/DeviceList';
 import { StandingButton } from '../StandingButton';
 import { useRoleField } from './useRoleField';
 
@@ -60,6 +62,11 @@ export function TeammateSheet({ person, onClose }: { person: Teammate; onClose()
         autoCapitalize="words"
       />
       {signsIn && <FormRadioGroup control={form.control} name="role" {...roleField} />}
+      {signsIn && active && (
+        <Field label={t('settings.security.devices')} hint={t('settings.team.lostDevice')}>
+          <DeviceList userId={id} />
+        </Field>
+      )}
     </FormSheet>
   );
 }
