@@ -16,8 +16,11 @@ export function withSomeWindow(job: JobSummary, phase: Phase): JobSummary {
 }
 
 /** Where a delivery starts out once it is split off: the next day, with the same truck and crew. */
-export const separateDelivery = (job: JobSummary): Assignment => ({
-  ...asAssignment(job),
-  ...windowFrom(startMinute(job), job),
-  date: shiftDate(job.date, 1),
-});
+export function separateDelivery(job: JobSummary, today: string): Assignment {
+  const next = shiftDate(job.date, 1);
+  return {
+    ...asAssignment(job),
+    ...windowFrom(startMinute(job), job),
+    date: next > today ? next : today,
+  };
+}

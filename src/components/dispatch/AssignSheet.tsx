@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PHASES, type Phase } from '../../../domain/field/entry';
 import { scheduleProblems, withFields, type JobFields } from '../../../domain/jobs/edit';
@@ -16,8 +16,10 @@ import {
   type Assignment,
 } from '../../../domain/schedule/trips';
 import { useFormat } from '../../context/FormatProvider';
+import { useToast } from '../../context/ToastProvider';
 import { useDispatchSchedule } from '../../hooks/useDispatchSchedule';
 import { useMoveJobs } from '../../hooks/useMoveJobs';
+import { useToday } from '../../hooks/useToday';
 import { sameJson } from '../../sync/memo';
 import { Button } from '../ui/Button';
 import { Switch } from '../ui/fields/ChoiceRow';
@@ -49,6 +51,7 @@ export function AssignSheet({
 }: AssignSheetProps) {
   const { t } = useTranslation();
   const format = useFormat();
+  const today = useToday();
   const words = useTripWords();
   const moveJobs = useMoveJobs();
   // The job as it was opened, so that someone else's change meanwhile is noticed, not overwritten.
@@ -56,6 +59,10 @@ export function AssignSheet({
   const [offered] = useState(() => withSomeWindow(withFields(job, preset), firstPhase));
   const [draft, setDraft] = useState(offered);
   const [chosenPhase, setPhase] = useState(firstPhase);
+
+  // The last move's Undo would lie over the title, and change the job behind the sheet.
+  const { dismiss } = useToast();
+  useEffect(dismiss, [dismiss]);
 
   const split = draft.deliveryDate !== null;
   const phase = split ? chosenPhase : 'pickup';
@@ -70,7 +77,7 @@ export function AssignSheet({
   const change = (changes: Partial<Assignment>) => setDraft(changed(changes));
 
   function setSplit(apart: boolean) {
-    setDraft(withFields(draft, asDeliveryFields(apart ? separateDelivery(draft) : null)));
+    setDraft(withFields(draft, asDeliveryFields(apart ? separateDelivery(draft, today) : null)));
     setPhase('delivery');
   }
 

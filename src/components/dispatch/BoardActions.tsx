@@ -10,7 +10,7 @@ import { DaysOffSheet } from './people/DaysOffSheet';
 /** `board` is absent until the schedule has been read. */
 export function BoardActions({ board, undo }: { board?: BoardProps; undo?: Undo }) {
   const { t } = useTranslation();
-  const { isPhone } = useLayout();
+  const hasRoomForWords = useLayout().size === 'tablet';
   const daysOff = useDisclosure();
   const printing = useDisclosure();
   return (
@@ -24,7 +24,7 @@ export function BoardActions({ board, undo }: { board?: BoardProps; undo?: Undo 
         onPress={undo}
       />
       <Button
-        iconOnly
+        iconOnly={!hasRoomForWords}
         variant="quiet"
         icon="print-outline"
         label={t('dispatch.daySheets.title')}
@@ -32,7 +32,7 @@ export function BoardActions({ board, undo }: { board?: BoardProps; undo?: Undo 
         onPress={printing.open}
       />
       <Button
-        iconOnly={isPhone}
+        iconOnly={!hasRoomForWords}
         variant="quiet"
         icon="sunny-outline"
         label={t('dispatch.daysOff.title')}

@@ -46,7 +46,7 @@ export function Toolbar({ date, view, onDate, onView, children }: ToolbarProps) 
         label={t('dispatch.toolbar.date')}
         value={date}
         onChange={(picked) => dateSchema.safeParse(picked).success && onDate(picked)}
-        style={isPhone ? styles.fill : { width: 200 * fontScale }}
+        style={isPhone ? styles.fill : styles.date}
       />
       <Button
         iconOnly
@@ -88,6 +88,8 @@ export function Toolbar({ date, view, onDate, onView, children }: ToolbarProps) 
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  // Wide enough for any date, so that the arrows stay under the finger.
+  date: { minWidth: 204 },
   grow: { flexGrow: 1 },
   stacked: { flexDirection: 'column', alignItems: 'stretch' },
 });

@@ -13,7 +13,7 @@ export function useTripWords() {
   const names = useNames();
 
   return useMemo(() => {
-    function warning(about: Warning): { title: string; detail: string } {
+    function warning(about: Warning): { title: string; brief?: string; detail: string } {
       switch (about.kind) {
         case 'crew':
         case 'truck': {
@@ -21,12 +21,14 @@ export function useTripWords() {
           const other = { number: about.jobNumber, until: format.time(about.until) };
           return {
             title: t('dispatch.warnings.conflict', { name }),
+            brief: t('dispatch.warnings.conflictBrief'),
             detail: t('dispatch.warnings.busy', other),
           };
         }
         case 'timeOff':
           return {
             title: t('dispatch.warnings.timeOff', { name: names.person(about.id) }),
+            brief: t('dispatch.warnings.timeOffBrief'),
             detail: t('dispatch.warnings.timeOffDetail'),
           };
         case 'overloaded': {
@@ -47,6 +49,7 @@ export function useTripWords() {
         case 'noSignIn':
           return {
             title: t('dispatch.warnings.noSignIn'),
+            brief: t('dispatch.warnings.noSignInBrief'),
             detail: t('dispatch.warnings.noSignInDetail'),
           };
       }
@@ -61,6 +64,10 @@ export function useTripWords() {
 
     const name = ({ job, phase }: Trip): string =>
       t(`dispatch.card.name.${phase}`, { number: job.number, customer: job.customerName });
+
+    const phase = (trip: Trip) => t(`dispatch.phases.${trip.phase}`);
+    const status = (trip: Trip, late: boolean) =>
+      late ? t('dispatch.card.late') : t(`common.status.${trip.status}`);
 
     /** How far the crew has come, the most telling first. */
     function progress({ job, phase, split }: Trip): string[] {
@@ -82,7 +89,7 @@ export function useTripWords() {
     const summary = (trip: Trip, warnings: readonly Warning[], late: boolean) =>
       [
         name(trip),
-        late ? t('dispatch.card.late') : t(`common.status.${trip.status}`),
+        status(trip, late),
         window(trip),
         names.truck(trip.truckId),
         crew(trip),
@@ -107,7 +114,19 @@ export function useTripWords() {
       return { message, detail: [window(trip), crew(trip)].filter(Boolean).join(' · ') };
     }
 
-    return { ...names, warning, warningLine, crew, window, name, progress, summary, news };
+    return {
+      ...names,
+      warning,
+      warningLine,
+      crew,
+      window,
+      name,
+      phase,
+      status,
+      progress,
+      summary,
+      news,
+    };
   }, [t, format, names]);
 }
 

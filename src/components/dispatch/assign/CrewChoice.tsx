@@ -44,7 +44,7 @@ export function CrewChoice({ schedule, trip, onChange }: TripChoiceProps) {
         title={t('dispatch.assign.crew')}
         caption={t('dispatch.assign.crewCount', { have: crewIds.length, need: trip.job.crewSize })}
       />
-      {usual && (
+      {usual?.crewIds.some((id) => !firstIds.includes(id)) && (
         <Button
           variant="quiet"
           icon="people-outline"

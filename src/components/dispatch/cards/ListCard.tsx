@@ -60,7 +60,7 @@ export const ListCard = memo(function ListCard({
     </TripButton>
   );
   return draggable ? (
-    <Draggable trip={trip} corner="left">
+    <Draggable trip={trip} handleAt={{ bottom: 0, left: 0 }}>
       {button}
     </Draggable>
   ) : (

@@ -9,6 +9,8 @@ import { Pill } from '../../ui/Pill';
 
 const LATE = { tone: 'danger', icon: 'alarm-outline' } as const;
 
+export const lookOf = (trip: Trip, late?: boolean) => (late ? LATE : statusLooks[trip.status]);
+
 interface TripTagsProps {
   trip: Trip;
   late?: boolean;
@@ -16,9 +18,10 @@ interface TripTagsProps {
   compact?: boolean;
 }
 
-export function TripTags({ trip: { job, status }, late, compact }: TripTagsProps) {
+export function TripTags({ trip, late, compact }: TripTagsProps) {
   const { t } = useTranslation();
-  const look = late ? LATE : statusLooks[status];
+  const { job, status } = trip;
+  const look = lookOf(trip, late);
   return compact ? (
     <Row gap="xs" justify="between">
       <Caption color="text" weight="bold" tabular>{`#${job.number}`}</Caption>

@@ -9,27 +9,28 @@ import type { TripWords } from '../useTripWords';
 
 export const toneOf = (warning: Warning) => (isConflict(warning) ? 'danger' : 'warning');
 
-/** The gravest of a trip's warnings, and how many more it has. */
-export function WarningBox({
-  warnings,
-  words,
-}: {
+interface WarningBoxProps {
   warnings: readonly Warning[];
   words: TripWords;
-}) {
+  /** Leaves all the room to the words. */
+  narrow?: boolean;
+}
+
+/** The gravest of a trip's warnings, and how many more it has. */
+export function WarningBox({ warnings, words, narrow }: WarningBoxProps) {
   const { fills } = useTheme();
   const [first, ...others] = warnings;
   if (!first) return null;
   const tone = toneOf(first);
-  const { title, detail } = words.warning(first);
+  const { title, brief, detail } = words.warning(first);
   return (
     <View style={[styles.box, { backgroundColor: fills[tone] }]}>
       <Row gap="xs">
-        <Icon name="warning-outline" size={14} color={tone} />
+        {!narrow && <Icon name="warning-outline" size={14} color={tone} />}
         <Text fill variant="small" color={tone} weight="bold" numberOfLines={1}>
-          {title}
+          {narrow ? (brief ?? title) : title}
         </Text>
-        {others.length > 0 && (
+        {!narrow && others.length > 0 && (
           <Text variant="small" color={tone} weight="bold">{`+${others.length}`}</Text>
         )}
       </Row>

@@ -17,7 +17,7 @@ export const WeekCard = memo(function WeekCard(card: TripCardProps) {
   const { trip, words } = card;
   const [gravest] = card.warnings;
   return (
-    <Draggable trip={trip}>
+    <Draggable trip={trip} handleAt={{ bottom: 0, right: -space.xs }}>
       <TripButton {...card} style={styles.card}>
         <TripTags compact trip={trip} late={card.late} />
         <Caption color="text" weight="bold" numberOfLines={2}>
@@ -50,5 +50,5 @@ export const WeekCard = memo(function WeekCard(card: TripCardProps) {
 
 const styles = StyleSheet.create({
   card: { gap: space.xxs, padding: 6, paddingLeft: 10 },
-  besideHandle: { paddingRight: space.xl },
+  besideHandle: { minHeight: space.xxl, justifyContent: 'center', paddingRight: space.xl },
 });

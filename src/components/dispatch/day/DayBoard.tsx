@@ -9,7 +9,7 @@ import { DayTotals, NoTrucks, PlanButton, UnassignedHeading } from './DayParts';
 import { HourGrid } from './HourGrid';
 import { UnassignedList } from './UnassignedList';
 
-export const SIDE_WIDTH = 244;
+export const SIDE_WIDTH = 236;
 const BORDERS = 2;
 
 /** The unassigned trips beside the hour grid. */

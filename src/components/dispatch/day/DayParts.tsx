@@ -13,17 +13,14 @@ import { Pill } from '../../ui/Pill';
 import { SectionHeading } from '../../ui/SectionCard';
 import { EmptyState } from '../../ui/states/EmptyState';
 import type { BoardProps } from '../cards/cardProps';
+import { DaysOffSheet } from '../people/DaysOffSheet';
 import { PlanSheet } from '../PlanSheet';
 
 // What the grid and a phone's list of the day have in common.
 
-export function DayTotals({
-  schedule,
-  date,
-  now,
-  onOpen,
-  style,
-}: BoardProps & Pick<FlexProps, 'style'>) {
+export function DayTotals({ style, ...board }: BoardProps & Pick<FlexProps, 'style'>) {
+  const { schedule, date, now, onOpen } = board;
+  const daysOff = useDisclosure();
   const { t } = useTranslation();
   const format = useFormat();
   const { trips, assigned, cuFt, hours, off, conflicts, lastInConflict } = dayTotals(
@@ -43,7 +40,14 @@ export function DayTotals({
           ].join(' · ')}
       </Caption>
       <Row wrap gap="sm">
-        {off > 0 && <Pill icon="sunny-outline" label={t('dispatch.totals.off', { count: off })} />}
+        <Pill
+          icon="sunny-outline"
+          label={
+            off > 0 ? t('dispatch.totals.off', { count: off }) : t('dispatch.totals.nobodyOff')
+          }
+          onPress={daysOff.open}
+        />
+        {daysOff.isOpen && <DaysOffSheet {...board} onClose={daysOff.close} />}
         {firstLate && (
           <Pill
             tone="danger"

@@ -11,7 +11,7 @@ export const HOUR_HEIGHT = scaled(60);
 export const DAY_HEIGHT = 24 * HOUR_HEIGHT;
 export const HEADER_HEIGHT = scaled(64);
 export const GUTTER_WIDTH = scaled(56);
-const NARROWEST_LANE = scaled(136);
+const NARROWEST_LANE = scaled(134);
 const CARD_GAP = 4;
 /** A card is never drawn shorter than this, so that it can be read and pressed. */
 const SHORTEST_MINUTES = 60;

@@ -21,7 +21,8 @@ interface DragAreaProps extends PropsWithChildren {
   onDrop: (trip: Trip, target: DropTarget) => void;
 }
 
-const LIFTED_WIDTH = 224;
+const LIFTED_WIDTH = 252;
+const HEADROOM = 156;
 
 export function DragArea({ renderLifted, onDrop, children }: DragAreaProps) {
   const pointer = useSharedValue({ x: 0, y: 0 });
@@ -61,7 +62,12 @@ function Follower({ area, children }: PropsWithChildren<{ area: Rect }>) {
   const position = useAnimatedStyle(() => {
     const { x, y } = pointer.get();
     const left = Math.min(x - area.x - LIFTED_WIDTH / 2, area.width - LIFTED_WIDTH - space.sm);
-    return { transform: [{ translateX: Math.max(left, space.sm) }, { translateY: y - area.y }] };
+    return {
+      transform: [
+        { translateX: Math.max(left, space.sm) },
+        { translateY: Math.max(y - area.y, HEADROOM) },
+      ],
+    };
   });
   return (
     <Animated.View style={[styles.anchor, position]}>

@@ -11,8 +11,7 @@ import { useDrag, useDragState } from './useDrag';
 
 interface DraggableProps extends PropsWithChildren {
   trip: Trip;
-  /** The bottom corner that holds the handle. */
-  corner?: 'left' | 'right';
+  handleAt: Pick<ViewStyle, 'top' | 'bottom' | 'left' | 'right'>;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -55,7 +54,7 @@ export function Draggable(props: DraggableProps) {
   );
 }
 
-function Liftable({ trip, corner = 'right', style, children }: DraggableProps) {
+function Liftable({ trip, handleAt, style, children }: DraggableProps) {
   const drag = useDrag();
   const lifted = useDragState((state) => state.trip?.key === trip.key);
   const [byBody, byHandle] = useMemo(() => {
@@ -80,7 +79,7 @@ function Liftable({ trip, corner = 'right', style, children }: DraggableProps) {
           aria-hidden
           collapsable={false}
           testID={`handle-${trip.key}`}
-          style={[styles.handle, styles[corner]]}
+          style={[styles.handle, handleAt]}
         >
           <Icon name="reorder-two-outline" />
         </View>
@@ -94,13 +93,10 @@ const styles = StyleSheet.create({
   body: { flexGrow: 1, flexShrink: 1 },
   handle: {
     position: 'absolute',
-    bottom: 0,
     width: heights.touch,
     height: heights.touch,
     alignItems: 'center',
     justifyContent: 'center',
     cursor: 'pointer',
   },
-  left: { left: 0 },
-  right: { right: 0 },
 });

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { dayTotals } from '../../../../domain/schedule/dayTotals';
 import { useFormat } from '../../../context/FormatProvider';
 import { Column, Row } from '../../primitives/Flex';
-import { Icon } from '../../primitives/Icon';
 import { Text } from '../../primitives/Text';
 import { ProgressBar } from '../../ui/ProgressBar';
 import type { BoardProps } from '../cards/cardProps';
@@ -17,24 +17,24 @@ export function DayLoad({ schedule, date, now }: Pick<BoardProps, 'schedule' | '
   const count = trips.length;
 
   return (
-    <Column gap="sm">
-      <Column>
-        <Row gap="xs">
-          <Text
-            fill
-            variant="subtitle"
-            color={date === now.date ? 'accent' : 'text'}
-            numberOfLines={1}
-          >
-            {`${format.weekday(date)} ${Number(date.slice(-2))}`}
-          </Text>
-          {conflicts > 0 && <Icon name="warning" size={16} color="danger" />}
-        </Row>
-        <Text variant="small" color="supporting" numberOfLines={1}>
-          {count === 0
-            ? t('dispatch.week.noJobs')
-            : `${t('dispatch.week.jobs', { count })} · ${format.cuFt(cuFt)}`}
+    <Column gap="sm" style={styles.grow}>
+      <Column style={styles.grow}>
+        <Text variant="subtitle" color={date === now.date ? 'accent' : 'text'} numberOfLines={1}>
+          {`${format.weekday(date)} ${Number(date.slice(-2))}`}
         </Text>
+        <Text variant="small" color="supporting">
+          {count === 0 ? t('dispatch.week.noJobs') : t('dispatch.week.jobs', { count })}
+        </Text>
+        {count > 0 && (
+          <Text variant="small" color="supporting">
+            {format.cuFt(cuFt)}
+          </Text>
+        )}
+        {conflicts > 0 && (
+          <Text variant="small" color="danger" weight="bold">
+            {t('dispatch.totals.conflicts', { count: conflicts })}
+          </Text>
+        )}
       </Column>
       {RESOURCES.map((resource) => {
         const { booked, capacity } = hours[resource];
@@ -61,3 +61,6 @@ export function DayLoad({ schedule, date, now }: Pick<BoardProps, 'schedule' | '
     </Column>
   );
 }
+
+// The bars of days side by side stay level.
+const styles = StyleSheet.create({ grow: { flexGrow: 1 } });
