@@ -18,5 +18,6 @@ export const LIMITS = {
   importRows: 50_000,
   importBytes: 20 * MB,
   entryBatch: 10_000,
+  reportDays: 1_830,
   pageSize: 50,
 } as const;

@@ -43,6 +43,7 @@ export const problemTexts = {
   windowOrder: 'The window must end after it starts.',
   windowIncomplete: 'Give both a start and an end.',
   deliveryOrder: 'The delivery cannot come before the pickup.',
+  periodTooLong: 'A report covers at most {{max}} days.',
   lastDayOrder: 'The last day cannot come before the first.',
   tooManyDays: 'Ask for {{max}} days or fewer.',
 
@@ -54,6 +55,7 @@ export const problemTexts = {
   importEmpty: 'There is nothing in this file or sheet.',
   importQuote:
     'Row {{row}} has a quotation mark that does not close its cell, so the rows after it cannot be told apart. Remove it and try again.',
+  importTooLarge: 'A file to import can be at most {{max}} MB. Split it and import each part.',
   importTooManyRows: 'An import holds at most {{max}} rows. Split the file and import each part.',
   importNoNameColumn: 'No column of names was found. Match one, or head it “Name”.',
   importNoPhoneColumn: 'No column of phone numbers was found. Match one, or head it “Phone”.',

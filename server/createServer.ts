@@ -13,6 +13,7 @@ import { documentRoutes } from './documents/routes';
 import { entryRoutes } from './entries/routes';
 import { notFound } from './errors';
 import { estimateRoutes } from './estimates/routes';
+import { exportRoutes } from './exports/routes';
 import { healthRoutes } from './health/routes';
 import { answerError } from './http/answerError';
 import { API_HEADERS } from './http/apiHeaders';
@@ -24,6 +25,7 @@ import { jobRoutes } from './jobs/routes';
 import { mailRoutes } from './mail/routes';
 import { mediaRoutes } from './media/routes';
 import type { Parts } from './parts';
+import { reportRoutes } from './reports/routes';
 import { scheduleRoutes } from './schedule/routes';
 import { sessionRoutes } from './sessions/routes';
 import { taskHandlers } from './tasks/handlers';
@@ -56,6 +58,8 @@ export async function createServer(parts: Parts): Promise<Server> {
   app.notFound((c) => answerError(notFound('route'), c));
 
   for (const routes of [
+    // First, or the lists' own routes would take "export" for an id.
+    exportRoutes,
     aboutRoutes,
     auditRoutes,
     authRoutes,
@@ -73,6 +77,7 @@ export async function createServer(parts: Parts): Promise<Server> {
     jobRoutes,
     mailRoutes,
     mediaRoutes,
+    reportRoutes,
     scheduleRoutes,
     sessionRoutes,
     timeOffRoutes,

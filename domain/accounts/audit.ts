@@ -19,6 +19,7 @@ const auditEventSchema = z.discriminatedUnion('type', [
   event('reactivated', { name }),
   event('signedOut', { name }),
   event('ratesChanged', { from: ratesSchema.partial(), to: ratesSchema.partial() }),
+  event('exported', {}),
   event('idOpened', { jobId: z.string(), jobNumber: z.number(), side: z.enum(['front', 'back']) }),
 ]);
 export type AuditEvent = z.infer<typeof auditEventSchema>;

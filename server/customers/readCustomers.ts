@@ -16,6 +16,7 @@ const byName = pagedBy<Customer, CustomerKey>(z.tuple([noteSchema, idSchema]), (
 export const listCustomers = (
   { stores, user }: View,
   { q, cursor }: PageQuery,
+  size?: number,
 ): Promise<Page<Customer>> =>
   byName(
     cursor,
@@ -24,6 +25,7 @@ export const listCustomers = (
         ? stores.customers.list(user.companyId, search?.customer, slice)
         : [],
     ),
+    size,
   );
 
 export const readCustomer = async ({ stores, user }: View, id: string): Promise<Customer> =>

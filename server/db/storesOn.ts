@@ -6,9 +6,11 @@ import { cubeSheetQueries } from '../cubeSheet/queries';
 import { customerQueries } from '../customers/queries';
 import { entryQueries } from '../entries/queries';
 import { estimateQueries } from '../estimates/queries';
+import { exportTicketQueries } from '../exports/queries';
 import { jobQueries } from '../jobs/queries';
 import { mailQueries } from '../mail/queries';
 import { mediaQueries } from '../media/queries';
+import { reportQueries } from '../reports/queries';
 import { scheduleQueries } from '../schedule/queries';
 import { sessionQueries } from '../sessions/queries';
 import type { Stores } from '../stores';
@@ -29,11 +31,13 @@ export const storesOn = (db: Db): Stores => ({
   customers: customerQueries(db),
   entries: entryQueries(db),
   estimates: estimateQueries(db),
+  exportTickets: exportTicketQueries(db),
   jobs: jobQueries(db),
   looseEnds: looseEndQueries(db),
   mails: mailQueries(db),
   media: mediaQueries(db),
   receipts: receiptQueries(db),
+  reports: reportQueries(db),
   schedule: scheduleQueries(db),
   sessions: sessionQueries(db),
   tasks: taskQueries(db),

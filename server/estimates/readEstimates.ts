@@ -15,12 +15,14 @@ const byAge = pagedBy<Estimate, EstimateKey>(z.tuple([timestampSchema, idSchema]
 export const listEstimates = (
   { stores, user }: View,
   { q, cursor, ...filter }: EstimateQuery,
+  size?: number,
 ): Promise<Page<Estimate>> =>
   byAge(
     cursor,
     searched({ stores, user }, q, (search, slice) =>
       stores.estimates.list(user.companyId, { ...filter, search }, slice),
     ),
+    size,
   );
 
 export const readEstimate = async ({ stores, user }: View, id: string): Promise<Estimate> =>

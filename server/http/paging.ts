@@ -23,12 +23,13 @@ export function pagedBy<Keyed, Key>(keySchema: z.ZodType<Key>, keyOf: (row: Keye
   return async <Row extends Keyed>(
     cursor: string | undefined,
     read: (slice: Slice<Key>) => Promise<Row[]>,
+    size: number = LIMITS.pageSize,
   ): Promise<Page<Row>> => {
     const rows = await read({
       after: cursor ? decode(cursor) : undefined,
-      limit: LIMITS.pageSize + 1,
+      limit: size + 1,
     });
-    const items = rows.slice(0, LIMITS.pageSize);
+    const items = rows.slice(0, size);
     const last = rows.length > items.length ? items.at(-1) : undefined;
     return { items, nextCursor: last ? encode(last) : null };
   };

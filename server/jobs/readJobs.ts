@@ -18,6 +18,7 @@ const byDate = pagedBy<JobSummary, JobKey>(z.tuple([dateSchema, counterSchema]),
 export function listJobs(
   { stores, user }: View,
   { q, cursor, mine, ...filter }: JobQuery,
+  size?: number,
 ): Promise<Page<JobSummary>> {
   const crewId = mine || !can(user, 'readAllJobs') ? user.id : undefined;
   return byDate(
@@ -25,6 +26,7 @@ export function listJobs(
     searched({ stores, user }, q, (search, slice) =>
       stores.jobs.list(user.companyId, { ...filter, crewId, search }, slice),
     ),
+    size,
   );
 }
 

@@ -1,5 +1,5 @@
 import { and, eq, getTableColumns, lte } from 'drizzle-orm';
-import { first, ownRow, wroteRow, type Db } from '../db/drizzle';
+import { first, keyset, ownRow, wroteRow, type Db } from '../db/drizzle';
 import { isKeptIdImage, media } from '../db/schema/field';
 import { jobs } from '../db/schema/jobs';
 import { DELETED, type MediaStore } from './store';
@@ -12,6 +12,15 @@ export const mediaQueries = (db: Db): MediaStore => ({
         .from(media)
         .where(ownRow(media, companyId, id)),
     ),
+
+  listOfCompany: (companyId, { after, limit }) =>
+    db
+      .select({ ...getTableColumns(media), jobNumber: jobs.number })
+      .from(media)
+      .innerJoin(jobs, eq(jobs.id, media.jobId))
+      .where(and(eq(media.companyId, companyId), keyset([media.id], '>', after)))
+      .orderBy(media.id)
+      .limit(limit),
 
   add: (file) => wroteRow(db.insert(media).values(file).onConflictDoNothing()),
 

@@ -1,6 +1,7 @@
 import type { Media } from '../../domain/field/media';
 import { DELETED_KEY } from '../../domain/paperwork/idImages';
 import type { FileStore } from '../files/FileStore';
+import type { Slice } from '../http/paging';
 
 export interface MediaRow extends Omit<Media, 'uploaded'> {
   companyId: string;
@@ -11,6 +12,11 @@ export interface MediaRow extends Omit<Media, 'uploaded'> {
 
 export interface MediaStore {
   find(companyId: string, id: string): Promise<MediaRow | undefined>;
+  /** By id. */
+  listOfCompany(
+    companyId: string,
+    slice: Slice<[id: string]>,
+  ): Promise<(MediaRow & { jobNumber: number })[]>;
   /** False if the id is taken. */
   add(file: MediaRow): Promise<boolean>;
   /** In any company, and only those not yet deleted. */

@@ -121,8 +121,11 @@ export interface Sharing {
   print(document: PrintableDocument): Promise<void>;
   sharePdf(document: PrintableDocument): Promise<void>;
   shareFile(file: NamedFile & { content: string | Uint8Array<ArrayBuffer> }): Promise<void>;
-  /** Fetches a file of any size from the server. Rejects unless the server answers with it. */
-  shareDownload(file: NamedFile & { url: string; headers: Record<string, string> }): Promise<void>;
+  /**
+   * Fetches a file from the server, and rejects unless the server answers with it. Given no
+   * headers, a browser saves it straight to disk, however large, and reports any failure itself.
+   */
+  shareDownload(file: NamedFile & { url: string; headers?: Record<string, string> }): Promise<void>;
 }
 
 export interface PickedFile {
@@ -147,6 +150,8 @@ export interface Device extends DeviceStorage {
   signalScan(signal: ScanSignal): void;
   /** Keeps the screen on until the returned function is called. */
   keepAwake(): () => void;
+  /** Hears a key pressed outside any field. Only a browser reports such keys. */
+  onShortcut(key: string, listener: () => void): () => void;
   /** Null when cancelled. */
   pickFile(mimeTypes: string[]): Promise<PickedFile | null>;
   /** Matches what the system draws, such as pickers, scroll bars and the ground behind the app. */

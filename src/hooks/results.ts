@@ -15,6 +15,8 @@ export interface RecordResult<Data> extends ReadResult {
 
 export interface ListResult<Row> extends ReadResult {
   items: Row[];
+  /** The rows are what the device had to hand, and the server's answer is on its way. */
+  provisional?: boolean;
   hasMore: boolean;
   loadingMore: boolean;
   loadMore(): void;

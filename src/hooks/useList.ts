@@ -25,20 +25,23 @@ export function useList<S extends Subject, Filter extends { q?: string }>(
   useWatch(enabled ? read : null);
 
   const view = useMemo(() => views.list(read), [views, read]);
-  const { rows, awaited, failure, hasMore, loadingMore } = useSelection(({ cache, feed }) => {
-    const stored = cache.get('list', read.key);
-    const failed = reads.failureOf(read.key);
-    const offline = failed !== null || !feed.online;
-    const found = enabled ? view(offline) : NO_ROWS;
-    const blank = enabled && !stored && found.length === 0;
-    return {
-      rows: found,
-      awaited: blank && !failed,
-      failure: blank ? failed : null,
-      hasMore: enabled && !offline && Boolean(stored?.nextCursor),
-      loadingMore: reads.isFetchingMore(read.key),
-    };
-  });
+  const { rows, awaited, provisional, failure, hasMore, loadingMore } = useSelection(
+    ({ cache, feed }) => {
+      const stored = cache.get('list', read.key);
+      const failed = reads.failureOf(read.key);
+      const offline = failed !== null || !feed.online;
+      const found = enabled ? view(offline) : NO_ROWS;
+      const blank = enabled && !stored && found.length === 0;
+      return {
+        rows: found,
+        awaited: blank && !failed,
+        provisional: enabled && !stored && !offline,
+        failure: blank ? failed : null,
+        hasMore: enabled && !offline && Boolean(stored?.nextCursor),
+        loadingMore: reads.isFetchingMore(read.key),
+      };
+    },
+  );
 
   // The last rows stay in view while a search that the device cannot answer is on its way.
   const [lastRows, setLastRows] = useState(rows);
@@ -56,7 +59,7 @@ export function useList<S extends Subject, Filter extends { q?: string }>(
   );
   const loading = awaited && items.length === 0;
   return useMemo(
-    () => ({ items, loading, failure, hasMore, loadingMore, ...actions }),
-    [items, loading, failure, hasMore, loadingMore, actions],
+    () => ({ items, provisional, loading, failure, hasMore, loadingMore, ...actions }),
+    [items, provisional, loading, failure, hasMore, loadingMore, actions],
   );
 }

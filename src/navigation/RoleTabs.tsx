@@ -12,6 +12,7 @@ import { EstimateEditorScreen } from '../screens/estimates/EstimateEditorScreen'
 import { EstimatesScreen } from '../screens/estimates/EstimatesScreen';
 import { JobsScreen } from '../screens/jobs/JobsScreen';
 import { MyJobsScreen } from '../screens/jobs/MyJobsScreen';
+import { ReportsScreen } from '../screens/reports/ReportsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TodayScreen } from '../screens/today/TodayScreen';
 import { TabBar } from './bars/TabBar';
@@ -54,6 +55,7 @@ export function RoleTabs() {
       <Screen name="Jobs" component={JobsScreen} />
       <Screen name="Dispatch" component={DispatchScreen} />
       <Screen name="MyJobs" component={MyJobsScreen} />
+      <Screen name="Reports" component={ReportsScreen} />
       <Screen name="Settings" component={SettingsScreen} />
     </Navigator>
   );

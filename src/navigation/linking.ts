@@ -22,6 +22,7 @@ export const linking: LinkingOptions<RootParams> = {
           Jobs: 'jobs/:jobId?',
           Dispatch: 'dispatch',
           MyJobs: 'my-jobs/:jobId?',
+          Reports: 'reports',
           Settings: 'settings/:section?',
         },
       },

@@ -15,6 +15,7 @@ export type TabParams = {
   Jobs: { jobId?: string } | undefined;
   Dispatch: { date?: string; view?: string } | undefined;
   MyJobs: { jobId?: string } | undefined;
+  Reports: undefined;
   Settings: { section?: string } | undefined;
 };
 

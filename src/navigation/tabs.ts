@@ -20,6 +20,7 @@ const TABS: readonly Tab[] = [
   { name: 'Jobs', icon: 'briefcase', needs: 'readAllJobs' },
   { name: 'Dispatch', icon: 'calendar', needs: 'assignJobs' },
   { name: 'MyJobs', icon: 'clipboard', needs: 'joinCrew' },
+  { name: 'Reports', icon: 'bar-chart', needs: 'manageCompany' },
   { name: 'Settings', icon: 'settings' },
 ];
 

@@ -1,7 +1,7 @@
 import { isIdImage } from '../../../domain/field/media';
 import type { EntryStore } from '../../../server/entries/store';
 import { DELETED, type MediaStore } from '../../../server/media/store';
-import { ownedBy } from './select';
+import { ownedBy, sliceOf } from './select';
 import type { Tables } from './tables';
 
 export const entryStore = ({ entries }: Tables): EntryStore => ({
@@ -14,6 +14,13 @@ export const entryStore = ({ entries }: Tables): EntryStore => ({
 
 export const mediaStore = ({ media, jobs }: Tables): MediaStore => ({
   find: async (companyId, id) => ownedBy(companyId, media.get(id)),
+  listOfCompany: async (companyId, slice) =>
+    sliceOf(
+      media.where((file) => file.companyId === companyId),
+      (file) => [file.id],
+      1,
+      slice,
+    ).map((file) => ({ ...file, jobNumber: jobs.at(file.jobId).number })),
   add: async (file) => media.insert(file.id, file),
   idImagesOfJobsClosedBy: async (instant, limit) =>
     media

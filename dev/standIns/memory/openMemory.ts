@@ -15,6 +15,7 @@ import { entryStore, mediaStore } from './field';
 import { jobStore } from './jobs';
 import { looseEndStore } from './looseEnds';
 import { mailStore } from './mail';
+import { exportTicketStore, reportStore } from './reports';
 import { scheduleStore, timeOffStore } from './schedule';
 import { changeStore, receiptStore } from './sync';
 import { emptyTables, within, type Tables } from './tables';
@@ -37,11 +38,13 @@ export function openMemory(log: Logger): Pick<Parts, 'database' | 'tasks'> {
     customers: customerStore(tables),
     entries: entryStore(tables),
     estimates: estimateStore(tables),
+    exportTickets: exportTicketStore(tables),
     jobs: jobStore(tables),
     looseEnds: looseEndStore(tables),
     mails: mailStore(tables),
     media: mediaStore(tables),
     receipts: receiptStore(tables),
+    reports: reportStore(tables),
     schedule: scheduleStore(tables),
     sessions: sessionStore(tables),
     tasks: { add: async (name, recordId) => onCommit(() => tasks.add(name, recordId)) },

@@ -9,6 +9,7 @@ import type { Challenge } from '../../../server/auth/store';
 import type { Change } from '../../../server/changes/store';
 import type { CustomerRow } from '../../../server/customers/store';
 import type { EstimateRow } from '../../../server/estimates/store';
+import type { ExportTicket } from '../../../server/exports/store';
 import type { JobRow } from '../../../server/jobs/store';
 import type { Mail } from '../../../server/mail/store';
 import type { MediaRow } from '../../../server/media/store';
@@ -29,6 +30,7 @@ export const emptyTables = () => ({
   customers: new Table<CustomerRow>(),
   entries: new Table<FiledEntry[]>(),
   estimates: new Table<EstimateRow>(),
+  exportTickets: new Table<ExportTicket>(),
   inventories: new Table<readonly ListedItem[]>(),
   jobs: new Table<JobRow>(),
   mails: new Table<Mail>(),

@@ -88,6 +88,13 @@ CREATE TABLE "cube_sheets" (
 	"version" integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "export_tickets" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"company_id" uuid NOT NULL,
+	"ticket_hash" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "entries" (
 	"job_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -278,6 +285,8 @@ ALTER TABLE "audit_log" ADD CONSTRAINT "audit_log_company_id_companies_id_fk" FO
 ALTER TABLE "audit_log" ADD CONSTRAINT "audit_log_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trucks" ADD CONSTRAINT "trucks_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cube_sheets" ADD CONSTRAINT "cube_sheets_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "export_tickets" ADD CONSTRAINT "export_tickets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "export_tickets" ADD CONSTRAINT "export_tickets_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entries" ADD CONSTRAINT "entries_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -328,8 +337,8 @@ CREATE INDEX "customers_name_search" ON "customers" USING gin ("folded_name" gin
 CREATE INDEX "customers_phone_search" ON "customers" USING gin ("phone_digits" gin_trgm_ops) WITH (gin_pending_list_limit=512);--> statement-breakpoint
 CREATE INDEX "estimates_by_age" ON "estimates" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "estimates_by_status" ON "estimates" USING btree ("company_id","status","created_at","id");--> statement-breakpoint
-CREATE INDEX "estimates_by_answer" ON "estimates" USING btree ("company_id","status","answered_at");--> statement-breakpoint
 CREATE INDEX "estimates_unanswered" ON "estimates" USING btree ("company_id","sent_at") WHERE "estimates"."status" = 'sent';--> statement-breakpoint
+CREATE INDEX "estimates_by_answer" ON "estimates" USING btree ("company_id","status","answered_at","total_cents","created_by","id");--> statement-breakpoint
 CREATE INDEX "estimates_by_customer" ON "estimates" USING btree ("customer_id");--> statement-breakpoint
 CREATE INDEX "time_off_by_end" ON "time_off" USING btree ("company_id","last_day");--> statement-breakpoint
 CREATE INDEX "changes_by_counter" ON "changes" USING btree ("company_id","counter");

@@ -94,10 +94,18 @@ export const estimates = pgTable(
   (table) => [
     index('estimates_by_age').on(table.companyId, table.createdAt, table.id),
     index('estimates_by_status').on(table.companyId, table.status, table.createdAt, table.id),
-    index('estimates_by_answer').on(table.companyId, table.status, table.answeredAt),
     index('estimates_unanswered')
       .on(table.companyId, table.sentAt)
       .where(sql`${table.status} = 'sent'`),
+    // Holds all that reports add up, so that they need not read the wide rows.
+    index('estimates_by_answer').on(
+      table.companyId,
+      table.status,
+      table.answeredAt,
+      table.total,
+      table.createdBy,
+      table.id,
+    ),
     index('estimates_by_customer').on(table.customerId),
   ],
 );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { fieldsFromSearch, type Customer } from '../../../domain/customers/customer';
 import { useCustomer, useCustomers } from '../../hooks/useCustomers';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useOnceAnswered } from '../../hooks/useOnceAnswered';
 import { Button } from '../ui/Button';
 import { PickerField, type PickerFieldProps } from '../ui/fields/PickerField';
 import { SearchField } from '../ui/fields/SearchField';
@@ -58,6 +59,11 @@ function CustomerChoices({ chosenId, onPick, onClose }: CustomerChoicesProps) {
   const customers = useCustomers({ q });
   const adding = useDisclosure();
   const typed = q.trim();
+  const [first] = customers.items;
+  const takeFirst = useOnceAnswered(
+    customers,
+    () => typed && (first ? onPick(first) : adding.open()),
+  );
   return (
     <Sheet
       tall
@@ -67,7 +73,13 @@ function CustomerChoices({ chosenId, onPick, onClose }: CustomerChoicesProps) {
       onClose={onClose}
       header={
         <>
-          <SearchField autoFocus label={t('customers.search')} value={q} onChangeText={setQ} />
+          <SearchField
+            autoFocus
+            label={t('customers.search')}
+            value={q}
+            onChangeText={setQ}
+            onSubmitEditing={takeFirst}
+          />
           <Button
             variant="quiet"
             icon="person-add-outline"
@@ -80,6 +92,7 @@ function CustomerChoices({ chosenId, onPick, onClose }: CustomerChoicesProps) {
     >
       <PagedList
         list={customers}
+        resetKey={q}
         gap="sm"
         Bones={CustomerRowBones}
         renderItem={(customer) => (

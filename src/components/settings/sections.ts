@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 import type { ComponentType } from 'react';
 import type { User } from '../../../domain/accounts/user';
 import { can, type Permission } from '../../../domain/permissions';
+import { DataSection } from '../exports/DataSection';
 import type { IconName } from '../primitives/Icon';
 import { CompanySection } from './company/CompanySection';
 import { ConnectSection } from './connect/ConnectSection';
@@ -83,6 +84,13 @@ const SECTIONS: readonly SettingsSection[] = [
     words: (t) => [t('settings.log.title'), t('settings.log.caption')],
     needs: 'manageCompany',
     Section: LogSection,
+  },
+  {
+    key: 'data',
+    icon: 'download-outline',
+    words: (t) => [t('exporting.title'), t('exporting.caption')],
+    needs: 'manageCompany',
+    Section: DataSection,
   },
 ];
 

@@ -6,15 +6,21 @@ import { Row } from '../primitives/Flex';
 import { Caption, Text } from '../primitives/Text';
 import { Inset } from './Inset';
 
+interface FactStripProps {
+  facts: readonly { label: string; value: string }[];
+  /** A long value, such as an e-mail address, takes a line of its own before it wraps. */
+  unbroken?: boolean;
+}
+
 /** Labelled values side by side, two to a line on a phone. */
-export function FactStrip({ facts }: { facts: readonly { label: string; value: string }[] }) {
+export function FactStrip({ facts, unbroken }: FactStripProps) {
   const styles = useStyles();
   const { isPhone } = useLayout();
   return (
     <Inset padding={undefined}>
       <Row wrap align="stretch" style={styles.cells}>
         {facts.map(({ label, value }) => (
-          <View key={label} accessible style={[styles.cell, isPhone && styles.half]}>
+          <View key={label} accessible style={[styles.cell, isPhone && !unbroken && styles.half]}>
             <Caption>{label}</Caption>
             <Text weight="bold" tabular>
               {value}

@@ -10,7 +10,7 @@ import { DocumentPreview } from './DocumentPreview';
 import { loadDecoder } from './decoder';
 import { KeyboardScanner } from './KeyboardScanner';
 import { onUpdateReady } from './offlineApp';
-import { applyTheme, keepAwake, onWake } from './page';
+import { applyTheme, keepAwake, onShortcut, onWake } from './page';
 import { createPictures } from './pictures';
 import { createScanSignals } from './scanSignals';
 import { sharing } from './sharing';
@@ -65,6 +65,7 @@ export function createBrowserDevice({ serverAddress = location.origin } = {}): D
     KeyboardScanner,
     signalScan: createScanSignals(),
     keepAwake,
+    onShortcut,
     async pickFile(mimeTypes) {
       const file = await chooseFile(mimeTypes);
       return file && { name: file.name, size: file.size, part: file };

@@ -34,3 +34,14 @@ export const applyTheme: Device['applyTheme'] = ({ choice, background }) => {
   style.background = background;
   document.querySelector('meta[name="theme-color"]')?.setAttribute('content', background);
 };
+
+export const onShortcut: Device['onShortcut'] = (key, listener) => {
+  function hear(event: KeyboardEvent) {
+    const isTyping = event.target instanceof Element && event.target.matches('input, textarea');
+    if (event.key !== key || isTyping || event.ctrlKey || event.metaKey) return;
+    event.preventDefault();
+    listener();
+  }
+  document.addEventListener('keydown', hear);
+  return () => document.removeEventListener('keydown', hear);
+};

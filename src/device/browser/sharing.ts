@@ -26,9 +26,12 @@ async function print({ name, html }: PrintableDocument): Promise<void> {
   document.title = title;
 }
 
+const follow = (href: string, name: string) =>
+  Object.assign(document.createElement('a'), { href, download: name }).click();
+
 function download(name: string, content: Blob): void {
   const { uri, release } = hold(content);
-  Object.assign(document.createElement('a'), { href: uri, download: name }).click();
+  follow(uri, name);
   setTimeout(release, DOWNLOAD_START_MS);
 }
 
@@ -39,6 +42,7 @@ export const sharing: Sharing = {
     download(name, new Blob([content], { type: mimeType }));
   },
   async shareDownload({ name, url, headers }) {
+    if (!headers) return follow(url, name);
     const response = await fetch(url, { headers });
     if (!response.ok) throw new Error(`The server answered ${response.status}`);
     download(name, await response.blob());

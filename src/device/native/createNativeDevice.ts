@@ -107,6 +107,7 @@ export function createNativeDevice(): Device {
     KeyboardScanner,
     signalScan: createScanSignals(),
     keepAwake,
+    onShortcut: () => () => undefined,
     pickFile,
     applyTheme,
     timeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,

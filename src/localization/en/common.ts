@@ -53,6 +53,12 @@ export const common = {
     tomorrow: 'Tomorrow',
   },
   list: { pair: '{{first}} and {{last}}', more: '{{number}} more' },
+  dateRange: {
+    ownDates: 'Or choose your own',
+    firstDay: 'First day',
+    lastDay: 'Last day',
+    showDates: 'Show these dates',
+  },
   fields: {
     choose: 'Choose',
     chooseDate: 'Choose a date',

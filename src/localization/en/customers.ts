@@ -1,7 +1,10 @@
 export const customers = {
   search: 'Name, phone or e-mail',
   newCustomer: 'New customer',
-  moreActions: 'Import and export',
+  import: 'Import',
+  count_one: '{{count}} customer',
+  count_other: '{{count}} customers',
+  countAtLeast: '{{count}}+ customers',
   jobCount_zero: 'No jobs',
   jobCount_one: '{{count}} job',
   jobCount_other: '{{count}} jobs',
@@ -47,6 +50,7 @@ export const customers = {
   },
   detail: {
     since: 'Customer since {{date}}',
+    showMore: 'Show more',
     noEmail: 'None given',
     newEstimate: 'New estimate',
     estimates: 'Estimates',

@@ -19,10 +19,6 @@ export const jobs = {
     status: 'Status',
     allStatuses: 'All statuses',
     dates: 'Move dates',
-    ownDates: 'Or choose your own',
-    firstDay: 'First day',
-    lastDay: 'Last day',
-    showDates: 'Show these dates',
   },
   ranges: {
     upcoming: 'Upcoming',

@@ -14,6 +14,7 @@ export const navigation = {
     Jobs: 'Jobs',
     Dispatch: 'Dispatch',
     MyJobs: 'My Jobs',
+    Reports: 'Reports',
     Settings: 'Settings',
     Labels: 'Labels',
     Pickup: 'Pickup',

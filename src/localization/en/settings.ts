@@ -170,6 +170,7 @@ export const settings = {
     rateChange: '{{rate}}: {{from}} → {{to}}',
     crewOf: 'Crew of {{size}}',
     noRate: 'default',
+    exported: '{{who}} downloaded all of the company’s data',
     idOpened: {
       front: '{{who}} opened the front of the ID on job #{{number}}',
       back: '{{who}} opened the back of the ID on job #{{number}}',

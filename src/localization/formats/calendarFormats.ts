@@ -38,6 +38,8 @@ export function calendarFormats(locale: string, t: TFunction, timeZone: string) 
   return {
     /** May 13 */
     shortDate,
+    /** May 13, whatever the year */
+    monthAndDay: dateIn(monthAndDay),
     /** Thu, May 13 */
     date,
     /** Thu, May 13, 2027 */

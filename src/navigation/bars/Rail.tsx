@@ -7,11 +7,18 @@ import { Touchable } from '../../components/primitives/Touchable';
 import { Logo } from '../../components/ui/Logo';
 import { heights, radius, space, widths } from '../../constants/tokens';
 import { themedStyles } from '../../hooks/themedStyles';
+import { RailSearch } from './RailSearch';
 import { SyncIndicator } from './SyncIndicator';
 import type { TabItem } from './TabItem';
 import { UserFooter } from './UserFooter';
 
-export function Rail({ items, bottomInset }: { items: TabItem[]; bottomInset: number }) {
+interface RailProps {
+  items: TabItem[];
+  bottomInset: number;
+  onSearch: (() => void) | undefined;
+}
+
+export function Rail({ items, bottomInset, onSearch }: RailProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -19,6 +26,7 @@ export function Rail({ items, bottomInset }: { items: TabItem[]; bottomInset: nu
       <View style={styles.logo}>
         <Logo />
       </View>
+      {onSearch && <RailSearch onPress={onSearch} />}
       <ScrollView
         role="tablist"
         aria-label={t('navigation.sections')}

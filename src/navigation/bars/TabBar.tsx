@@ -1,14 +1,32 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { can } from '../../../domain/permissions';
+import { SearchSheet } from '../../components/search/SearchSheet';
+import { useDevice } from '../../context/DeviceProvider';
+import { useIsOverlayOpen } from '../../context/OverlayProvider';
+import { useDisclosure } from '../../hooks/useDisclosure';
 import { useLayout } from '../../hooks/useLayout';
+import { useUser } from '../../hooks/useSession';
 import { tabHolds, type Tab } from '../tabs';
 import { BottomBar } from './BottomBar';
 import { Rail } from './Rail';
+import { SEARCH_KEY } from './RailSearch';
 import type { TabItem } from './TabItem';
 
 export function TabBar({ tabs, state, navigation, insets }: BottomTabBarProps & { tabs: Tab[] }) {
   const { t } = useTranslation();
   const { isWide } = useLayout();
+  const device = useDevice();
+  const search = useDisclosure();
+  const isOffice = can(useUser(), 'readAllJobs');
+  const isInView = useIsFocused();
+  const isCovered = useIsOverlayOpen() || !isInView;
+  useEffect(
+    () => (isOffice && !isCovered ? device.onShortcut(SEARCH_KEY, search.open) : undefined),
+    [device, isOffice, isCovered, search.open],
+  );
 
   const items = tabs.map((tab): TabItem => {
     const selected = tabHolds(tab, state.routes[state.index]?.name);
@@ -23,6 +41,26 @@ export function TabBar({ tabs, state, navigation, insets }: BottomTabBarProps & 
     };
   });
 
-  const Bar = isWide ? Rail : BottomBar;
-  return <Bar items={items} bottomInset={insets.bottom} />;
+  const searchItem: TabItem = {
+    title: t('search.title'),
+    icon: 'search-outline',
+    selected: false,
+    onPress: search.open,
+  };
+  const withSearch = isOffice ? [...items.slice(0, -1), searchItem, ...items.slice(-1)] : items;
+
+  return (
+    <>
+      {isWide ? (
+        <Rail
+          items={items}
+          bottomInset={insets.bottom}
+          onSearch={isOffice ? search.open : undefined}
+        />
+      ) : (
+        <BottomBar items={withSearch} bottomInset={insets.bottom} />
+      )}
+      {search.isOpen && <SearchSheet onClose={search.close} />}
+    </>
+  );
 }

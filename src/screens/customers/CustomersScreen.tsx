@@ -1,12 +1,32 @@
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../components/primitives/Screen';
-import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { CustomerDetail } from '../../components/customers/CustomerDetail';
+import { CustomerList } from '../../components/customers/CustomerList';
+import { SplitView } from '../../components/ui/SplitView';
+import { EmptyState } from '../../components/ui/states/EmptyState';
+import type { TabScreenProps } from '../../navigation/routes';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
 
-export function CustomersScreen() {
+export function CustomersScreen({ route }: TabScreenProps<'Customers'>) {
   const { t } = useTranslation();
+  const { openTab } = useAppNavigation();
+  const selectedId = route.params?.customerId;
   return (
-    <Screen
-      header={<ScreenHeader icon="people-outline" title={t('navigation.routes.Customers')} />}
+    <SplitView
+      list={
+        <CustomerList
+          selectedId={selectedId}
+          onOpen={(customerId) => openTab('Customers', { customerId })}
+        />
+      }
+      detail={selectedId ? <CustomerDetail key={selectedId} customerId={selectedId} /> : null}
+      invitation={
+        <EmptyState
+          icon="person-outline"
+          tone="neutral"
+          title={t('customers.invitation.title')}
+          message={t('customers.invitation.message')}
+        />
+      }
     />
   );
 }

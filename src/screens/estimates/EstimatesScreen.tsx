@@ -6,6 +6,7 @@ import { can } from '../../../domain/permissions';
 import { EstimateRow } from '../../components/estimates/EstimateRow';
 import { PipelineTiles } from '../../components/estimates/PipelineTiles';
 import { UnsavedEstimates } from '../../components/estimates/UnsavedEstimates';
+import { ExportButton } from '../../components/exports/ExportButton';
 import { Columns } from '../../components/primitives/Columns';
 import { Screen } from '../../components/primitives/Screen';
 import { Button } from '../../components/ui/Button';
@@ -58,6 +59,7 @@ export function EstimatesScreen() {
       scroll={false}
       header={
         <ScreenHeader icon="calculator-outline" title={t('navigation.routes.Estimates')}>
+          <ExportButton source="estimates" filter={{ q, status }} />
           {mayEdit && <Button icon="add" label={t('common.actions.new')} onPress={create} />}
         </ScreenHeader>
       }

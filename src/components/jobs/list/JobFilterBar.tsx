@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { customRangeSchema, RANGE_PRESETS } from '../../../../domain/jobs/dateRanges';
 import { JOB_STATUSES, type JobStatus } from '../../../../domain/jobs/states';
 import { statusLooks } from '../../../constants/statusLooks';
 import { useFormat } from '../../../context/FormatProvider';
@@ -6,11 +7,11 @@ import { useDisclosure } from '../../../hooks/useDisclosure';
 import { Row } from '../../primitives/Flex';
 import { Chip } from '../../ui/Chip';
 import type { Option } from '../../ui/fields/Option';
+import { DateRangeSheet } from '../../ui/overlays/DateRangeSheet';
 import { OptionSheet } from '../../ui/overlays/OptionSheet';
-import { DateRangeSheet } from './DateRangeSheet';
 import type { JobFilters } from './useJobFilters';
 
-export function JobFilterBar({ dates, setDates, status, setStatus }: JobFilters) {
+export function JobFilterBar({ dates, setDates, status, setStatus, query }: JobFilters) {
   const { t } = useTranslation();
   const format = useFormat();
   const datesSheet = useDisclosure();
@@ -46,7 +47,15 @@ export function JobFilterBar({ dates, setDates, status, setStatus }: JobFilters)
         onPress={statusSheet.open}
       />
       {datesSheet.isOpen && (
-        <DateRangeSheet value={dates} onChange={setDates} onClose={datesSheet.close} />
+        <DateRangeSheet
+          title={t('jobs.list.dates')}
+          presets={RANGE_PRESETS.map((value) => ({ value, label: t(`jobs.ranges.${value}`) }))}
+          schema={customRangeSchema}
+          range={query}
+          value={dates}
+          onChange={setDates}
+          onClose={datesSheet.close}
+        />
       )}
       {statusSheet.isOpen && (
         <OptionSheet

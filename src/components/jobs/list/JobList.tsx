@@ -5,6 +5,8 @@ import { groupBy } from '../../../../domain/groupBy';
 import type { JobSummary } from '../../../../domain/jobs/job';
 import { useFormat } from '../../../context/FormatProvider';
 import { useJobs } from '../../../hooks/useJobs';
+import { useOnceAnswered } from '../../../hooks/useOnceAnswered';
+import { ExportButton } from '../../exports/ExportButton';
 import { Screen } from '../../primitives/Screen';
 import { Caption } from '../../primitives/Text';
 import { SearchField } from '../../ui/fields/SearchField';
@@ -38,6 +40,8 @@ export function JobList({ selectedId, onOpen }: JobListProps) {
     [isSearch, list.items, days],
   );
 
+  const openFirst = useOnceAnswered(list, () => isSearch && items[0] && onOpen(items[0].id));
+
   function countOf(date: string) {
     const isCutShort = list.hasMore && date === items.at(-1)?.date;
     return isCutShort ? undefined : t('jobs.count', { count: days.get(date)?.length ?? 0 });
@@ -54,12 +58,13 @@ export function JobList({ selectedId, onOpen }: JobListProps) {
                 {t(list.hasMore ? 'jobs.countAtLeast' : 'jobs.count', { count: items.length })}
               </Caption>
             )}
+            <ExportButton source="jobs" filter={filters.query} />
           </ScreenHeader>
           <SearchField
             label={t('jobs.list.search')}
             value={filters.search}
             onChangeText={filters.setSearch}
-            onSubmitEditing={() => isSearch && items[0] && onOpen(items[0].id)}
+            onSubmitEditing={openFirst}
           />
           <JobFilterBar {...filters} />
         </>

@@ -38,7 +38,8 @@ function sentenceFor({ userName: who, event }: AuditEntry, t: TFunction): string
     case 'signedOut':
       return t(`settings.log.${event.type}`, { who, name: event.name });
     case 'ratesChanged':
-      return t('settings.log.ratesChanged', { who });
+    case 'exported':
+      return t(`settings.log.${event.type}`, { who });
     case 'idOpened':
       return t(`settings.log.idOpened.${event.side}`, { who, number: event.jobNumber });
   }

@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../context/FormatProvider';
+import type { Hit } from '../../hooks/useSearchEverywhere';
+import { Caption } from '../primitives/Text';
+import { Avatar } from '../ui/Avatar';
+import { IconTile } from '../ui/IconTile';
+import { ListRow, type ListRowProps } from '../ui/ListRow';
+import { StatusPill } from '../ui/StatusPill';
+
+const joined = (...facts: (string | null)[]) => facts.filter(Boolean).join(' · ');
+
+export function HitRow({
+  hit: { subject, record },
+  ...row
+}: { hit: Hit } & Omit<ListRowProps, 'title'>) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  if (subject === 'customer') {
+    return (
+      <ListRow
+        {...row}
+        leading={<Avatar name={record.name} />}
+        title={record.name}
+        caption={joined(record.phone, record.email)}
+        trailing={<Caption>{t('customers.jobCount', { count: record.jobCount })}</Caption>}
+      />
+    );
+  }
+  return (
+    <ListRow
+      {...row}
+      leading={
+        <IconTile
+          tone="neutral"
+          icon={subject === 'job' ? 'briefcase-outline' : 'calculator-outline'}
+        />
+      }
+      title={record.customerName}
+      caption={
+        subject === 'job'
+          ? joined(
+              `#${record.number}`,
+              format.day(record.date),
+              record.windowStart && format.time(record.windowStart),
+            )
+          : joined(format.money(record.total), format.day(record.moveDate))
+      }
+      trailing={<StatusPill status={record.status} />}
+    />
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReportName } from '../../domain/reports/report';
+import { useDevice } from '../context/DeviceProvider';
+import { Unreachable } from '../services/errors';
+import { locateArchive, locateCsv } from '../services/exports';
+import { useOnlineCall } from './useOnlineCall';
+import { useToday } from './useToday';
+
+export type CsvSource = 'customers' | 'estimates' | 'jobs' | `reports/${ReportName}`;
+
+const MIME_TYPES = { csv: 'text/csv', zip: 'application/zip' };
+
+/** A browser downloads each file, and a phone offers to share it. */
+export function useExports() {
+  const { sharing } = useDevice();
+  const today = useToday();
+  const csvAt = useOnlineCall(locateCsv);
+  const archiveAt = useOnlineCall(locateArchive);
+
+  const save = (name: string, type: keyof typeof MIME_TYPES, place: { url: string }) =>
+    sharing
+      .shareDownload({ ...place, name: `${name}-${today}.${type}`, mimeType: MIME_TYPES[type] })
+      .catch(() => Promise.reject(new Unreachable()));
+
+  return {
+    saveCsv: async (source: CsvSource, filter: object) =>
+      save(source.replace('/', '-'), 'csv', await csvAt(source, filter)),
+    saveArchive: async () => save('ladewell', 'zip', await archiveAt()),
+  };
+}

@@ -1,0 +1,90 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PERIODS, type PeriodName } from '../../../domain/reports/periods';
+import { periodSchema, type Period } from '../../../domain/reports/report';
+import { Columns } from '../../components/primitives/Columns';
+import { Screen } from '../../components/primitives/Screen';
+import { DamageCard, HoursCard, TrucksCard } from '../../components/reports/FieldReports';
+import { BookedCard, RepsCard } from '../../components/reports/SalesReports';
+import { Chip } from '../../components/ui/Chip';
+import { DateRangeSheet } from '../../components/ui/overlays/DateRangeSheet';
+import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { ErrorState } from '../../components/ui/states/ErrorState';
+import { DetailBones, Skeleton } from '../../components/ui/states/Skeleton';
+import { useFormat } from '../../context/FormatProvider';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { useLayout } from '../../hooks/useLayout';
+import { useReports } from '../../hooks/useReports';
+import { useToday } from '../../hooks/useToday';
+
+export function ReportsScreen() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const isInView = useIsFocused();
+  const choosing = useDisclosure();
+  const [chosen, choose] = useState<PeriodName | Period>('twelveWeeks');
+  const period = typeof chosen === 'string' ? PERIODS[chosen](today) : chosen;
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          icon="bar-chart-outline"
+          title={t('navigation.routes.Reports')}
+          caption={format.dateRange(period.from, period.to)}
+        >
+          <Chip
+            menu
+            label={t(`reports.periods.${typeof chosen === 'string' ? chosen : 'own'}`)}
+            onPress={choosing.open}
+          />
+        </ScreenHeader>
+      }
+    >
+      {isInView && <ReportCards key={period.from + period.to} period={period} />}
+      {choosing.isOpen && (
+        <DateRangeSheet
+          title={t('reports.period')}
+          presets={(Object.keys(PERIODS) as PeriodName[]).map((value) => ({
+            value,
+            label: t(`reports.periods.${value}`),
+          }))}
+          schema={periodSchema}
+          value={chosen}
+          range={period}
+          onChange={choose}
+          onClose={choosing.close}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function ReportCards({ period }: { period: Period }) {
+  const { isWide } = useLayout();
+  const { data, failure, refresh } = useReports(period);
+  if (failure) return <ErrorState failure={failure} onRetry={refresh} />;
+  if (!data) {
+    return (
+      <Skeleton>
+        <DetailBones />
+      </Skeleton>
+    );
+  }
+  const pair = { shares: [3, 2], stacked: !isWide };
+  return (
+    <>
+      <Columns {...pair}>
+        <BookedCard report={data.booked} period={period} />
+        <RepsCard report={data.reps} period={period} />
+      </Columns>
+      <Columns {...pair}>
+        <HoursCard report={data.hours} period={period} />
+        <TrucksCard report={data.trucks} period={period} />
+      </Columns>
+      <DamageCard report={data.damage} period={period} />
+    </>
+  );
+}
