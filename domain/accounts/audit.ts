@@ -18,6 +18,7 @@ const auditEventSchema = z.discriminatedUnion('type', [
   event('deactivated', { name }),
   event('reactivated', { name }),
   event('signedOut', { name }),
+  event('sentFor', { name }),
   event('ratesChanged', { from: ratesSchema.partial(), to: ratesSchema.partial() }),
   event('exported', {}),
   event('idOpened', { jobId: z.string(), jobNumber: z.number(), side: z.enum(['front', 'back']) }),

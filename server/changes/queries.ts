@@ -1,4 +1,4 @@
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, sql } from 'drizzle-orm';
 import { first, type Db } from '../db/drizzle';
 import { crewHistory, jobs } from '../db/schema/jobs';
 import { changeCounters, changes } from '../db/schema/sync';
@@ -28,7 +28,7 @@ export function changeQueries(db: Db): ChangeStore {
     .from(changes)
     .leftJoin(jobs, and(eq(changes.kind, 'job'), eq(jobs.id, changes.id)))
     .where(and(eq(changes.companyId, company), gt(changes.counter, sql.placeholder('counter'))))
-    .orderBy(changes.counter)
+    .orderBy(desc(changes.counter))
     .limit(sql.placeholder('limit'))
     .prepare('changes_since');
 

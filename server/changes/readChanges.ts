@@ -1,30 +1,45 @@
 import type { User } from '../../domain/accounts/user';
-import type { ChangeFeed } from '../../domain/changes';
+import type { ChangedRow, ChangeFeed } from '../../domain/changes';
 import { can, canReadJob } from '../../domain/permissions';
-import type { View } from '../writes/work';
+import type { Stores } from '../stores';
 import type { Change } from './store';
 
 export const MOST_CHANGES = 500;
 
-export async function readChanges(
-  { stores, user }: View,
-  since: number | undefined,
-): Promise<ChangeFeed> {
-  const counter = await stores.changes.counter(user.companyId);
-  if (since === undefined || since >= counter) {
-    return { cursor: counter, changes: [], reset: since !== undefined && since > counter };
-  }
-
-  const all = await stores.changes.since(user.companyId, since, MOST_CHANGES + 1);
-  if (all.length > MOST_CHANGES) return { cursor: counter, changes: [], reset: true };
-  const changes = all.flatMap((change) => {
-    const gone = !mayRead(user, change);
-    return gone && !change.everCrewIds.includes(user.id)
-      ? []
-      : { kind: change.kind, id: change.id, gone };
-  });
-  return { cursor: all.at(-1)?.counter ?? counter, changes, reset: false };
+/** What changed in a company, whoever may read it. */
+export interface News {
+  cursor: number;
+  /** The newest first. */
+  changes: (Change & { row?: ChangedRow })[];
+  /** Changes up to this counter were too many to list. */
+  cutOffAt?: number;
 }
+
+export const noNews = (cursor: number): News => ({ cursor, changes: [] });
+
+export async function readNews(stores: Stores, companyId: string, since = Infinity): Promise<News> {
+  const counter = await stores.changes.counter(companyId);
+  if (since >= counter) return noNews(counter);
+  const changes = await stores.changes.since(companyId, since, MOST_CHANGES + 1);
+  const cutOffAt = changes[MOST_CHANGES]?.counter;
+  return { cursor: changes[0]?.counter ?? counter, changes, cutOffAt };
+}
+
+/** For someone who has heard all up to `since`. A cursor from the future is not this server's. */
+export function newsAfter(since: number, { cursor, changes, cutOffAt = 0 }: News): News {
+  if (since > cursor || since < cutOffAt) return { ...noNews(cursor), cutOffAt: cursor };
+  return { cursor, changes: changes.filter(({ counter }) => counter > since) };
+}
+
+export const feedFor = (user: User, { cursor, changes, cutOffAt }: News): ChangeFeed => ({
+  cursor,
+  changes: changes.flatMap((change): ChangeFeed['changes'] => {
+    const { kind, id, row } = change;
+    if (mayRead(user, change)) return [{ kind, id, gone: false, row }];
+    return change.everCrewIds.includes(user.id) ? [{ kind, id, gone: true }] : [];
+  }),
+  reset: cutOffAt !== undefined,
+});
 
 function mayRead(user: User, change: Change): boolean {
   switch (change.kind) {

@@ -2,7 +2,7 @@ import { changeFeedSchema, changesQuerySchema } from '../../domain/changes';
 import { admitStaff, forStaff } from '../http/guards';
 import { answers, router, viewOf } from '../http/router';
 import type { ChangeWatch } from './ChangeWatch';
-import { readChanges } from './readChanges';
+import { feedFor, readNews } from './readChanges';
 
 export function changeRoutes(watch: ChangeWatch) {
   const routes = router();
@@ -16,13 +16,15 @@ export function changeRoutes(watch: ChangeWatch) {
       responses: answers(changeFeedSchema),
     },
     async (c) => {
-      const { since } = c.req.valid('query');
-      if (since !== undefined) {
-        await watch.untilPast(c.get('user').companyId, since, c.req.raw.signal);
-        // The session may have ended, or the role changed, during the wait.
-        await admitStaff(c);
+      const { since, rows: wantsRows = false } = c.req.valid('query');
+      const { stores, user } = viewOf(c);
+      if (since === undefined) {
+        return c.json(feedFor(user, await readNews(stores, user.companyId)), 200);
       }
-      return c.json(await readChanges(viewOf(c), since), 200);
+      const news = await watch.wait({ user, since, wantsRows }, c.req.raw.signal);
+      // The session may have ended, or the role changed, during the wait.
+      await admitStaff(c);
+      return c.json(feedFor(c.get('user'), news), 200);
     },
   );
   return routes;

@@ -14,6 +14,6 @@ export interface ChangeStore {
   /** Raises the company's counter and, on commit, wakes whoever waits for it. */
   publish(companyId: string, records: readonly Pick<Change, 'kind' | 'id'>[]): Promise<void>;
   counter(companyId: string): Promise<number>;
-  /** The oldest first. */
+  /** The newest first. */
   since(companyId: string, counter: number, limit: number): Promise<Change[]>;
 }

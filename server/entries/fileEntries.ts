@@ -44,5 +44,5 @@ const everListed = (job: Job) => job.items.length + job.removedItems.length;
 
 function holdReason(user: User, job: Job, { phase }: Entry): HoldReason | null {
   if (job.status === 'cancelled') return 'job_cancelled';
-  return canWorkPhase(user, job, phase) ? null : 'taken_off';
+  return user.active && canWorkPhase(user, job, phase) ? null : 'taken_off';
 }

@@ -5,7 +5,8 @@ import { can, type Permission } from '../../domain/permissions';
 import { resumeSession } from '../auth/sessions';
 import { notAllowed } from '../errors';
 import { acknowledgeRepeat } from '../writes/acknowledgeRepeat';
-import type { Env } from './router';
+import { personSentFor } from '../users/sentFor';
+import { viewOf, type Env } from './router';
 
 async function admitSignedIn(c: Context<Env>): Promise<void> {
   const token = /^Bearer (\S+)$/i.exec(c.req.header('Authorization') ?? '')?.[1];
@@ -19,6 +20,11 @@ export async function admitStaff(c: Context<Env>): Promise<void> {
   const account = c.get('account');
   if (!hasCompany(account)) throw notAllowed();
   c.set('user', account);
+  const leaverId = c.req.header('Sent-For');
+  if (leaverId) {
+    c.set('user', await personSentFor(viewOf(c), leaverId, c.req.path));
+    c.set('sender', account);
+  }
 }
 
 const guard = (admit: (c: Context<Env>) => Promise<void>, permission?: Permission) => ({

@@ -4,13 +4,21 @@ import { z } from 'zod';
 import type { Account, User } from '../../domain/accounts/user';
 import { apiErrorSchema } from '../../domain/apiError';
 import { idSchema } from '../../domain/values';
+import { audit } from '../audit/audit';
 import { invalidInput, notFound, type Refusal } from '../errors';
 import type { Parts } from '../parts';
 import { transactAs, type View, type Work } from '../writes/work';
 
 export interface Env {
   /** All but `parts` are set by the route's guard. */
-  Variables: { parts: Parts; sessionId: string; account: Account; user: User };
+  Variables: {
+    parts: Parts;
+    sessionId: string;
+    account: Account;
+    user: User;
+    /** The admin who is sending this for `user`, who has left. */
+    sender?: User;
+  };
 }
 
 const MOST_FIELDS_NAMED = 20;
@@ -61,4 +69,8 @@ export const viewOf = (c: Context<Env>): View => ({
 
 /** Runs a use case for the caller, in one transaction. */
 export const write = <Result>(c: Context<Env>, act: (work: Work) => Promise<Result>) =>
-  transactAs(c.get('parts'), c.get('user'), act);
+  transactAs(c.get('parts'), c.get('user'), async (work) => {
+    const sender = c.get('sender');
+    if (sender) await audit({ ...work, user: sender }, { type: 'sentFor', name: work.user.name });
+    return act(work);
+  });

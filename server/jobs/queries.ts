@@ -1,4 +1,4 @@
-import { and, asc, desc, eq, gte, lte, or, sql, type Column } from 'drizzle-orm';
+import { and, asc, desc, eq, gte, inArray, lte, or, sql, type Column } from 'drizzle-orm';
 import { first, given, keyset, ownRow, type Db } from '../db/drizzle';
 import { crewHistory, inventories, jobs, timeline } from '../db/schema/jobs';
 import { customers, estimates } from '../db/schema/sales';
@@ -45,6 +45,7 @@ export function jobQueries(db: Db): JobStore {
             ),
             given(filter.customerId, (id) => eq(jobs.customerId, id)),
             given(filter.crewId, onEitherCrew),
+            given(filter.ids, (ids) => inArray(jobs.id, ids)),
             searchMatches(companyId, filter.search),
             keyset(sortKey, filter.from ? '>' : '<', after),
           ),

@@ -24,6 +24,7 @@ export interface JobFilter extends Omit<JobQuery, 'q' | 'cursor' | 'mine'> {
   /** On either trip. The dates then match a delivery's too. */
   crewId?: string;
   search?: SearchTerms;
+  ids?: string[];
 }
 
 export interface JobStore {

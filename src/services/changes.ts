@@ -7,7 +7,7 @@ export const getChanges = (api: Api, since: number | undefined, signal: AbortSig
     api,
     {
       url: '/changes',
-      params: { since },
+      params: { since, rows: true },
       timeout: TIMEOUT_MS + (since === undefined ? 0 : LONG_POLL_MS),
       signal,
     },

@@ -94,12 +94,17 @@ export class Views {
         return row && read.admits(row, this.user.id) ? [row] : [];
       });
     const terms = searchTerms(query.q);
+    // A row that belongs on a later page comes with that page.
+    const lastId = !offline && !terms && stored?.value?.nextCursor && stored.value.ids.at(-1);
+    const last = lastId ? this.row[subject](lastId) : undefined;
     const others = admitted([...otherIds].filter((id) => !listedIds.has(id)))
       .filter((row) => !terms || matchesSearch(terms, read.searchable(row)))
+      .filter((row) => !last || this.outbox.drawn.has(row.id) || read.compare(row, last) <= 0)
       .sort(read.compare);
     const rows = [...others, ...admitted([...listedIds])];
+    const isAsListed = others.length === 0 && (this.cache.lastHeard[subject] ?? 0) < since;
     // A search keeps the server's ranking.
-    return query.q || others.length === 0 ? rows : rows.sort(read.compare);
+    return query.q || isAsListed ? rows : rows.sort(read.compare);
   }
 
   private writesOn(id: string): readonly Write[] {

@@ -141,12 +141,14 @@ export class Workspace {
 
   private heard(changes?: Change[]): void {
     const { cache, reads } = this;
-    for (const { kind, id, gone } of changes ?? []) {
+    for (const { kind, id, gone, row } of changes ?? []) {
       const subject = SUBJECTS.find((each) => each === kind);
       if (gone && subject) cache.forget(subject, id, cache.tick());
+      if (row && subject) cache.hear(subject, row);
     }
     cache.put('value', LAST_CONTACT, timestamp(this.env.clock), cache.tick());
-    void reads.refresh(changes);
+    if (changes) reads.follow(changes);
+    else void reads.refresh();
     void reads.retryFailed();
     if (!changes || changes.some(({ id }) => id === this.user.id)) this.onAccountChanged();
   }

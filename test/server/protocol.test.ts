@@ -34,19 +34,19 @@ onBothStores('the protocol', (server) => {
   });
 
   test('a waiting poll wakes with only what the caller may read, or could', async () => {
-    const { dispatch, crew, otherCrew, assignedJob } = await newCompany(server);
+    const { dispatch, crew, otherCrew, assignedJob, addTruck } = await newCompany(server);
     const job = await assignedJob();
     const { cursor } = await crew.get('/changes');
-    const polls = [crew, otherCrew, dispatch].map((person) =>
-      person.get(`/changes?since=${cursor}`),
+    const [takenOff, bystander, office] = [crew, otherCrew, dispatch].map((person) =>
+      person.get(`/changes?since=${cursor}&rows=true`),
     );
     await dispatch.patch(`/jobs/${job.id}`, { version: job.version, crewIds: [] });
 
-    expect((await Promise.all(polls)).map((feed) => feed.changes)).toEqual([
-      [{ kind: 'job', id: job.id, gone: true }],
-      [],
-      [{ kind: 'job', id: job.id, gone: false }],
-    ]);
+    const [row] = (await dispatch.get('/jobs')).items;
+    expect((await takenOff).changes).toEqual([{ kind: 'job', id: job.id, gone: true }]);
+    expect((await office).changes).toEqual([{ kind: 'job', id: job.id, gone: false, row }]);
+    const truck = await addTruck();
+    expect((await bystander).changes).toEqual([{ kind: 'truck', id: truck.id, gone: false }]);
     const { changes } = await dispatch.get('/changes?since=0');
     expect(new Set(changes.map(({ kind }) => kind))).toEqual(new Set(['job', 'truck']));
   });

@@ -83,3 +83,23 @@ test('a job is stored for its crew unasked, and leaves when they are taken off i
     pendingUploads: 0,
   });
 });
+
+test('a long list takes changed rows in their places without being read again', async ({
+  world,
+}) => {
+  const names = Array.from({ length: 52 }, (_, index) => `Mover ${100 + index}`);
+  const [first] = await Promise.all(names.map((name) => world.addCustomer({ name })));
+  const office = await world.deviceOf(world.service);
+  const list = await office.watch(listRead(customerListing({})));
+
+  await world.addCustomer({ name: 'Aaron Able' });
+  await world.addCustomer({ name: 'Zed Zane' });
+  await world.sales.patch(`/customers/${first.id}`, { version: 1, name: 'Mover 101 Junior' });
+  await world.time.pass(1_000);
+  const firstPage = ['Aaron Able', 'Mover 101', 'Mover 101 Junior', ...names.slice(2, 50)];
+  expect(namesIn(office, list)).toEqual(firstPage);
+
+  await world.time.during(office.workspace.reads.run(list.key, 'fetchMore'));
+  expect(namesIn(office, list)).toEqual([...firstPage, ...names.slice(50), 'Zed Zane']);
+  expect(office.link.served.filter(({ url }) => url === '/customers')).toHaveLength(2);
+});

@@ -15,7 +15,8 @@ export function jobStore(tables: Tables): JobStore {
     return { ...row, customerName: name, customerPhone: phone, customerEmail: email };
   }
 
-  const matches = (row: JobRow, { status, customerId, from, to, crewId, search }: JobFilter) =>
+  const matches = (row: JobRow, { status, customerId, from, to, crewId, search, ids }: JobFilter) =>
+    (!ids || ids.includes(row.id)) &&
     is(status, row.status) &&
     is(customerId, row.customerId) &&
     hasTripBetween(crewId ? row : { ...row, deliveryDate: null }, from, to) &&

@@ -22,7 +22,7 @@ export const changeStore = (
   since: async (companyId, counter, limit) =>
     changes
       .where((row) => row.companyId === companyId && row.counter > counter)
-      .sort((a, b) => a.counter - b.counter)
+      .sort((a, b) => b.counter - a.counter)
       .slice(0, limit)
       .map((row) => ({
         ...row,

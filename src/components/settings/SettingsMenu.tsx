@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useCompany } from '../../hooks/useCompany';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { Screen } from '../primitives/Screen';
+import { SyncLinkRow } from '../sync/SyncLinkRow';
 import { GroupLabel } from '../ui/GroupLabel';
 import { ListRow } from '../ui/ListRow';
 import { RowGroup } from '../ui/RowGroup';
@@ -44,7 +45,10 @@ export function SettingsMenu({ sections, openKey }: SettingsMenuProps) {
       }
     >
       <GroupLabel title={t('settings.groups.you')} />
-      <RowGroup>{sections.filter(({ needs }) => !needs).map(rowFor)}</RowGroup>
+      <RowGroup>
+        {sections.filter(({ needs }) => !needs).map(rowFor)}
+        <SyncLinkRow />
+      </RowGroup>
       {ofCompany.length > 0 && (
         <>
           <GroupLabel title={t('settings.groups.company')} />

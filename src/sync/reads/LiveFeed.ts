@@ -4,6 +4,8 @@ import { getChanges } from '../../services/changes';
 import { backoff, type Clock } from '../environment';
 
 const LONGEST_REST_MS = 5_000;
+/** In a busy company, changes are left to gather for this long between polls. */
+const GATHER_MS = 300;
 
 interface Listener {
   /** The server answered. Without `changes`, anything may have changed. */
@@ -75,6 +77,7 @@ export class LiveFeed {
     const { cursor, changes, reset } = await getChanges(this.api, this.cursor, signal);
     this.cursor = cursor;
     this.listener.heard(reset ? undefined : changes);
+    if (changes.length > 0) await this.rest(GATHER_MS);
   }
 
   private setOnline(online: boolean): void {

@@ -37,6 +37,8 @@ export class ReadCache {
   pinned: ReadonlySet<string> = new Set();
   /** Changes whenever anything in the cache does. */
   revision = 0;
+  /** The tick at which the live feed last brought a row of each subject. */
+  readonly lastHeard: Partial<Record<Subject, number>> = {};
   private readonly slots = new Map<string, Slot<unknown>>();
   private ticks = 0;
 
@@ -92,6 +94,12 @@ export class ReadCache {
     this.putRecord('wholeJob', record, asked);
     if (this.slot('wholeJob', record.id)?.asked !== asked) return;
     this.putRecord('job', jobSummarySchema.parse(record), asked);
+  }
+
+  /** A row from the live feed. If it is already out of date, the feed brings the next one too. */
+  hear(subject: Subject, row: Rows[Subject]): void {
+    if (row.version < (this.get(subject, row.id)?.version ?? 0)) return;
+    this.put(subject, row.id, row, (this.lastHeard[subject] = this.tick()));
   }
 
   forget(subject: Subject, id: string, asked: number): void {

@@ -1,8 +1,11 @@
 import type { ChangeFeed } from '../../../domain/changes';
 import type { Api } from '../../services/api';
 import { Unreachable } from '../../services/errors';
+import type { Clock } from '../environment';
 import { failureOf, isFinal, type Failure } from '../failure';
 import type { Outbox } from '../outbox/Outbox';
+import type { Uploads } from '../outbox/Uploads';
+import { paced } from './paced';
 import type { ReadCache } from './ReadCache';
 
 export type Change = ChangeFeed['changes'][number];
@@ -10,13 +13,17 @@ export type Change = ChangeFeed['changes'][number];
 export interface Sources {
   api: Api;
   cache: ReadCache;
+  clock: Clock;
   outbox: Outbox;
+  uploads: Uploads;
 }
 
 /** A way to fill one part of the cache. */
 export interface Read {
   key: string;
   staleAfter(change: Change): boolean;
+  /** If true it follows every change. Other reads slow down while changes keep coming. */
+  isEager?(sources: Sources): boolean;
   fetch(sources: Sources): Promise<void>;
   fetchMore?(sources: Sources): Promise<void>;
 }
@@ -30,6 +37,7 @@ interface Watched {
   doing: Step | null;
   done: Promise<void>;
   failure: Failure | null;
+  runPaced(): void;
 }
 
 /** Keeps fresh whatever someone is watching. Each read has at most one request under way. */
@@ -49,6 +57,7 @@ export class Reads {
       doing: null,
       done: Promise.resolve(),
       failure: null,
+      runPaced: paced(this.sources.clock, () => void this.run(read.key)),
     };
     this.watched.set(read.key, watched);
     if (watched.watchers++ === 0 || watched.failure) void this.run(read.key);
@@ -78,6 +87,15 @@ export class Reads {
 
   async refresh(changes?: readonly Change[]): Promise<void> {
     await this.runWhere(({ read }) => !changes || changes.some(read.staleAfter));
+  }
+
+  /** Like `refresh`, for changes that others made. */
+  follow(changes: readonly Change[]): void {
+    for (const { read, runPaced } of this.watched.values()) {
+      if (!changes.some(read.staleAfter)) continue;
+      if (read.isEager?.(this.sources)) void this.run(read.key);
+      else runPaced();
+    }
   }
 
   async retryFailed(): Promise<void> {

@@ -37,13 +37,15 @@ export function listRead<S extends Subject>(listing: Listing<S>, everyPage = fal
       }
       ({ nextCursor } = page);
     } while (nextCursor && ++fetched < pages);
-    cache.put('list', key, { ids: [...ids], nextCursor }, asked);
+    // A list is as old as its first page.
+    const begun = (start && cache.slot('list', key)?.asked) ?? asked;
+    cache.put('list', key, { ids: [...ids], nextCursor }, begun);
   }
 
   return {
     ...listing,
     key,
-    staleAfter: ({ kind }) => kind === subject,
+    staleAfter: ({ kind, row }) => kind === subject && !row,
     fetch: (sources) => extend(sources, pagesShown),
     async fetchMore(sources) {
       const stored = sources.cache.get('list', key);

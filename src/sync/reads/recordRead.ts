@@ -9,7 +9,10 @@ const GET = { customer: getCustomer, estimate: getEstimate, job: getJob };
 
 export const recordRead = (subject: Subject, id: string): Read => ({
   key: `${subject}/${id}`,
-  staleAfter: (change) => change.id === id,
+  // Only a job has more to it than its row.
+  staleAfter: (change) => change.id === id && (subject === 'job' || !change.row),
+  // Each upload changes the job, and reading it after each would take the link from the rest.
+  isEager: ({ uploads }) => !uploads.all.some(({ jobId }) => jobId === id),
   async fetch({ api, cache, outbox }) {
     if (outbox.isCreating(id)) return;
     const asked = cache.tick();
