@@ -9,7 +9,7 @@ import { useWorkspace } from '../../hooks/useWorkspace';
 import { FIELD_TYPES, type FieldName, type FieldType } from '../../sync/edits/fields';
 
 const status = z.enum([...JOB_STATUSES, ...ESTIMATE_STATUSES]);
-const choice = z.enum([...MOVE_TYPES, 'true', 'false', 'accept', 'set_aside']);
+const choice = z.enum(['true', 'false', 'accept', 'set_aside']);
 const ids = z.array(z.string());
 /** An estimate's lines, or a job's items. */
 const lines = z.array(
@@ -37,6 +37,7 @@ export function useValueWords() {
     money: (value) => format.money(Number(value)),
     percent: (value) => format.percent(Number(value)),
     status: (value) => t(`common.status.${status.parse(value)}`),
+    moveType: (value) => t(`common.moveTypes.${z.enum(MOVE_TYPES).parse(value)}`),
     choice: (value) => t(`sync.choices.${choice.parse(String(value))}`),
     customer: (id) => views.record.customer(String(id))?.name ?? t('sync.fields.customerId'),
     truck: (id) => names.truck(String(id)),

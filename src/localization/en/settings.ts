@@ -166,6 +166,7 @@ export const settings = {
     deactivated: '{{who}} deactivated {{name}}',
     reactivated: '{{who}} reactivated {{name}}',
     signedOut: '{{who}} signed {{name}} out of a device',
+    sentFor: '{{who}} sent work that {{name}} had left on a device',
     ratesChanged: '{{who}} changed the rates',
     rateChange: '{{rate}}: {{from}} → {{to}}',
     crewOf: 'Crew of {{size}}',

@@ -108,9 +108,6 @@ export const sync = {
     items_other: '{{count}} items',
   },
   choices: {
-    local: 'Local',
-    intrastate: 'Intrastate',
-    interstate: 'Interstate',
     true: 'Yes',
     false: 'No',
     accept: 'Accept the work',
@@ -135,7 +132,6 @@ export const sync = {
   refusal: {
     title: 'This was not accepted',
     of: 'Not sent · {{what}}',
-    entered: 'What you entered',
     include: 'Send this change: {{field}}',
     signed: 'Signed work cannot be discarded. It stays on this device until the office has it.',
     mend: 'Mend',

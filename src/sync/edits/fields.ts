@@ -21,7 +21,7 @@ export const FIELD_TYPES = {
   destAddress: 'text',
   dest: 'text',
   destAccess: 'text',
-  moveType: 'choice',
+  moveType: 'moveType',
   truckId: 'truck',
   crewIds: 'crew',
   leadId: 'person',

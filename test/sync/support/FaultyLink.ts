@@ -1,4 +1,3 @@
-import axios from 'axios';
 import { LONG_POLL_MS } from '../../../domain/changes';
 
 const ONE_WAY_MS = 20;
@@ -66,15 +65,18 @@ export class FaultyLink {
   }
 
   async serve(config, isLongPoll) {
-    const { method, data: body, responseType } = config;
+    const { method, url, params = {}, data: body, responseType } = config;
+    const query = new URLSearchParams(
+      Object.entries(params).filter(([, value]) => value !== undefined),
+    );
     const headers = new Headers(config.headers.toJSON());
     if (body instanceof FormData) headers.delete('Content-Type');
     const init = { method: method.toUpperCase(), headers, body };
-    const response = await this.fetch(axios.getUri(config), {
+    const response = await this.fetch(query.size > 0 ? `${url}?${query}` : url, {
       ...init,
       signal: isLongPoll ? this.endOfPoll() : undefined,
     });
-    this.served.push({ ...init, url: config.url, status: response.status });
+    this.served.push({ url, status: response.status });
     return {
       status: response.status,
       headers: Object.fromEntries(response.headers),

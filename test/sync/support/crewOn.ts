@@ -45,6 +45,7 @@ export function crewOn(device, jobId, phase = 'pickup', bytesOf = pictureFor) {
     photograph: (item) =>
       withPicture({ type: 'photo', mediaId: randomUUID(), itemId: item?.id ?? null }),
     fillIn: (field, value) => record({ type: 'form_field', field, value }),
+    confirmHours: () => record({ type: 'hours_confirmed', suggested: 4, actual: 4.5 }),
     sign(signer) {
       const snapshot = JSON.stringify({ job: job().number, phase });
       const signature = { signer, name: `The ${signer}`, mediaId: randomUUID(), snapshot };

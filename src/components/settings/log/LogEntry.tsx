@@ -36,6 +36,7 @@ function sentenceFor({ userName: who, event }: AuditEntry, t: TFunction): string
     case 'deactivated':
     case 'reactivated':
     case 'signedOut':
+    case 'sentFor':
       return t(`settings.log.${event.type}`, { who, name: event.name });
     case 'ratesChanged':
     case 'exported':
