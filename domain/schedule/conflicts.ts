@@ -41,6 +41,8 @@ export const REACH_DAYS = 2;
 
 export interface Booking<Job extends Scheduled> extends Span {
   trip: Trip<Job>;
+  /** Its span on the wall clock, kept once a conflict has needed it. */
+  shown?: Pick<Conflict, 'from' | 'until'>;
 }
 
 /** When each person and truck is busy. Give it every trip within `REACH_DAYS` of those in question. */
@@ -77,8 +79,10 @@ export class Diary<Job extends Scheduled> {
           phase: trip.phase,
           jobId: other.trip.job.id,
           jobNumber: other.trip.job.number,
-          from: clockAtMinute(other.start, this.timeZone).time,
-          until: clockAtMinute(other.end, this.timeZone).time,
+          ...(other.shown ??= {
+            from: clockAtMinute(other.start, this.timeZone).time,
+            until: clockAtMinute(other.end, this.timeZone).time,
+          }),
         })),
     );
   }

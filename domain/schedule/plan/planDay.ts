@@ -13,7 +13,7 @@ export interface Plan {
   leftOut: { trip: Trip; reason: LeftOutReason }[];
 }
 
-/** How many trips may be tried in all, over as many attempts as that allows. */
+/** The most trips that are tried in all, over however many attempts. A small day needs fewer. */
 const EFFORT = 1_500;
 
 /** Proposes a truck, a crew and a window for as many of a day's unassigned trips as it can. */
@@ -70,7 +70,8 @@ function bestAttempt(day: Day, demands: readonly Demand[]): Attempt {
   // When not everything fits, the small jobs are the way to fit most.
   let order = [...demands].sort((a, b) => labour(a) - labour(b));
   let current = attempt(order, false);
-  for (let spent = 0; best.missed.size > 0 && spent < EFFORT; spent += demands.length) {
+  const effort = Math.min(EFFORT, 2 * demands.length ** 3);
+  for (let spent = 0; best.missed.size > 0 && spent < effort; spent += demands.length) {
     const tried = nudged(order, [...current.missed.keys()], random);
     const made = attempt(tried, true);
     if (made.placed.size >= current.placed.size) [order, current] = [tried, made];

@@ -6,6 +6,8 @@ import { useFormat } from '../../context/FormatProvider';
 import type { Toast } from '../../context/ToastProvider';
 import { useNames } from '../../hooks/useNames';
 
+const MOST_LINES = 3;
+
 /** How trips and their warnings read, on cards, in sheets and in toasts. */
 export function useTripWords() {
   const { t } = useTranslation();
@@ -56,6 +58,12 @@ export function useTripWords() {
     }
 
     const warningLine = (about: Warning): string => t('dispatch.warnings.line', warning(about));
+    function warningLines(warnings: readonly Warning[]): string[] {
+      const lines = warnings.slice(0, MOST_LINES).map(warningLine);
+      const count = warnings.length - MOST_LINES;
+      return count > 0 ? [...lines, t('dispatch.warnings.more', { count })] : lines;
+    }
+
     const crew = ({ crewIds }: Trip) => format.list(crewIds.map(names.person));
     const window = ({ windowStart, windowEnd }: Trip) =>
       windowStart && windowEnd
@@ -94,7 +102,7 @@ export function useTripWords() {
         names.truck(trip.truckId),
         crew(trip),
         ...progress(trip),
-        ...warnings.map(warningLine),
+        ...warningLines(warnings),
         isUnassigned(trip) && t('dispatch.card.assign'),
       ]
         .filter(Boolean)
@@ -117,7 +125,7 @@ export function useTripWords() {
     return {
       ...names,
       warning,
-      warningLine,
+      warningLines,
       crew,
       window,
       name,
