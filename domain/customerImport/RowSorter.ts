@@ -1,6 +1,6 @@
 import { customerFieldsSchema, type CustomerFields } from '../customers/customer';
 import type { Contact } from '../customers/duplicates';
-import { phoneKey } from '../customers/phone';
+import { isFullPhone, phoneKey } from '../customers/phone';
 import { LIMITS } from '../limits';
 import { problem, problemInEnglish, readProblem, type Problem } from '../problems';
 import { nameWords } from '../search';
@@ -71,7 +71,9 @@ export class RowSorter {
     const skip = (list: SkippedRow[], why: Problem, name = reading.name) =>
       void list.push(skippedRow(row, why, { name, phone: reading.phone, email: reading.email }));
 
-    if (isFurniture(cells, reading, this.columns)) {
+    // Each row of an export was a customer, whatever it looks like and however like another it is.
+    const ownId = cells[this.idAt]?.trim();
+    if (!(ownId && isFullPhone(reading.phone)) && isFurniture(cells, reading, this.columns)) {
       return skip(
         this.ignored,
         { code: 'importNotACustomer', values: {} },
@@ -83,8 +85,6 @@ export class RowSorter {
     if ('code' in customer) return skip(this.problems, customer);
 
     const identities = identitiesOf(customer);
-    // Look-alikes that an export lists under two ids were two customers, and stay so.
-    const ownId = cells[this.idAt]?.trim();
     const earlier = [...identities, ownId ?? '']
       .map((key) => this.seen.get(key))
       .find((at) => at !== undefined);

@@ -1,6 +1,5 @@
-import { findNumbers } from 'libphonenumber-js/min';
 import { withoutTextMark } from '../csvText';
-import { isFullPhone } from '../customers/phone';
+import { americanNumbersIn, isFullPhone } from '../customers/phone';
 import { digitsOf } from '../search';
 
 // The joiners U+200C and U+200D are left in, since names in some scripts need them.
@@ -46,19 +45,13 @@ const DATE = /^(?:\d{4}[-/.]\d\d?[-/.]\d\d?|\d\d?[-/.]\d\d?[-/.]\d{4})(?: \d\d?)
 const LONGEST_PHONE = 15;
 const SHORTEST_PAIR = 14;
 
-/** Numbers with only a space or a slash between them take knowledge of phone plans to part. */
+/** Parts numbers that have only a space, a dash or a slash between them. */
 function parted(run: string): string[] {
   const { length } = digitsOf(run);
   if (length < SHORTEST_PAIR) return [run];
-  for (const gap of [/ ?\/ ?| - /, / (?=\(\d{3}\))/, / /]) {
-    const parts = run.split(gap);
-    const isOne = (part: string) => isFullPhone(part) && digitsOf(part).length < SHORTEST_PAIR;
-    if (parts.every(isOne)) return parts;
-  }
-  if (length <= LONGEST_PHONE) return [run];
-  return findNumbers(run, { defaultCountry: 'US', v2: true }).map(({ startsAt, endsAt }) =>
-    run.slice(startsAt, endsAt),
-  );
+  const parts = run.split(/ ?\/ ?| - /);
+  if (parts.length > 1 && parts.every(isFullPhone)) return parts.flatMap(parted);
+  return length <= LONGEST_PHONE || /^(?:00|011)/.test(run) ? [run] : americanNumbersIn(run);
 }
 
 /** Every number in a cell, each as it was written. */

@@ -101,7 +101,9 @@ export function findLayout(rows: readonly Cells[]): Layout {
   const columns = Array.from({ length: width }, (_, at) => {
     const header = oneLine(headers[at] ?? '');
     const values = filledCells(body.map((cells) => oneLine(cells[at] ?? '')));
-    return { header, values, role: roleOfHeader(header) };
+    // Notes typed last, with commas and no quotes, spill past the header.
+    const spills = at >= headers.length && roleOfHeader(headers.at(-1) ?? '') === 'notes';
+    return { header, values, role: spills ? 'notes' : roleOfHeader(header) };
   });
   const having = (role: ColumnRole) => columns.filter((column) => column.role === role);
 

@@ -44,16 +44,21 @@ function dialectOf(text: string) {
   return { delimiter, newline };
 }
 
+/** People type a space after a comma, and Papa Parse then takes an opening quote for plain text. */
+const withoutSpaceBeforeQuotes = (text: string, delimiter: string) =>
+  text.replace(new RegExp(`(^|[${delimiter}\r\n]) *("[^"]*(?:""[^"]*)*")`, 'g'), '$1$2');
+
 /** Reads a CSV or its like a piece at a time, letting other requests through in between. */
 export async function readDelimited(
   path: string,
   encoding: ImportOptions['encoding'],
 ): Promise<Cells[]> {
   const text = (await readText(path, encoding)).trimEnd();
+  const dialect = dialectOf(text);
   const rows: Cells[] = [];
   return new Promise((resolve, reject) => {
-    Papa.parse<string[]>(text, {
-      ...dialectOf(text),
+    Papa.parse<string[]>(withoutSpaceBeforeQuotes(text, dialect.delimiter), {
+      ...dialect,
       chunkSize: CHUNK_CHARACTERS,
       chunk({ data, errors }: Papa.ParseResult<string[]>, parser: Papa.Parser) {
         parser.pause();
