@@ -28,7 +28,19 @@
       #root {
         display: flex;
       }
-      :focus-visible {
+      /* The browser's own picker button lies unseen over the field's icon. */
+      ::-webkit-calendar-picker-indicator {
+        position: absolute;
+        inset: 0 auto 0 0;
+        width: 40px;
+        height: 100%;
+        margin: 0;
+        padding: 0;
+        opacity: 0;
+        cursor: pointer;
+      }
+      /* With no specificity, so that a control which draws its own ring overrides it. */
+      :where(:focus-visible) {
         outline: 2px solid light-dark(#2563eb, #60a5fa);
         outline-offset: 2px;
       }

@@ -161,6 +161,8 @@ export interface Device extends DeviceStorage {
   language(): string;
   /** Tells screen readers and spell checkers which language the app is in. */
   applyLanguage(tag: string): void;
+  /** The browser's Back calls this in place of leaving. A phone's modals hear Back by themselves. */
+  takeOverBack(listener: () => void): () => void;
   /** Fires once a newer version is on the device. `restart` switches to it. */
   onUpdateReady(listener: (restart: () => void) => void): () => void;
 }

@@ -12,7 +12,8 @@ const BARE: CSSProperties = {
   border: 0,
   outline: 0,
   background: 'none',
-  font: '16px -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
+  fontFamily: typography.body.fontFamily,
+  fontSize: typography.body.fontSize,
 };
 
 const UNSEEN: CSSProperties = {

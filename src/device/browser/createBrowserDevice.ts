@@ -10,7 +10,7 @@ import { DocumentPreview } from './DocumentPreview';
 import { loadDecoder } from './decoder';
 import { KeyboardScanner } from './KeyboardScanner';
 import { onUpdateReady } from './offlineApp';
-import { applyTheme, keepAwake, onShortcut, onWake } from './page';
+import { applyTheme, keepAwake, onShortcut, onWake, takeOverBack } from './page';
 import { createPictures } from './pictures';
 import { createScanSignals } from './scanSignals';
 import { sharing } from './sharing';
@@ -74,6 +74,7 @@ export function createBrowserDevice({ serverAddress = location.origin } = {}): D
     timeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
     language: () => navigator.language,
     applyLanguage: (tag) => void (document.documentElement.lang = tag),
+    takeOverBack,
     onUpdateReady,
   };
 }

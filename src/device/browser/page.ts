@@ -45,3 +45,13 @@ export const onShortcut: Device['onShortcut'] = (key, listener) => {
   document.addEventListener('keydown', hear);
   return () => document.removeEventListener('keydown', hear);
 };
+
+export const takeOverBack: Device['takeOverBack'] = (listener) => {
+  function hear(event: NavigateEvent) {
+    if (event.navigationType !== 'traverse' || !event.userInitiated || !event.cancelable) return;
+    event.preventDefault();
+    listener();
+  }
+  window.navigation?.addEventListener('navigate', hear);
+  return () => window.navigation?.removeEventListener('navigate', hear);
+};

@@ -114,6 +114,7 @@ export function createNativeDevice(): Device {
     language: () => Intl.DateTimeFormat().resolvedOptions().locale,
     // A phone's screen reader keeps to the system's language.
     applyLanguage: () => undefined,
+    takeOverBack: neverFires,
     onUpdateReady: neverFires,
   };
 }

@@ -4,15 +4,16 @@ import { tripsOf } from '../../../../domain/schedule/trips';
 import { useJob } from '../../../hooks/useJobs';
 import { useLayout } from '../../../hooks/useLayout';
 import { useUser } from '../../../hooks/useSession';
-import { StartFieldWorkButton } from '../../pickup/StartFieldWorkButton';
 import { DocumentsCard } from '../../evidence/onFile/DocumentsCard';
 import { PhotosCard } from '../../evidence/onFile/PhotosCard';
 import { SignaturesCard } from '../../evidence/onFile/SignaturesCard';
+import { StartFieldWorkButton } from '../../pickup/StartFieldWorkButton';
 import { Columns } from '../../primitives/Columns';
 import { Column } from '../../primitives/Flex';
 import { Screen } from '../../primitives/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { RecordView } from '../../ui/states/RecordView';
+import { StatusPill } from '../../ui/StatusPill';
 import { InventoryCard } from '../inventory/InventoryCard';
 import { TimelineCard } from '../timeline/TimelineCard';
 import { CrewCard } from './CrewCard';
@@ -38,7 +39,11 @@ export function JobDetail({ jobId, offersFieldWork = true, onBack }: JobDetailPr
   const title = record.data
     ? t('jobs.detail.title', { number: record.data.number })
     : t('jobs.detail.untitled');
-  const header = !isWide && <ScreenHeader title={title} onBack={onBack} />;
+  const header = !isWide && (
+    <ScreenHeader title={title} onBack={onBack}>
+      {record.data && <StatusPill status={record.data.status} />}
+    </ScreenHeader>
+  );
 
   return (
     <RecordView record={record} waitingHeader={header}>

@@ -4,6 +4,7 @@ import type { Job } from '../../../../domain/jobs/job';
 import { statusLooks } from '../../../constants/statusLooks';
 import { space } from '../../../constants/tokens';
 import { useFormat } from '../../../context/FormatProvider';
+import { useLayout } from '../../../hooks/useLayout';
 import { Column, Row } from '../../primitives/Flex';
 import { Caption, Text } from '../../primitives/Text';
 import { PendingUploadsLink } from '../../sync/PendingUploadsLink';
@@ -15,6 +16,7 @@ import { StatusPill } from '../../ui/StatusPill';
 export function JobHeaderCard({ job }: { job: Job }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const { isWide } = useLayout();
   const { windowStart, windowEnd, quote } = job;
   return (
     <Card
@@ -29,8 +31,9 @@ export function JobHeaderCard({ job }: { job: Job }) {
             <Text variant="title" heading={2} selectable>
               {job.customerName}
             </Text>
-            <NumberTag value={job.number} />
-            <StatusPill status={job.status} />
+            {/* A pane of its own has these in its header. */}
+            {isWide && <NumberTag value={job.number} />}
+            {isWide && <StatusPill status={job.status} />}
           </Row>
           <PendingUploadsLink job={job} />
         </Row>
@@ -42,7 +45,7 @@ export function JobHeaderCard({ job }: { job: Job }) {
         facts={[
           { label: t('jobs.fields.date'), value: format.date(job.date) },
           {
-            label: t('jobs.detail.window'),
+            label: t('jobs.fields.window'),
             value:
               windowStart && windowEnd
                 ? format.window(windowStart, windowEnd)

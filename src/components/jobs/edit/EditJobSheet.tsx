@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { MOVE_TYPES } from '../../../../domain/estimates/estimate';
 import { isEditable, withFields } from '../../../../domain/jobs/edit';
 import {
@@ -9,13 +10,18 @@ import {
   type DetailsForm,
 } from '../../../../domain/jobs/forms';
 import { dateSchema } from '../../../../domain/values';
+import { space } from '../../../constants/tokens';
 import { useServerForm } from '../../../hooks/useServerForm';
 import { jobEdits } from '../../../sync/edits/jobEdits';
 import { Columns } from '../../primitives/Columns';
-import { Column, Row } from '../../primitives/Flex';
+import { Column } from '../../primitives/Flex';
 import { Button } from '../../ui/Button';
-import { FormDateField, FormTextField, FormTimeField } from '../../ui/fields/FormFields';
-import { FilterPills } from '../../ui/FilterPills';
+import {
+  FormDateField,
+  FormSelect,
+  FormTextField,
+  FormTimeField,
+} from '../../ui/fields/FormFields';
 import { FormSheet } from '../../ui/overlays/FormSheet';
 import { StopMarker } from '../../ui/RouteStops';
 import { ClashPreview } from './ClashPreview';
@@ -33,9 +39,9 @@ export function EditJobSheet({ job, onClose }: JobSheetProps) {
     save(jobEdits.edit, fields, t('jobs.edit.saved', { number })),
   );
   const { control, setValue } = details.form;
-  const [date, windowStart, windowEnd, moveType] = useWatch({
+  const [date, windowStart, windowEnd] = useWatch({
     control,
-    name: ['date', 'windowStart', 'windowEnd', 'moveType'],
+    name: ['date', 'windowStart', 'windowEnd'],
   });
 
   const field = (name: keyof DetailsForm) => ({
@@ -63,12 +69,26 @@ export function EditJobSheet({ job, onClose }: JobSheetProps) {
     >
       <LockNotice status={status} />
       <Columns>
-        <FormDateField {...field('date')} />
+        <Columns stacked={false}>
+          <FormDateField {...field('date')} />
+          <FormSelect
+            {...field('moveType')}
+            options={MOVE_TYPES.map((value) => ({ value, label: t(`common.moveTypes.${value}`) }))}
+          />
+        </Columns>
         <Columns stacked={false}>
           <FormTimeField {...field('windowStart')} />
           <FormTimeField {...field('windowEnd')} />
         </Columns>
       </Columns>
+      {isEditable(status, 'windowStart') && windowStart + windowEnd !== '' && (
+        <Button
+          variant="link"
+          label={t('jobs.edit.clearWindow')}
+          onPress={clearWindow}
+          style={styles.clear}
+        />
+      )}
       {isEditable(status, 'windowStart') && (
         <ClashPreview
           job={withFields(opened, {
@@ -78,21 +98,6 @@ export function EditJobSheet({ job, onClose }: JobSheetProps) {
           })}
         />
       )}
-      <Row wrap gap="sm" justify="between">
-        <FilterPills
-          label={t('jobs.fields.moveType')}
-          options={MOVE_TYPES.map((value) => ({
-            value,
-            label: t(`common.moveTypes.${value}`),
-            disabled: !isEditable(status, 'moveType'),
-          }))}
-          value={moveType}
-          onChange={(value) => setValue('moveType', value, { shouldDirty: true })}
-        />
-        {isEditable(status, 'windowStart') && windowStart + windowEnd !== '' && (
-          <Button variant="link" label={t('jobs.edit.clearWindow')} onPress={clearWindow} />
-        )}
-      </Row>
       <Columns>
         <Column gap="md">
           <FormTextField {...field('origin')} {...line} leading={<StopMarker stop="origin" />} />
@@ -107,3 +112,5 @@ export function EditJobSheet({ job, onClose }: JobSheetProps) {
     </FormSheet>
   );
 }
+
+const styles = StyleSheet.create({ clear: { alignSelf: 'flex-end', marginVertical: -space.md } });

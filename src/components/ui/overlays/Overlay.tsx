@@ -1,6 +1,7 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { Keyboard, KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useDevice } from '../../../context/DeviceProvider';
 import { useOverlayLayer } from '../../../context/OverlayProvider';
 import { Feedback } from './Feedback';
 import { ModalWindow, type ModalWindowProps } from './ModalWindow';
@@ -13,6 +14,10 @@ export function Overlay({ children, ...window }: ModalWindowProps) {
   const { isOnTop } = useOverlayLayer();
   // A keyboard left open by the screen underneath would cover this one.
   useEffect(() => Keyboard.dismiss(), []);
+
+  const { takeOverBack } = useDevice();
+  const dismiss = useEffectEvent(window.onDismiss);
+  useEffect(() => (isOnTop ? takeOverBack(() => dismiss()) : undefined), [isOnTop, takeOverBack]);
 
   return (
     <ModalWindow {...window}>
