@@ -71,7 +71,7 @@ export async function createServer(parts: Parts): Promise<Server> {
     documentRoutes,
     entryRoutes,
     estimateRoutes,
-    healthRoutes,
+    healthRoutes(),
     helperRoutes,
     invitationRoutes,
     jobRoutes,

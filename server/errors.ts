@@ -54,3 +54,10 @@ export function assertVersion(current: { version: number }, version: number): vo
 /** For an id that a client chose and that is in use. Another company's record stays unseen. */
 export const idTaken = (ownRecord: object | undefined, what: string) =>
   ownRecord ? invalidState(`This ${what} exists already.`) : notFound(what);
+
+const POSTGRES_DISK_FULL = '53100';
+
+export const isOutOfRoom = (error: unknown): boolean =>
+  error instanceof Error &&
+  'code' in error &&
+  (error.code === 'ENOSPC' || error.code === 'EDQUOT' || error.code === POSTGRES_DISK_FULL);

@@ -1,6 +1,6 @@
 import { createServer } from './createServer';
 import { openPostgres } from './db/postgres';
-import { diskFiles } from './files/diskFiles';
+import { openFileStore } from './files/openFileStore';
 import { listen } from './http/listen';
 import { webApp } from './http/webApp';
 import { createLog } from './log';
@@ -14,8 +14,8 @@ runUntilStopped(async () => {
   const publicUrl = new URL(settings.PUBLIC_URL ?? `http://localhost:${settings.PORT}`).origin;
   const log = createLog();
   const server = await createServer({
+    files: await openFileStore(settings),
     ...(await openPostgres(settings.DATABASE_URL, log)),
-    files: await diskFiles(settings.MEDIA_DIR),
     mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     printer: chromiumPrinter(settings.CHROMIUM_PATH),
     clock: () => new Date(),

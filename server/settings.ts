@@ -25,6 +25,11 @@ export const settingsSchema = z.object({
     .string('must be an e-mail address such as moves@example.com')
     .includes('@', 'must be an e-mail address such as moves@example.com'),
   MEDIA_DIR: z.string().default('.data/media'),
+  S3_ENDPOINT: url(/^https?$/, 'https://s3.example.com').optional(),
+  S3_BUCKET: z.string().optional(),
+  S3_REGION: z.string().default('us-east-1'),
+  S3_ACCESS_KEY_ID: z.string().optional(),
+  S3_SECRET_ACCESS_KEY: z.string().optional(),
   CHROMIUM_PATH: z.string().optional(),
   OPEN_SIGNUP: z.stringbool('must be true or false').default(false),
   TRUSTED_PROXIES: z
@@ -37,6 +42,8 @@ export const settingsSchema = z.object({
     .transform(subnetList)
     .optional(),
 });
+
+export type Settings = z.infer<typeof settingsSchema>;
 
 /** The environment wins over `.env`. An empty value counts as not given. */
 export function readSettings<Settings>(schema: z.ZodType<Settings>): Settings {

@@ -21,10 +21,13 @@ export async function openPostgres(
   url: string,
   log: Logger,
 ): Promise<Pick<Parts, 'database' | 'tasks'>> {
-  const pool = new Pool(connectionTo(url));
   // The pool replaces a broken connection by itself; unheard, the error would end the process.
   const lost = (err: Error) => log.warn({ err }, 'A database connection was lost');
-  pool.on('error', lost).on('connect', (client) => client.on('error', lost));
+  const openPool = () =>
+    new Pool(connectionTo(url))
+      .on('error', lost)
+      .on('connect', (client) => client.on('error', lost));
+  const pool = openPool();
 
   await pool.query('select 1').catch((error: unknown) => {
     throw unreachable(url, error);
@@ -54,7 +57,7 @@ export async function openPostgres(
       await Promise.all([notices.close(), pool.end()]);
     },
   };
-  return { database: rememberSessions(database), tasks: graphileRunner(pool, log) };
+  return { database: rememberSessions(database), tasks: graphileRunner(openPool, log) };
 }
 
 const orm = (client: Pool | PoolClient): Db => drizzle({ client, casing: 'snake_case' });

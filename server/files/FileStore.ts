@@ -16,4 +16,6 @@ export interface FileStore {
   open(key: string): Promise<FileBody | undefined>;
   /** Does nothing if the file is gone. */
   remove(key: string): Promise<void>;
+  /** For a store in which a put that was cut off leaves something behind. */
+  tidy?(): Promise<void>;
 }

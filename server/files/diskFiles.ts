@@ -5,12 +5,14 @@ import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { reasonOf, StartupError } from '../startup';
 import type { FileStore } from './FileStore';
+import { removeLeftovers } from './leftovers';
 
 const PRIVATE_FOLDER = { recursive: true, mode: 0o700 };
 
 export async function diskFiles(root: string): Promise<FileStore> {
+  const unfinished = join(root, '.unfinished');
   try {
-    await mkdir(root, PRIVATE_FOLDER);
+    await mkdir(unfinished, PRIVATE_FOLDER);
     await access(root, constants.W_OK);
   } catch (error) {
     throw new StartupError(`MEDIA_DIR must be a folder that can be written (${reasonOf(error)})`);
@@ -19,7 +21,7 @@ export async function diskFiles(root: string): Promise<FileStore> {
   return {
     async put(key, { stream }) {
       const path = join(root, key);
-      const partial = `${path}.${randomUUID()}.partial`;
+      const partial = join(unfinished, randomUUID());
       await mkdir(dirname(path), PRIVATE_FOLDER);
       try {
         // Flushed, because the device deletes its own copy on our word.
@@ -40,5 +42,7 @@ export async function diskFiles(root: string): Promise<FileStore> {
     },
 
     remove: (key) => rm(join(root, key), { force: true }),
+
+    tidy: () => removeLeftovers(unfinished),
   };
 }

@@ -1,33 +1,25 @@
-import { z } from 'zod';
 import { answers, router } from '../http/router';
+import { checkHealth, healthSchema, type Health } from './checkHealth';
 
-const healthSchema = z.object({
-  status: z.enum(['ok', 'degraded', 'down']),
-  /** Each is "ok" or says what is wrong. */
-  database: z.string(),
-  printer: z.string(),
-});
+const { 200: answer } = answers(healthSchema);
 
-const responses = answers(healthSchema);
+export function healthRoutes() {
+  const routes = router();
+  // Anyone may ask, and a check writes a file, so those who ask together share one.
+  let check: Promise<Health> | undefined;
 
-export const healthRoutes = router();
-
-healthRoutes.openapi(
-  {
-    method: 'get',
-    path: '/health',
-    summary: 'Say whether the server can do its work',
-    responses: { 200: responses[200], 503: { ...responses[200], description: 'Down' } },
-  },
-  async (c) => {
-    const parts = c.get('parts');
-    const printer = parts.printer.trouble() ?? 'ok';
-    const database = await parts.database.ping().then(
-      () => 'ok',
-      () => 'PostgreSQL does not answer.',
-    );
-    if (database !== 'ok') return c.json({ status: 'down' as const, database, printer }, 503);
-    const status = printer === 'ok' ? ('ok' as const) : ('degraded' as const);
-    return c.json({ status, database, printer }, 200);
-  },
-);
+  routes.openapi(
+    {
+      method: 'get',
+      path: '/health',
+      summary: 'Say whether the server can do its work',
+      responses: { 200: answer, 503: { ...answer, description: 'Down' } },
+    },
+    async (c) => {
+      check ??= checkHealth(c.get('parts')).finally(() => (check = undefined));
+      const health = await check;
+      return health.status === 'down' ? c.json(health, 503) : c.json(health, 200);
+    },
+  );
+  return routes;
+}

@@ -1,7 +1,7 @@
 import type { Context } from 'hono';
 import { HTTPException } from 'hono/http-exception';
 import { ERROR_STATUS } from '../../domain/apiError';
-import { invalidInput, Refusal, TooManyTries } from '../errors';
+import { invalidInput, isOutOfRoom, Refusal, TooManyTries } from '../errors';
 import type { Env } from './router';
 
 export function answerError(error: Error, c: Context<Env>): Response {
@@ -23,7 +23,7 @@ function asRefusal(error: Error): Refusal {
   if (error instanceof HTTPException && error.status < 500) {
     return invalidInput({ body: 'Send valid JSON, as application/json.' });
   }
-  if ('code' in error && (error.code === 'ENOSPC' || error.code === 'EDQUOT')) {
+  if (isOutOfRoom(error) || isOutOfRoom(error.cause)) {
     return new Refusal('storage_full', 'The server has no room left. Try again later.');
   }
   return new Refusal('internal', 'Something went wrong on the server. Try again.');

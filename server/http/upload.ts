@@ -9,6 +9,7 @@ import type { ReadableStream } from 'node:stream/web';
 import busboy from 'busboy';
 import type { z } from 'zod';
 import { invalidInput, Refusal, tooLarge } from '../errors';
+import { removeLeftovers } from '../files/leftovers';
 
 /** A multipart body whose file waits in a scratch folder. */
 export interface Upload {
@@ -19,6 +20,9 @@ export interface Upload {
 }
 
 const ROOM_FOR_FIELDS = 64 * 1024;
+const SCRATCH_PREFIX = 'ladewell-upload-';
+
+export const removeAbandonedUploads = () => removeLeftovers(tmpdir(), SCRATCH_PREFIX);
 
 /** Describes the body without a zod schema, since validating one would buffer the whole file. */
 export function uploadBody(fields: z.ZodObject) {
@@ -41,7 +45,7 @@ export async function withUpload<Result>(
   if (Number(request.headers.get('Content-Length')) > maxBytes + ROOM_FOR_FIELDS) {
     throw tooLarge('A file', maxBytes);
   }
-  const folder = await mkdtemp(join(tmpdir(), 'ladewell-upload-'));
+  const folder = await mkdtemp(join(tmpdir(), SCRATCH_PREFIX));
   try {
     const upload = await receive(request, maxBytes, join(folder, 'file')).catch((error: Error) => {
       // Only the system's own errors, such as a full disk, name a call.

@@ -13,4 +13,6 @@ export class AddressRefused extends Error {}
 export interface Mailer {
   /** Every try with the same `id` carries the same Message-ID. */
   send(mail: Letter & { id: string; to: string }): Promise<void>;
+  /** Why the last mail did not go, or null. */
+  trouble(): string | null;
 }

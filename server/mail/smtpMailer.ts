@@ -9,15 +9,19 @@ const noSuchMailbox = z.object({
   response: z.string().regex(/^55[013](?!.*(5\.7\.|relay|auth))/is),
 });
 
-function explain(error: unknown): never {
-  throw noSuchMailbox.safeParse(error).success ? new AddressRefused() : error;
-}
-
 export function smtpMailer(url: string, from: string): Mailer {
   const transport = createTransport(url);
   const address = addressparser(from, { flatten: true })[0]?.address ?? from;
   const domain = address.slice(address.lastIndexOf('@'));
+  let failing = false;
+
+  function explain(error: unknown): never {
+    failing = !noSuchMailbox.safeParse(error).success;
+    throw failing ? error : new AddressRefused();
+  }
+
   return {
+    trouble: () => (failing ? 'The mail server did not take the last mail.' : null),
     async send({ id, to, fromName, ...letter }) {
       await transport
         .sendMail({
@@ -27,6 +31,7 @@ export function smtpMailer(url: string, from: string): Mailer {
           messageId: `<${id}${domain}>`,
         })
         .catch(explain);
+      failing = false;
     },
   };
 }

@@ -1,17 +1,21 @@
+import { EventEmitter } from 'node:events';
+import { setTimeout as pause } from 'node:timers/promises';
 import {
   Logger as WorkerLogger,
   parseCronItems,
   run,
   runMigrations,
-  type Runner,
   type Task,
+  type WorkerEvents,
 } from 'graphile-worker';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import { z } from 'zod';
-import type { TaskRunner } from './TaskRunner';
+import { freeOrphans, signIn } from './orphans';
+import type { TaskHandlers, TaskRunner } from './TaskRunner';
 
 const LONGEST_WAIT_S = 5 * 60;
+const ROUND_MS = 3_000;
 
 const payloadSchema = z.object({ recordId: z.string(), failures: z.number() });
 
@@ -41,30 +45,62 @@ const untilDone =
     }
   };
 
-export function graphileRunner(pgPool: Pool, log: Logger): TaskRunner {
-  let runner: Runner | undefined;
+function startWorkers(pgPool: Pool, { queued, hourly }: TaskHandlers, log: Logger) {
+  const retried = Object.entries(queued).map(
+    ([name, handle]) => [name, untilDone(name, handle, log)] as const,
+  );
+  const events: WorkerEvents = new EventEmitter();
+  // A failure here is a broken connection, and the queue then listens anew.
+  events.on(
+    'pool:listen:success',
+    ({ client, workerPool }) => void Promise.allSettled([signIn(client, workerPool.id)]),
+  );
+  return run({
+    pgPool,
+    events,
+    logger: troubleOnly(log),
+    concurrency: 3,
+    noHandleSignals: true,
+    taskList: { ...Object.fromEntries(retried), ...hourly },
+    parsedCronItems: parseCronItems(
+      Object.keys(hourly).map((task) => ({
+        task,
+        match: '17 * * * *',
+        options: { maxAttempts: 3, backfillPeriod: 0 },
+      })),
+    ),
+  });
+}
+
+/** The queue's workers give up when they lose the database, so they are started again until stopped. */
+export function graphileRunner(openPool: () => Pool, log: Logger): TaskRunner {
+  const stopping = new AbortController();
+  const { signal } = stopping;
+  const nextRound = () => pause(ROUND_MS, true, { signal }).catch(() => false);
+  const warn = (err: unknown) => log.warn({ err }, 'The task queue lost the database');
+  let running: Promise<void> | undefined;
+
+  async function work(pool: Pool, handlers: TaskHandlers): Promise<void> {
+    const workers = await startWorkers(pool, handlers, log);
+    while (await Promise.race([workers.promise, nextRound()])) await freeOrphans(pool).catch(warn);
+    if (signal.aborted) await workers.stop();
+  }
+
+  async function keepWorking(handlers: TaskHandlers): Promise<void> {
+    do {
+      const pool = openPool();
+      await work(pool, handlers).catch(warn);
+      await pool.end();
+    } while (await nextRound());
+  }
+
   return {
-    async start({ queued, hourly }) {
-      const retried = Object.entries(queued).map(
-        ([name, handle]) => [name, untilDone(name, handle, log)] as const,
-      );
-      runner = await run({
-        pgPool,
-        logger: troubleOnly(log),
-        concurrency: 3,
-        noHandleSignals: true,
-        taskList: { ...Object.fromEntries(retried), ...hourly },
-        parsedCronItems: parseCronItems(
-          Object.keys(hourly).map((task) => ({
-            task,
-            match: '17 * * * *',
-            options: { maxAttempts: 3, backfillPeriod: 0 },
-          })),
-        ),
-      });
+    async start(handlers) {
+      running = keepWorking(handlers);
     },
     async stop() {
-      await runner?.stop();
+      stopping.abort();
+      await running;
     },
   };
 }

@@ -1,5 +1,6 @@
 import { forgetExpired } from '../auth/forgetExpired';
 import { printDocuments } from '../documents/printDocuments';
+import { removeAbandonedUploads } from '../http/upload';
 import { sendMail } from '../mail/sendMail';
 import { deleteOldIds } from '../media/deleteOldIds';
 import type { Parts } from '../parts';
@@ -13,5 +14,7 @@ export const taskHandlers = (parts: Parts): TaskHandlers => ({
   hourly: {
     deleteOldIds: () => deleteOldIds(parts),
     forgetExpired: () => forgetExpired(parts),
+    tidyFiles: async () =>
+      void (await Promise.all([removeAbandonedUploads(), parts.files.tidy?.()])),
   },
 });
