@@ -1,6 +1,6 @@
 import type { Company } from '../domain/accounts/company';
 import type { Customer } from '../domain/customers/customer';
-import type { EstimateFields, MoveType } from '../domain/estimates/estimate';
+import type { EstimateFields } from '../domain/estimates/estimate';
 import { linesByRoom } from '../domain/estimates/inventory';
 import { countItems, priceOf, totalsOf, volumeOf } from '../domain/estimates/price';
 import { printed } from '../domain/paperwork/printed';
@@ -15,13 +15,11 @@ interface EstimateSources {
   date: string;
 }
 
-const MOVE_TYPES: Record<MoveType, string> = {
-  local: 'Local',
-  intrastate: 'Intrastate',
-  interstate: 'Interstate',
-};
-
 const STYLE = html`<style>
+  .facts em {
+    color: inherit;
+    font-style: normal;
+  }
   .total td {
     padding-block: 6pt;
     border: 0;
@@ -100,7 +98,10 @@ const section = (title: string, text: string) =>
     <p>${typed(text)}</p>`;
 
 export const estimateFileName = ({ customer, date }: EstimateSources): string =>
-  `Estimate ${date} ${customer.name.replace(/[\s\\/:*?"<>|]+/g, ' ').slice(0, 60)}`.trim();
+  `Estimate ${date} ${customer.name}`
+    .replace(/[\s\\/:*?"<>|]+/g, ' ')
+    .slice(0, 80)
+    .trim();
 
 export function estimateDocument({ estimate, customer, company, date }: EstimateSources): string {
   const { lines } = estimate;
@@ -121,7 +122,7 @@ export function estimateDocument({ estimate, customer, company, date }: Estimate
         {
           label: 'Move date',
           value: printed.fullDate(estimate.moveDate),
-          note: `${MOVE_TYPES[estimate.moveType]} move`,
+          note: `${printed.moveType(estimate.moveType)} move`,
         },
         {
           label: 'Volume',

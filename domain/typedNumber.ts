@@ -12,7 +12,7 @@ export const typedNumber = (rule: z.ZodType<number, number>, whenBlank?: number)
     .transform((typed, context) => {
       const digits = typed
         .replace(/\s+/g, ' ')
-        .replace(/^ ?\$|% ?$/g, '')
+        .replace(/^ ?\$|[$%] ?$/g, '')
         .replace(/ ?([.,]) ?/g, '$1')
         .trim();
       if (PLAIN.test(digits) || GROUPED.test(digits)) return Number(digits.replace(/[,\s]/g, ''));

@@ -8,7 +8,7 @@ function withoutRepeats(items: readonly CubeItem[]): CubeItem[] {
   return [...new Map(items.map((item) => [`${item.cuFt} ${item.name}`, item])).values()];
 }
 
-/** Items from any room that hold every typed word, with those that start that way first. */
+/** Items from any room that hold every typed word, the closest first: for "box", a box before a box spring. */
 export function searchCubeSheet(rooms: readonly CubeRoom[], typed: string): CubeItem[] {
   const words = foldText(typed)
     .split(/[\s,]+/)
@@ -16,12 +16,12 @@ export function searchCubeSheet(rooms: readonly CubeRoom[], typed: string): Cube
   const [first] = words;
   if (!first) return [];
   const rankOf = ({ name }: CubeItem) => {
-    const parts = foldText(name).split(/[\s,]+/);
-    if (parts[0] === first) return 0;
-    if (parts.includes(first)) return 1;
-    return parts.some((part) => part.startsWith(first)) ? 2 : 3;
+    const [kind = ''] = foldText(name).split(',');
+    if (kind === first) return 0;
+    if (kind.endsWith(` ${first}`)) return 1;
+    return ` ${kind}`.includes(` ${first}`) ? 2 : 3;
   };
-  return withoutRepeats(rooms.flatMap((room) => room.items))
+  return withoutRepeats([...itemsForEveryRoom(rooms), ...rooms.flatMap((room) => room.items)])
     .filter(({ name }) => words.every((word) => foldText(name).includes(word)))
     .sort((a, b) => rankOf(a) - rankOf(b));
 }

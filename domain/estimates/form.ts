@@ -35,7 +35,9 @@ export const typedFeesSchema = z.object({
 
 const typedEstimateSchema = estimateFieldsSchema.extend({
   ...typedTermsSchema.shape,
+  // Left empty, these are missing rather than malformed.
   customerId: nameSchema.pipe(idSchema),
+  moveDate: nameSchema.pipe(shape.moveDate),
 });
 
 /** An estimate as it is being typed. A term that is left blank follows its suggestion. */

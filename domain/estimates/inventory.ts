@@ -1,18 +1,9 @@
+import { groupBy } from '../groupBy';
 import { foldText } from '../search';
 import type { EstimateLine } from './estimate';
 
-type Placed = Pick<EstimateLine, 'room'>;
-
-/** Rooms in the order in which each first appears. */
-export function linesByRoom<Line extends Placed>(lines: readonly Line[]): Map<string, Line[]> {
-  const rooms = new Map<string, Line[]>();
-  for (const line of lines) {
-    const others = rooms.get(line.room);
-    if (others) others.push(line);
-    else rooms.set(line.room, [line]);
-  }
-  return rooms;
-}
+export const linesByRoom = <Line extends { room: string }>(lines: readonly Line[]) =>
+  groupBy(lines, (line) => line.room);
 
 /** More of what a room already holds raises that line's quantity. */
 export function addLine(lines: readonly EstimateLine[], added: EstimateLine): EstimateLine[] {

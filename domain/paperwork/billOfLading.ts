@@ -14,8 +14,6 @@ import {
 import type { Sources } from './sources';
 import { valuationInWords, valuationOf } from './valuation';
 
-const MOVE_TYPE = { local: 'Local', intrastate: 'Intrastate', interstate: 'Interstate' };
-
 const STATEMENT =
   'By signing, the customer and the carrier agree to this bill of lading and confirm that the ' +
   'inventory lists the goods loaded and their condition, except as the customer has noted.';
@@ -48,7 +46,7 @@ function formParts(sources: Sources): Part[] {
     section(
       'Shipment',
       { label: 'Shipment number', value: String(job.number) }, // 16
-      { label: 'Type of move', value: MOVE_TYPE[job.moveType] },
+      { label: 'Type of move', value: printed.moveType(job.moveType) },
       field('specialServices', 'Special services'), // 14
       field('agreedPickup', 'Agreed pickup'), // 6
       field('agreedDelivery', 'Agreed delivery'),

@@ -1,4 +1,5 @@
 import { toLocalNoon } from '../calendar';
+import type { MoveType } from '../estimates/estimate';
 import { wallClock } from '../zones';
 
 const plain = new Intl.NumberFormat('en-US', { maximumFractionDigits: 2 });
@@ -6,6 +7,8 @@ const dollars = new Intl.NumberFormat('en-US', { style: 'currency', currency: 'U
 const DAY = { month: 'short', day: 'numeric', year: 'numeric' } as const;
 const days = new Intl.DateTimeFormat('en-US', DAY);
 const weekdays = new Intl.DateTimeFormat('en-US', { weekday: 'short', ...DAY });
+
+const MOVE_TYPES = { local: 'Local', intrastate: 'Intrastate', interstate: 'Interstate' };
 
 const date = (day: string) => days.format(toLocalNoon(day));
 
@@ -21,6 +24,7 @@ export const printed = {
   cuFt: (value: number) => `${plain.format(value)} cu ft`,
   lbs: (value: number) => `${plain.format(value)} lbs`,
   hours: (value: number) => `${plain.format(value)} ${value === 1 ? 'hour' : 'hours'}`,
+  moveType: (type: MoveType) => MOVE_TYPES[type],
   /** May 13, 2027 */
   date,
   /** Thu, May 13, 2027 */

@@ -10,10 +10,12 @@ import {
   type EstimateForm,
   type PriceForm,
 } from '../../domain/estimates/form';
+import { NEW_ESTIMATE } from '../navigation/routes';
 import { estimateEdits } from '../sync/edits/estimateEdits';
 import { sameJson } from '../sync/memo';
 import { useEditor } from './useEditor';
 import { useEstimateDraft } from './useEstimateDrafts';
+import { useReopenAfterKill } from './useReopenAfterKill';
 
 export type EstimateFormHandle = UseFormReturn<EstimateForm, unknown, EstimateFields>;
 export type EstimateControl = Control<EstimateForm, unknown, EstimateFields>;
@@ -46,6 +48,8 @@ export function useEstimateForm({ draftId, estimate, customerId = '', rates }: E
     defaultValues: resumed?.values ?? untouched,
   });
   const { subscribe, reset } = form;
+  const path = `/app/estimates/${estimate?.id ?? `${NEW_ESTIMATE}?draft=${draftId}`}`;
+  useReopenAfterKill(unsaved === 'none' ? null : path);
 
   const keep = useEffectEvent(async (values: EstimateForm) => {
     const before = draft.read();

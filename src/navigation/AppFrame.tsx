@@ -15,6 +15,7 @@ import { useSession } from '../hooks/useSession';
 import { OfflineBar } from './bars/OfflineBar';
 import { UpdateBar } from './bars/UpdateBar';
 import { linking } from './linking';
+import { ReopenInterrupted } from './ReopenInterrupted';
 import { RootStack } from './RootStack';
 
 /** Keeps every screen clear of the system bars and the keyboard. */
@@ -45,6 +46,7 @@ export function AppFrame() {
         </SafeAreaView>
       </KeyboardAvoidingView>
       {status === 'signedIn' && <RefusalPrompt />}
+      {status === 'signedIn' && <ReopenInterrupted />}
       <PageFeedback />
     </NavigationContainer>
   );

@@ -1,6 +1,6 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { useRef, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, type ScrollView } from 'react-native';
 import { breakpoints, space, widths } from '../../constants/tokens';
 import { themedStyles } from '../../hooks/themedStyles';
 import { useLayout } from '../../hooks/useLayout';
@@ -41,6 +41,7 @@ export function EstimateFrame({
   const { t } = useTranslation();
   const styles = useStyles();
   const { isWide } = useLayout();
+  const body = useRef<ScrollView>(null);
   const heading = {
     icon: 'pricetag-outline',
     title: t('estimates.price.title'),
@@ -58,21 +59,35 @@ export function EstimateFrame({
     <Row fill align="stretch">
       <Screen
         header={header}
+        scroll={false}
         footer={
           !isWide && (
             <Row wrap style={styles.bar}>
-              <Column style={styles.barTotal}>{total}</Column>
+              <Row gap="md" style={styles.barTotal}>
+                <Button
+                  variant="quiet"
+                  size="touch"
+                  iconOnly
+                  icon={heading.icon}
+                  color="accent"
+                  label={t('estimates.price.show')}
+                  onPress={() => body.current?.scrollToEnd()}
+                />
+                <Column fill>{total}</Column>
+              </Row>
               {buttons}
             </Row>
           )
         }
       >
-        {children}
-        {!isWide && <SectionCard {...heading}>{price}</SectionCard>}
+        <ScrollArea ref={body} contentContainerStyle={styles.body}>
+          {children}
+          {!isWide && <SectionCard {...heading}>{price}</SectionCard>}
+        </ScrollArea>
       </Screen>
       {isWide && (
         <Column role="region" aria-label={heading.title} style={styles.panel}>
-          <ScrollArea gap="sm" contentContainerStyle={styles.terms}>
+          <ScrollArea contentContainerStyle={styles.terms}>
             <SectionHeading {...heading} />
             {price}
           </ScrollArea>
@@ -93,6 +108,7 @@ const useStyles = themedStyles(({ colors }) => ({
     borderColor: colors.hairline,
     backgroundColor: colors.card,
   },
+  body: { paddingTop: space.xs },
   terms: { paddingTop: space.xl, paddingBottom: space.md },
   pinned: {
     padding: space.lg,
@@ -102,6 +118,6 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.inset,
   },
   bar: { rowGap: space.sm, columnGap: space.xl },
-  barTotal: { flexGrow: 1, flexBasis: 240 },
+  barTotal: { flexGrow: 1, flexBasis: 300 },
   barButtons: { flexGrow: 1, flexShrink: 1, flexBasis: 320 },
 }));

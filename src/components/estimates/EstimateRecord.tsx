@@ -100,7 +100,7 @@ export function EstimateRecord({ estimate, company, mayDuplicate }: EstimateReco
             { label: t('estimates.move.date'), value: format.fullDate(estimate.moveDate) },
             {
               label: t('estimates.move.type'),
-              value: t(`estimates.move.types.${estimate.moveType}`),
+              value: t(`common.moveTypes.${estimate.moveType}`),
             },
             {
               label: t('estimates.price.crewSize'),

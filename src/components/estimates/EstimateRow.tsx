@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { Estimate } from '../../../domain/estimates/estimate';
 import { useFormat } from '../../context/FormatProvider';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -15,8 +16,6 @@ interface EstimateRowProps {
   /** Adds the addresses, where there is room for them. */
   showRoute?: boolean;
 }
-
-const ALIGNED_TOTAL = { minWidth: 140 };
 
 /** Opens the estimate when pressed. */
 export function EstimateRow({ estimate, hideCustomer, showRoute }: EstimateRowProps) {
@@ -41,7 +40,7 @@ export function EstimateRow({ estimate, hideCustomer, showRoute }: EstimateRowPr
           <Caption>{facts.filter(Boolean).join(' · ')}</Caption>
         </Column>
         {showRoute && (
-          <Column fill>
+          <Column style={styles.route}>
             <RouteStops
               compact
               origin={estimate.originAddress}
@@ -49,7 +48,7 @@ export function EstimateRow({ estimate, hideCustomer, showRoute }: EstimateRowPr
             />
           </Column>
         )}
-        <Column gap="xs" align="end" style={showRoute && ALIGNED_TOTAL}>
+        <Column gap="xs" align="end" style={showRoute && styles.alignedTotal}>
           <Text variant="subtitle" tabular>
             {format.money(estimate.total)}
           </Text>
@@ -59,3 +58,5 @@ export function EstimateRow({ estimate, hideCustomer, showRoute }: EstimateRowPr
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ route: { flex: 1.7 }, alignedTotal: { minWidth: 120 } });

@@ -49,7 +49,8 @@ export function Chip({
       </Text>
       {count !== undefined && (
         <Caption color={selected ? 'accent' : 'supporting'} weight="bold" tabular>
-          {count}
+          {/* "Bedroom 2" must not run into its count. */}
+          {/\d$/.test(label) ? `(${count})` : count}
         </Caption>
       )}
       {menu && <Icon name="chevron-down" size={16} color={color} />}

@@ -8,7 +8,7 @@ import { EstimateRecord } from '../../components/estimates/EstimateRecord';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { RecordView } from '../../components/ui/states/RecordView';
 import { useCompany } from '../../hooks/useCompany';
-import { useNewEstimate } from '../../hooks/useEstimateDrafts';
+import { useEstimateDraft, useNewEstimate } from '../../hooks/useEstimateDrafts';
 import { useEstimate } from '../../hooks/useEstimates';
 import { useUser } from '../../hooks/useSession';
 import { NEW_ESTIMATE, type TabParams, type TabScreenProps } from '../../navigation/routes';
@@ -38,6 +38,9 @@ function Visit({ estimateId, customerId, draft, onCreated }: VisitProps) {
   const mayEdit = can(useUser(), 'editEstimates');
   const isNew = estimateId === NEW_ESTIMATE;
   const saved = useEstimate(isNew ? null : estimateId);
+  // Unsaved changes stay within reach even if the estimate itself can no longer be read.
+  const lastSeen = useEstimateDraft(estimateId).read()?.opened;
+  const data = isNew ? null : saved.failure ? lastSeen : saved.data;
   const companyRead = useCompany();
   const { resumeOrBegin } = useNewEstimate();
   const [newDraftId] = useState(() => draft ?? resumeOrBegin(customerId));
@@ -49,10 +52,7 @@ function Visit({ estimateId, customerId, draft, onCreated }: VisitProps) {
     <Scene allowed={mayEdit || !isNew}>
       <RecordView record={companyRead} waitingHeader={header}>
         {(company) => (
-          <RecordView<Estimate | null>
-            record={isNew ? { ...saved, data: null } : saved}
-            waitingHeader={header}
-          >
+          <RecordView<Estimate | null> record={{ ...saved, data }} waitingHeader={header}>
             {(estimate) =>
               estimate && !(mayEdit && estimateAllows(estimate.status, 'edit')) ? (
                 <EstimateRecord estimate={estimate} company={company} mayDuplicate={mayEdit} />

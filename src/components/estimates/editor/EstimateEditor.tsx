@@ -2,11 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Company } from '../../../../domain/accounts/company';
 import type { Estimate, EstimateFields } from '../../../../domain/estimates/estimate';
+import { priceOf } from '../../../../domain/estimates/price';
 import { changedSinceSent } from '../../../../domain/estimates/states';
 import { useConfirm } from '../../../context/DialogProvider';
 import { useFormat } from '../../../context/FormatProvider';
 import { useToast } from '../../../context/ToastProvider';
 import { useAttempt } from '../../../hooks/useAttempt';
+import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useNewEstimate } from '../../../hooks/useEstimateDrafts';
 import { useEstimateForm, type EstimateFormSource } from '../../../hooks/useEstimateForm';
 import { useEditor } from '../../../hooks/useEditor';
@@ -23,8 +25,6 @@ import { InventoryCard } from './InventoryCard';
 import { LiveTotal, PriceFields } from './PriceFields';
 import { MoveCard } from './MoveCard';
 import { SendSheet } from './SendSheet';
-import { useDisclosure } from '../../../hooks/useDisclosure';
-import { priceOf } from '../../../../domain/estimates/price';
 
 interface EstimateEditorProps extends Omit<EstimateFormSource, 'rates'> {
   company: Company;
@@ -60,7 +60,13 @@ export function EstimateEditor({
   const ifComplete = (next: (fields: EstimateFields) => void) => () =>
     void form.handleSubmit(
       (fields) => next(fields),
-      () => toast.show({ tone: 'warning', message: t('estimates.incomplete') }),
+      // A date cannot take the focus, which is what brings other fields into view.
+      ({ moveDate }) =>
+        toast.show({
+          tone: 'warning',
+          message: t('estimates.incomplete'),
+          detail: moveDate && t('estimates.move.dateNeeded'),
+        }),
     )();
   const begin = (name: Step['name']) => ifComplete((fields) => setStep({ name, fields }));
 

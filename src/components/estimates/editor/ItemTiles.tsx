@@ -42,6 +42,7 @@ export function ItemTiles({ sheet, room, matches, lines, onAdd, onAddOwn }: Item
   return (
     <Column gap="sm">
       <GroupLabel
+        style={styles.heading}
         title={
           matches
             ? t('estimates.inventory.matches', { count: all.length })
@@ -104,6 +105,7 @@ export function ItemTiles({ sheet, room, matches, lines, onAdd, onAddOwn }: Item
 }
 
 const useStyles = themedStyles(({ colors, fills }) => ({
+  heading: { paddingTop: space.sm + 1 },
   cell: {
     flexGrow: 1,
     flexBasis: 136,

@@ -53,7 +53,7 @@ export const MoveCard = memo(function MoveCard({ control }: { control: EstimateC
             label={t('estimates.move.type')}
             options={MOVE_TYPES.map((type) => ({
               value: type,
-              label: t(`estimates.move.types.${type}`),
+              label: t(`common.moveTypes.${type}`),
             }))}
           />
         </Columns>

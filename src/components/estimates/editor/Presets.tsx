@@ -3,6 +3,7 @@ import type { CubeRoom } from '../../../../domain/cubeSheet/cubeSheet';
 import { PRESET_BEDROOMS, presetLines } from '../../../../domain/cubeSheet/presets';
 import type { EstimateLine } from '../../../../domain/estimates/estimate';
 import { volumeOf } from '../../../../domain/estimates/price';
+import { space } from '../../../constants/tokens';
 import { useDevice } from '../../../context/DeviceProvider';
 import { useFormat } from '../../../context/FormatProvider';
 import { Column } from '../../primitives/Flex';
@@ -16,6 +17,8 @@ interface PresetsProps {
   onPick: (lines: EstimateLine[]) => void;
 }
 
+const LEVEL_WITH_THE_TILES = { paddingTop: space.sm + 1, paddingLeft: space.md };
+
 /** Fills an empty inventory with a typical home, for the rep to correct room by room. */
 export function Presets({ sheet, onPick }: PresetsProps) {
   const { t } = useTranslation();
@@ -23,7 +26,7 @@ export function Presets({ sheet, onPick }: PresetsProps) {
   const device = useDevice();
   return (
     <Column gap="sm">
-      <GroupLabel title={t('estimates.presets.title')} />
+      <GroupLabel style={LEVEL_WITH_THE_TILES} title={t('estimates.presets.title')} />
       <RowGroup>
         {PRESET_BEDROOMS.map((count) => (
           <ListRow

@@ -36,31 +36,30 @@ export const RoomLines = memo(function RoomLines({ room, lines, ...handlers }: R
   const items = t('estimates.inventory.items', { count: countItems(lines) });
 
   return (
-    <Column gap="sm">
+    <RowGroup>
       <GroupLabel
+        style={styles.heading}
         title={room || t('estimates.inventory.noRoom')}
         caption={`${items} · ${format.cuFt(volumeOf(lines))}`}
       />
-      <RowGroup>
-        {lines.length === 0 && (
-          <Column padding="xl">
-            <Text color="supporting" align="center">
-              {t('estimates.inventory.emptyRoom')}
-            </Text>
-          </Column>
-        )}
-        {lines.length > shown && (
-          <Button
-            variant="link"
-            label={t('estimates.inventory.earlier', { count: lines.length - shown })}
-            onPress={() => setShown(shown * 3)}
-          />
-        )}
-        {lines.slice(-shown).map((line) => (
-          <LineRow key={line.id} {...line} {...handlers} />
-        ))}
-      </RowGroup>
-    </Column>
+      {lines.length === 0 && (
+        <Column padding="xl">
+          <Text color="supporting" align="center">
+            {t('estimates.inventory.emptyRoom')}
+          </Text>
+        </Column>
+      )}
+      {lines.length > shown && (
+        <Button
+          variant="link"
+          label={t('estimates.inventory.earlier', { count: lines.length - shown })}
+          onPress={() => setShown(shown * 3)}
+        />
+      )}
+      {lines.slice(-shown).map((line) => (
+        <LineRow key={line.id} {...line} {...handlers} />
+      ))}
+    </RowGroup>
   );
 });
 
@@ -90,6 +89,7 @@ const LineRow = memo(function LineRow({ actions, onEdit, ...line }: EstimateLine
 });
 
 const styles = StyleSheet.create({
+  heading: { paddingHorizontal: space.md, paddingVertical: space.sm },
   row: { paddingRight: space.sm },
   words: {
     flex: 1,

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { anotherRoomLike, roomNamed } from '../../../../domain/estimates/inventory';
 import { LIMITS } from '../../../../domain/limits';
+import { radius } from '../../../constants/tokens';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { Column, Row } from '../../primitives/Flex';
 import { Button } from '../../ui/Button';
@@ -9,7 +10,6 @@ import { Chip } from '../../ui/Chip';
 import { TextField } from '../../ui/fields/TextField';
 import { FilterPills } from '../../ui/FilterPills';
 import { Sheet } from '../../ui/overlays/Sheet';
-import { radius } from '../../../constants/tokens';
 
 interface RoomPillsProps {
   rooms: readonly string[];
@@ -31,7 +31,8 @@ export function RoomPills({ rooms, countIn, value, onChange, onClear }: RoomPill
     label: room || t('estimates.inventory.noRoom'),
     count: countIn(room) || undefined,
   }));
-  const another = value && anotherRoomLike(value, rooms);
+  const repeatable = rooms.filter((room) => room && (room === value || /\d$/.test(room)));
+  const others = [...new Set(repeatable.map((room) => anotherRoomLike(room, rooms)))];
 
   function enter(room: string) {
     sheet.close();
@@ -84,7 +85,9 @@ export function RoomPills({ rooms, countIn, value, onChange, onClear }: RoomPill
                 onPress={() => enter(room)}
               />
             ))}
-            {another ? <Chip icon="add" label={another} onPress={() => enter(another)} /> : null}
+            {others.map((room) => (
+              <Chip key={room} icon="add" label={room} onPress={() => enter(room)} />
+            ))}
           </Row>
           <Row gap="sm" align="end">
             <Column fill>

@@ -1,18 +1,25 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 import { estimateSendingSchema, type EstimateFields } from '../../../../domain/estimates/estimate';
 import { priceOf } from '../../../../domain/estimates/price';
 import { useFormat } from '../../../context/FormatProvider';
+import { useAttempt } from '../../../hooks/useAttempt';
 import { useCustomer } from '../../../hooks/useCustomers';
+import { useEditor } from '../../../hooks/useEditor';
 import { useSyncStatus } from '../../../hooks/useSyncStatus';
+import { customerEdits } from '../../../sync/edits/customerEdits';
 import { Button } from '../../ui/Button';
 import { FactStrip } from '../../ui/FactStrip';
-import { FormTextField } from '../../ui/fields/FormFields';
+import { FormCheckbox, FormTextField } from '../../ui/fields/FormFields';
 import { Notice } from '../../ui/Notice';
 import { Sheet } from '../../ui/overlays/Sheet';
 
-const addressedSchema = estimateSendingSchema.pick({ emailTo: true }).required();
+const addressedSchema = estimateSendingSchema
+  .pick({ emailTo: true })
+  .required()
+  .extend({ remember: z.boolean() });
 
 interface SendSheetProps {
   estimate: EstimateFields;
@@ -25,13 +32,21 @@ interface SendSheetProps {
 export function SendSheet({ estimate, busy, onSend, onClose }: SendSheetProps) {
   const { t } = useTranslation();
   const format = useFormat();
+  const editor = useEditor();
+  const { attempt } = useAttempt();
   const { online } = useSyncStatus();
   const customer = useCustomer(estimate.customerId).data;
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(addressedSchema),
-    defaultValues: { emailTo: customer?.email ?? '' },
+    defaultValues: { emailTo: customer?.email ?? '', remember: true },
   });
-  const sendByMail = () => void (busy || handleSubmit(({ emailTo }) => onSend(emailTo))());
+  const lacksAddress = customer !== undefined && !customer.email;
+  const submit = handleSubmit(({ emailTo: email, remember }) => {
+    if (lacksAddress && remember)
+      void attempt(() => editor.change(customerEdits.edit, customer, { email }));
+    onSend(email);
+  });
+  const sendByMail = () => void (busy || submit());
 
   return (
     <Sheet
@@ -80,6 +95,9 @@ export function SendSheet({ estimate, busy, onSend, onClose }: SendSheetProps) {
         autoCorrect={false}
         onSubmitEditing={sendByMail}
       />
+      {lacksAddress && (
+        <FormCheckbox control={control} name="remember" label={t('estimates.send.remember')} />
+      )}
     </Sheet>
   );
 }

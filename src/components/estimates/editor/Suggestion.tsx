@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { Pace } from '../../../../domain/estimates/rates';
 import {
   suggestCrewSize,
@@ -21,8 +22,6 @@ interface SuggestionProps {
   onFollow: () => void;
 }
 
-const AT_THE_EDGE = { marginRight: -space.sm };
-
 /** The crew, hours and truck for a volume, with the reasoning. */
 export function Suggestion({ cuFt, pace, onFollow, ...current }: SuggestionProps) {
   const { t } = useTranslation();
@@ -35,36 +34,42 @@ export function Suggestion({ cuFt, pace, onFollow, ...current }: SuggestionProps
     hours: format.hours(hours),
   };
 
+  const reasons = [
+    t('estimates.suggestion.why', {
+      pace: format.cuFt(crewSize * pace.cuFtPerMoverHour),
+      travel: format.hours(pace.travelHours),
+    }),
+    fit &&
+      t('estimates.suggestion.truck', {
+        count: fit.loads,
+        truck: fit.truck.name,
+        capacity: format.cuFt(fit.truck.capacityCuFt),
+      }),
+  ];
+
   return (
-    <Row>
-      <Column fill accessible>
-        <Caption color="text" weight="medium">
-          {fit
-            ? t('estimates.suggestion.withTruck', {
-                ...plan,
-                truck: fit.truck.name,
-                count: fit.loads,
-              })
-            : t('estimates.suggestion.withoutTruck', plan)}
+    <Column gap="xxs">
+      <Row style={styles.plan}>
+        <Caption fill color="text" weight="bold">
+          {t('estimates.suggestion.plan', plan)}
         </Caption>
-        <Caption>
-          {t('estimates.suggestion.why', {
-            pace: format.cuFt(crewSize * pace.cuFtPerMoverHour),
-            travel: format.hours(pace.travelHours),
-          })}
-          {fit &&
-            ` ${t('estimates.suggestion.holds', { capacity: format.cuFt(fit.truck.capacityCuFt) })}`}
-        </Caption>
-      </Column>
-      {(current.crewSize !== crewSize || current.hours !== hours) && (
-        <Button
-          variant="link"
-          label={t('estimates.suggestion.use')}
-          aria-label={t('estimates.suggestion.useInFull')}
-          onPress={onFollow}
-          style={AT_THE_EDGE}
-        />
-      )}
-    </Row>
+        {(current.crewSize !== crewSize || current.hours !== hours) && (
+          <Button
+            variant="link"
+            label={t('estimates.suggestion.use')}
+            aria-label={t('estimates.suggestion.useInFull')}
+            onPress={onFollow}
+            style={styles.use}
+          />
+        )}
+      </Row>
+      <Caption>{reasons.filter(Boolean).join(' ')}</Caption>
+    </Column>
   );
 }
+
+// The link keeps its full target, over the lines around it.
+const styles = StyleSheet.create({
+  plan: { zIndex: 1 },
+  use: { marginVertical: -space.lg, marginHorizontal: -space.sm },
+});

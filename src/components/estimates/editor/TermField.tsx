@@ -1,5 +1,5 @@
 import { memo, useState } from 'react';
-import type { TypedTerms } from '../../../../domain/estimates/form';
+import { typedTermsSchema, type TypedTerms } from '../../../../domain/estimates/form';
 import type { EstimateControl } from '../../../hooks/useEstimateForm';
 import { useFormField } from '../../ui/fields/FormFields';
 import { TextField, type TextFieldProps } from '../../ui/fields/TextField';
@@ -33,6 +33,9 @@ export const TermField = memo(function TermField({
       onFocus={() => setIsFocused(true)}
       onBlur={() => {
         setIsFocused(false);
+        // The box shows the unit already.
+        const bare = value.replace(props.prefix ?? props.suffix ?? '', '').trim();
+        if (bare !== value && typedTermsSchema.shape[name].safeParse(value).success) onChange(bare);
         onBlur();
       }}
     />
