@@ -6,6 +6,9 @@ import { problem } from './problems';
 // PostgreSQL stores neither a NUL nor half of a surrogate pair.
 const UNSTORABLE = /[\0\uD800-\uDFFF]/u;
 
+/** For text from a scanner, which nobody can be asked to type again. */
+export const storable = (scanned: string): string => scanned.split(UNSTORABLE).join('');
+
 /** Text kept exactly as given. */
 export const verbatimText = (max: number) =>
   z

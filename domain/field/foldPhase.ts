@@ -58,11 +58,25 @@ function seal(
     const tallied = sheet.tally.find(item.id);
     if (tallied && !sawItem.has(item.id)) tallied.removed = item.removed;
   }
-  const trial = undecided.length > 0 ? withAccepted(asFinishSawIt()) : null;
   return {
     record: { ...signed.record, formFields, hours, breaks, finishedAt: finish.at },
     tally: sheet.tally,
     finish,
-    addenda: undecided.filter((entry) => trial?.apply(entry)),
+    addenda: undecided.length > 0 ? addendaAmong(undecided, withAccepted(asFinishSawIt())) : [],
   };
+}
+
+/**
+ * Takes all entries about whatever one of them changes. One that changes nothing now could do so
+ * once its neighbour is settled, and the office would be asked twice.
+ */
+function addendaAmong(entries: readonly FiledEntry[], trial: PhaseSheet): FiledEntry[] {
+  const subjectOf = (entry: FiledEntry) => {
+    if (entry.type === 'form_field') return `field ${entry.field}`;
+    return 'itemId' in entry && entry.type !== 'photo'
+      ? trial.tally.find(entry.itemId)
+      : entry.type;
+  };
+  const changed = new Set(entries.filter((entry) => trial.apply(entry)).map(subjectOf));
+  return entries.filter((entry) => changed.has(subjectOf(entry)));
 }

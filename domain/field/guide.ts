@@ -131,10 +131,12 @@ const BEFORE_ALL_ELSE: readonly TaskKind[] = ['endBreak', 'arrival', 'overEstima
 
 /** The one thing to do from the open step. What is optional and was passed by is not pressed. */
 export function nextTask({ toDo, blockers }: Guide, open: Step): ToDo {
+  // Nobody is asked to sign while required work could still change the document.
+  const isHere = ({ step }: Task) => step === open && open !== 'signatures';
   const isAhead = ({ step }: Task) => STEPS.indexOf(step) > STEPS.indexOf(open);
   return (
     toDo.find(({ kind }) => BEFORE_ALL_ELSE.includes(kind)) ??
-    toDo.find(({ step }) => step === open) ??
+    toDo.find(isHere) ??
     toDo.find((each) => isAhead(each) || blockers.some(({ kind }) => kind === each.kind)) ??
     task('finish')
   );

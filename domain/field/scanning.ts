@@ -1,6 +1,7 @@
 import { nextItemNumber, type Item, type ItemFields } from '../jobs/item';
 import type { Job } from '../jobs/job';
 import { itemIdFrom, labelFor, readLabel } from '../jobs/labels';
+import { storable } from '../values';
 import { MAX_LABEL_LENGTH, type Fact, type Phase } from './entry';
 import type { ScanMethod } from './handling';
 import { handlingOf, isPartOf } from './work';
@@ -29,7 +30,7 @@ export function readCode(job: Inventory, phase: Phase, scanned: string): Reading
   if (ours && ours.jobNumber !== job.number) return { kind: 'otherJob', jobNumber: ours.jobNumber };
   const code = ours
     ? labelFor(ours.jobNumber, ours.itemId)
-    : scanned.replaceAll('\0', '').slice(0, MAX_LABEL_LENGTH).trim();
+    : storable(scanned.slice(0, MAX_LABEL_LENGTH)).trim();
   return readingOf(job, phase, ({ label }) => label === code) ?? { kind: 'unknown', code };
 }
 
