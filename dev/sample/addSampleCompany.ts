@@ -6,6 +6,7 @@ import { wallClock } from '../../domain/zones';
 import { startingCompany } from '../../server/companies/createCompany';
 import type { Server } from '../../server/createServer';
 import type { Stores } from '../../server/stores';
+import { addRoster } from './addRoster';
 import { CARRIER_DETAILS, COMPANY, TRUCKS } from './company';
 import { CALLERS, MOVES } from './moves';
 import { sender, type Clerk, type Office } from './Office';
@@ -50,4 +51,5 @@ export async function addSampleCompany(
   const team = STAFF.map(({ name }) => clerk(name));
   const office = { company, team, trucks, today, clerk, setClock };
   for (const [n, move] of MOVES.entries()) await playMove(office, move, n);
+  await addRoster(office);
 }

@@ -67,9 +67,9 @@ export class Attempt {
     if (free.length < wanted) return null;
 
     const ranked = free
-      .map(({ id }) => ({
-        id,
-        cost: packed ? this.idleAround(id, slot) : this.upheaval(id, truckId),
+      .map((person) => ({
+        id: person.id,
+        cost: packed ? this.idleAround(person.id, slot) : this.upheaval(person, truckId),
       }))
       .sort((a, b) => a.cost - b.cost)
       .map(({ id }) => id);
@@ -78,10 +78,11 @@ export class Attempt {
     return [...trip.crewIds, ...[...new Set([...lead, ...ranked])].slice(0, wanted)];
   }
 
-  /** Nothing for this truck's own crew, and most for another truck's. */
-  private upheaval(id: string, truckId: string): number {
+  /** Nothing for this truck's own crew, more for another truck's, and most for an admin. */
+  private upheaval({ id, role }: Teammate, truckId: string): number {
     const current = this.trucksOf.get(id);
-    return current === truckId ? 0 : current ? 2 : 1;
+    if (current) return current === truckId ? 0 : 2;
+    return role === 'admin' ? 3 : 1;
   }
 
   private idleAround(id: string, { start, end }: Span): number {

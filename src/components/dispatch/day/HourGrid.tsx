@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useMemo } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
@@ -17,6 +17,12 @@ import { HourGutter, HourLines, NowLine } from './Hours';
 import { TruckHeader } from './TruckHeader';
 
 const LEAD_IN_MINUTES = 75;
+
+/** The offset that shows the day's first trip, or else the start of the working day. */
+function morningOf(days: readonly TruckDay[]) {
+  const first = Math.min(WORKING_DAY.start, ...days.flatMap(({ trips }) => trips.map(startMinute)));
+  return { x: 0, y: yOf(Math.max(0, first - LEAD_IN_MINUTES)) };
+}
 
 interface HourGridProps extends BoardProps {
   days: readonly TruckDay[];
@@ -56,13 +62,10 @@ export function HourGrid({ days, width, ...board }: HourGridProps) {
     },
   });
 
-  const showFirstTrip = useEffectEvent(() => {
-    const first = Math.min(
-      WORKING_DAY.start,
-      ...days.flatMap(({ trips }) => trips.map(startMinute)),
-    );
-    down.current?.scrollTo({ y: yOf(Math.max(0, first - LEAD_IN_MINUTES)), animated: false });
-  });
+  const [firstOffset] = useState(() => morningOf(days));
+  const showFirstTrip = useEffectEvent(() =>
+    down.current?.scrollTo({ ...morningOf(days), animated: false }),
+  );
   useEffect(() => showFirstTrip(), [date]);
 
   return (
@@ -83,6 +86,7 @@ export function HourGrid({ days, width, ...board }: HourGridProps) {
           </Row>
           <Animated.ScrollView
             ref={down}
+            contentOffset={firstOffset}
             tabIndex={0}
             bounces={false}
             showsVerticalScrollIndicator={false}
