@@ -33,7 +33,10 @@ export const SIGNED_STYLE = html`<style>
     width: 16%;
   }
   .items.of5 th:last-child {
-    width: 29%;
+    width: 33%;
+  }
+  .items th {
+    white-space: normal;
   }
   .legend p {
     margin-bottom: 2pt;
@@ -56,7 +59,8 @@ export const SIGNED_STYLE = html`<style>
   }
   .signatures img {
     max-width: 100%;
-    max-height: 54pt;
+    max-height: 52pt;
+    margin-bottom: 2pt;
   }
 </style>`;
 

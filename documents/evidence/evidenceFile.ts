@@ -5,7 +5,7 @@ import { printed } from '../../domain/paperwork/printed';
 import { DOCUMENT_TITLES, signedDocumentOf } from '../../domain/paperwork/signedDocument';
 import { valuationInWords } from '../../domain/paperwork/valuation';
 import { html, type Html } from '../html';
-import { facts, letterhead, page } from '../page';
+import { facts, letterhead, page, typed } from '../page';
 import { SIGNED_STYLE, signedBody, signedHeading } from '../signedDocument';
 import { whoAndWhen, type EvidenceSources } from './EvidenceSources';
 import { handlingInWords, itemRecord, photoFigures, sideBySide } from './sideBySide';
@@ -64,6 +64,9 @@ const STYLE = html`<style>
     color: #516386;
     font-size: 7pt;
   }
+  .scans td:nth-child(n + 3) {
+    width: 35%;
+  }
   .scans {
     font-size: 8pt;
   }
@@ -86,7 +89,14 @@ function summary(sources: EvidenceSources): Html {
       : 'Not signed';
     return { label: DOCUMENT_TITLES[phase], value: isEnclosed ? 'Signed, and enclosed' : absence };
   });
-  return facts([
+  const remarks = PHASES.flatMap((phase) => {
+    const words = job[phase].formFields.customerRemarks;
+    return words
+      ? html`<h2>The customer’s own note at ${phase}</h2>
+          <p>${typed(words)}</p>`
+      : [];
+  });
+  const stated = facts([
     { label: 'Customer', value: job.customerName },
     { label: 'From', value: job.origin },
     { label: 'To', value: job.dest },
@@ -99,6 +109,7 @@ function summary(sources: EvidenceSources): Html {
     ...enclosures,
     { label: 'Prepared by', value: whoAndWhen(sources, prepared.userId, prepared.at) },
   ]);
+  return html`${stated}${remarks}`;
 }
 
 const scanTable = (sources: EvidenceSources, items: readonly Item[]): Html =>

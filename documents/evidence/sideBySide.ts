@@ -3,7 +3,7 @@ import { PHASES, type Phase } from '../../domain/field/entry';
 import { handlingOf } from '../../domain/field/work';
 import type { Item } from '../../domain/jobs/item';
 import { conditionInWords } from '../../domain/paperwork/conditionWords';
-import { lossOf, type ItemNote } from '../../domain/paperwork/evidence';
+import { absenceNote, lossOf, type ItemNote } from '../../domain/paperwork/evidence';
 import { CHECKED } from '../../domain/paperwork/inventory';
 import { photosFor } from '../../domain/paperwork/photos';
 import { html, type Html } from '../html';
@@ -14,13 +14,13 @@ const WORDS = {
   pickup: {
     heading: 'At pickup',
     absent: 'Not picked up',
-    open: 'Not loaded',
+
     clean: 'No damage noted',
   },
   delivery: {
     heading: 'At delivery',
     absent: 'Missing',
-    open: 'Not unloaded',
+
     clean: 'No new damage noted',
   },
 };
@@ -32,7 +32,9 @@ export function handlingInWords(sources: EvidenceSources, item: Item, phase: Pha
   const { scanMethod, scannedBy, scannedAt, absentReason } = handlingOf(item, phase);
   if (scanMethod && scannedAt)
     return `${CHECKED[scanMethod]}: ${whoAndWhen(sources, scannedBy, scannedAt)}`;
-  return absentReason ? `${WORDS[phase].absent}: ${absentReason}` : WORDS[phase].open;
+  const note = absentReason && absenceNote(sources.job, item, phase);
+  const noted = note ? ` (${whoAndWhen(sources, note.userId, note.at)})` : '';
+  return absentReason ? `${WORDS[phase].absent}: ${absentReason}${noted}` : 'No scan recorded';
 }
 
 function noteInWords(note: ItemNote): string {
@@ -95,7 +97,7 @@ export function itemRecord(sources: EvidenceSources, item: Item, notes: readonly
   }
 
   const loss = lossOf(item);
-  return html`<section class="record whole ${(loss ?? sources.item) && 'closely'}">
+  return html`<section class="record ${(loss ?? sources.item) ? 'closely' : 'whole'}">
     <h3>
       No. ${item.number}: ${item.name}
       <small>${[item.room, item.label].filter(Boolean).join(' · ')}</small>

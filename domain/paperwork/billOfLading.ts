@@ -1,5 +1,5 @@
 import { ceilingAtDelivery, formulaInWords } from './charges';
-import { CHECKED, conditionInCodes, itemList, LEGEND } from './inventory';
+import { CHECKED, conditionOnPaper, itemList, LEGEND } from './inventory';
 import { appliesTo, prefilledLading, type LadingField } from './ladingForm';
 import { printed } from './printed';
 import { DOCUMENT_TITLES } from './signedDocument';
@@ -110,7 +110,7 @@ export function billOfLading(sources: Sources): Snapshot {
       passage('Terms', company.terms),
       itemList('Inventory', loaded, {
         Loaded: ({ scanMethod }) => (scanMethod ? CHECKED[scanMethod] : 'Not yet'),
-        'Condition at pickup': ({ condition }) => conditionInCodes(condition),
+        'Condition at pickup': ({ condition }) => conditionOnPaper(condition),
       }),
       itemList('Not picked up', left, {
         Reason: (item) => item.notPickedUpReason ?? '',

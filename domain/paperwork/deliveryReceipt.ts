@@ -4,7 +4,7 @@ import type { Job } from '../jobs/job';
 import { sumExactly } from '../money';
 import { assignmentOf } from '../schedule/trips';
 import { agreedTotal, chargesFor, formulaInWords } from './charges';
-import { CHECKED, conditionInCodes, itemList, LEGEND } from './inventory';
+import { CHECKED, conditionOnPaper, itemList, LEGEND } from './inventory';
 import { printed } from './printed';
 import { DOCUMENT_TITLES, signedDocumentOf } from './signedDocument';
 import { passage, section, composeSnapshot, type Snapshot, type Part } from './snapshot';
@@ -74,7 +74,7 @@ export function deliveryReceipt(sources: Sources): Snapshot {
   const delivered = items.filter((item) => atDelivery(item).scanned);
   const missing = items.filter((item) => !atDelivery(item).scanned);
   const damaged = items.filter((item) => atDelivery(item).condition);
-  const asItLeft = { 'Condition at pickup': (item: Item) => conditionInCodes(item.condition) };
+  const asItLeft = { 'Condition at pickup': (item: Item) => conditionOnPaper(item.condition) };
   const lading = signedDocumentOf(job, 'pickup');
 
   return composeSnapshot(company, {
@@ -95,7 +95,7 @@ export function deliveryReceipt(sources: Sources): Snapshot {
       }),
       itemList('New damage', damaged, {
         ...asItLeft,
-        'Noted at delivery': (item) => conditionInCodes(atDelivery(item).condition),
+        'Noted at delivery': (item) => conditionOnPaper(atDelivery(item).condition),
       }),
       passage('Loss or damage noted by the customer', job.delivery.formFields.customerRemarks),
       itemList('Delivered', delivered, {

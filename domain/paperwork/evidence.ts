@@ -1,6 +1,6 @@
 import { seenBy } from '../field/basis';
 import { hasDamage } from '../field/condition';
-import { PHASES, type EntryOf, type FiledEntry, type Phase } from '../field/entry';
+import { isCounted, PHASES, type EntryOf, type FiledEntry, type Phase } from '../field/entry';
 import { handlingOf } from '../field/work';
 import type { Item } from '../jobs/item';
 import type { Job } from '../jobs/job';
@@ -37,4 +37,12 @@ export function unsignedNotes(job: Job, phase: Phase): ItemNote[] {
   if (finish?.type !== 'finished') return [];
   const saw = seenBy(finish.basis);
   return entries.filter(isItemNote).filter((entry) => !saw(entry));
+}
+
+/** The entry that left an item behind at the pickup, or found it missing at the delivery. */
+export function absenceNote(job: Job, item: Item, phase: Phase): FiledEntry | undefined {
+  const type = phase === 'pickup' ? 'not_picked_up' : 'missing';
+  return job.entries.findLast(
+    (entry) => entry.type === type && entry.itemId === item.id && isCounted(entry),
+  );
 }

@@ -1,6 +1,7 @@
 import { conditionCodes, DAMAGE, LOCATIONS, PACKING, type Condition } from '../field/condition';
 import type { ScanMethod } from '../field/handling';
 import type { Item } from '../jobs/item';
+import { conditionInWords } from './conditionWords';
 import { printed } from './printed';
 import type { Part } from './snapshot';
 
@@ -10,11 +11,12 @@ export const CHECKED: Record<ScanMethod, string> = {
   manual: 'By hand',
 };
 
-/** "HIGH VALUE; PBO; SC-4,5,6", with the crew's note on a line below. */
-export function conditionInCodes(condition: Condition | null): string {
+/** The trade's codes, then the same in words, since the customer signs for it. */
+export function conditionOnPaper(condition: Condition | null): string {
   if (!condition) return '';
-  const codes = [...(condition.highValue ? ['HIGH VALUE'] : []), ...conditionCodes(condition)];
-  return [codes.join('; '), condition.note].filter(Boolean).join('\n');
+  return [conditionCodes(condition).join('; '), ...conditionInWords(condition)]
+    .filter(Boolean)
+    .join('\n');
 }
 
 /** A numbered list of items, with a further column for each of `columns`. */

@@ -19,7 +19,9 @@ export function chromiumPrinter(configuredPath: string | undefined): Printer {
     if (!executablePath) throw new Error(NOT_FOUND);
     // Loaded on demand: it is large, and most processes print rarely.
     const { chromium } = await import('playwright-core');
-    return chromium.launch({ executablePath, handleSIGINT: false, handleSIGTERM: false });
+    // Hinting fits letters to a screen's pixels, which spaces them unevenly on paper.
+    const args = ['--font-render-hinting=none'];
+    return chromium.launch({ executablePath, args, handleSIGINT: false, handleSIGTERM: false });
   }
 
   async function print(html: string): Promise<Buffer> {

@@ -100,8 +100,8 @@ export interface PrintableDocument {
   /** Names the print job and the PDF, without an extension. */
   name: string;
   html: string;
-  /** In inches, as in the document's `@page` rule. US Letter unless given. */
-  page?: { width: number; height: number };
+  /** In inches, as in the `@page` rule, which iOS ignores. US Letter with margins unless given. */
+  page?: { width: number; height: number; margin?: number };
 }
 
 /** A document on screen. It fills its parent, scrolls itself and runs no script. */

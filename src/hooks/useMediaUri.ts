@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { isIdImage, type Media } from '../../domain/field/media';
 import { useDevice } from '../context/DeviceProvider';
 import type { OpenFile } from '../device/DeviceStorage';
@@ -8,7 +8,7 @@ import { mimeTypeOf } from '../sync/outbox/Uploads';
 import type { Workspace } from '../sync/Workspace';
 import { useSelection, useWorkspace } from './useWorkspace';
 
-type Picture = Pick<Media, 'id' | 'jobId' | 'kind'>;
+type Picture = Pick<Media, 'id' | 'jobId'>;
 
 export interface MediaUri {
   uri: string | null;
@@ -23,25 +23,34 @@ export interface MediaUri {
 const LOADING: MediaUri = { uri: null, state: 'loading' };
 const HIDDEN: MediaUri = { uri: null, state: 'hidden' };
 
-const pathOf = ({ uploads }: Workspace, { id, jobId }: Pick<Picture, 'id' | 'jobId'>): string =>
+const pathOf = ({ uploads }: Workspace, { id, jobId }: Picture): string =>
   uploads.find(id)?.localPath ?? uploads.signaturePath(jobId, id);
 
+/** With no signal, a thumbnail that the device has kept stands in for the whole picture. */
+async function fetchPicture({ api, thumbnails }: Workspace, picture: Picture, size: MediaSize) {
+  const kept = await thumbnails.find(picture);
+  if (kept && size === 'thumb') return kept;
+  return getImage(api, picture.id, size).catch((error: unknown) => kept ?? Promise.reject(error));
+}
+
 /** A picture of a job: this device's file if it has one, otherwise fetched and held in memory only. */
-export function useMediaUri(media: Media | undefined, size: MediaSize = 'full'): MediaUri {
+export function useMediaUri({ id, jobId, kind, uploaded }: Media, size: MediaSize): MediaUri {
   const workspace = useWorkspace();
-  const { id, jobId, kind, uploaded } = media ?? {};
-  const hidden = kind !== undefined && isIdImage(kind) && !workspace.api.token;
+  const hidden = isIdImage(kind) && !workspace.api.token;
   const key = `${id}/${size}`;
   const [shown, show] = useState<MediaUri & { key: string; file?: OpenFile | null }>();
   const ready = shown?.key === key && shown.state === 'ready';
+  // A new picture's entry is shown a moment before its file is listed.
+  const path = useSelection((current) => pathOf(current, { id, jobId }));
   const online = useSelection(({ feed }) => feed.online);
 
   useEffect(() => {
-    if (!id || !jobId || hidden || ready) return;
+    if (hidden || ready) return;
     let wanted = true;
     const load = async () => {
-      const file = await workspace.env.device.files.open(pathOf(workspace, { id, jobId }));
-      const uri = file?.uri ?? (uploaded ? await getImage(workspace.api, id, size) : null);
+      const file = await workspace.env.device.files.open(path);
+      const uri =
+        file?.uri ?? (uploaded ? await fetchPicture(workspace, { id, jobId }, size) : null);
       if (wanted) show({ key, file, uri, state: uri ? 'ready' : 'awaited' });
       else file?.release();
     };
@@ -51,7 +60,7 @@ export function useMediaUri(media: Media | undefined, size: MediaSize = 'full'):
     return () => {
       wanted = false;
     };
-  }, [workspace, key, id, jobId, size, uploaded, hidden, ready, online]);
+  }, [workspace, key, id, jobId, path, size, uploaded, hidden, ready, online]);
 
   const file = shown?.file;
   useEffect(() => () => file?.release(), [file]);
@@ -60,14 +69,11 @@ export function useMediaUri(media: Media | undefined, size: MediaSize = 'full'):
   return shown?.key === key ? shown : LOADING;
 }
 
-/** Gives a picture as a data URI, for a document. It needs signal unless this device holds the file. */
-export function useInlineMedia(): (media: Picture) => Promise<string> {
+/** Gives a picture as a data URI, for a document. It needs signal unless this device holds a copy. */
+export function useInlineMedia(): (media: Media) => Promise<string> {
   const workspace = useWorkspace();
   const { pictures } = useDevice();
-  return useCallback(
-    async (media) =>
-      (await pictures.dataUri(pathOf(workspace, media), mimeTypeOf(media.kind))) ??
-      getImage(workspace.api, media.id, 'full'),
-    [workspace, pictures],
-  );
+  return async (media) =>
+    (await pictures.dataUri(pathOf(workspace, media), mimeTypeOf(media.kind))) ??
+    fetchPicture(workspace, media, 'full');
 }

@@ -60,7 +60,7 @@ export function createSession(env: Environment, server: Pick<Api, 'address' | 'a
     if (sameAccess) return store.setState({ user: next.user });
     // What was read under one token or role is not shown under another. Unsent work stays.
     await workspace?.close();
-    if (api.token) await workspace?.cache.disk.erase();
+    if (api.token) await workspace?.eraseWhatWasRead();
     store.setState(next ? await open(next) : { ...nobody, status: 'signedOut' });
   }
 

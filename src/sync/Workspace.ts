@@ -7,6 +7,7 @@ import { ifPossible } from './failure';
 import { FieldLog } from './field/FieldLog';
 import { jobCopySchema, type JobCopy } from './field/jobCopy';
 import { OfflineJobs } from './field/OfflineJobs';
+import { Thumbnails } from './field/Thumbnails';
 import { Courier } from './outbox/Courier';
 import { LeftWork } from './outbox/LeftWork';
 import { Outbox } from './outbox/Outbox';
@@ -38,6 +39,7 @@ export class Workspace {
   readonly editor: Editor;
   readonly fieldLog: FieldLog;
   readonly offlineJobs: OfflineJobs;
+  readonly thumbnails: Thumbnails;
   readonly worker: Worker;
   readonly leftWork: LeftWork;
   readonly feed: LiveFeed;
@@ -69,7 +71,9 @@ export class Workspace {
     this.views = new Views(user, cache, outbox, copies);
     this.editor = new Editor(env, outbox, this.views);
     this.fieldLog = new FieldLog(locker, clock, outbox, uploads);
-    this.offlineJobs = new OfflineJobs({ ...parts, reads: this.reads, views: this.views });
+    this.thumbnails = new Thumbnails(locker);
+    const { reads, views, thumbnails } = this;
+    this.offlineJobs = new OfflineJobs({ ...parts, reads, views, thumbnails });
     const courier = new Courier({
       ...parts,
       onReceipt: async (batch, receipt) => {
@@ -127,6 +131,10 @@ export class Workspace {
     this.leftWork.stop();
     await this.offlineJobs.stop();
     this.cache.disk.close();
+  }
+
+  async eraseWhatWasRead(): Promise<void> {
+    await Promise.all([this.cache.disk.erase(), ifPossible(this.thumbnails.drop(() => true))]);
   }
 
   private get stores() {

@@ -8,7 +8,7 @@ export const licenceText = (...fields) =>
 
 /** The back of a licence, as a JPEG. */
 export async function licenceBack(text) {
-  const wasmBinary = await readFile(require.resolve('zxing-wasm/writer/zxing_writer.wasm'));
+  const wasmBinary = await readFile('node_modules/zxing-wasm/dist/writer/zxing_writer.wasm');
   prepareZXingModule({ overrides: { wasmBinary } });
   const { image } = await writeBarcode(text, { format: 'PDF417', scale: 3 });
   return sharp({ create: { width: 856, height: 540, channels: 3, background: 'white' } })

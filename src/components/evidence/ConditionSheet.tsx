@@ -94,27 +94,27 @@ export function ConditionSheet({ job, phase, item: opened, onClose }: ConditionS
             value={draft.note}
             onChangeText={(note) => change({ note })}
           />
+          {phase === 'pickup' && (
+            <RowGroup>
+              <Switch
+                icon="diamond-outline"
+                label={words.highValue}
+                caption={t('evidence.condition.highValueHelp')}
+                value={draft.highValue}
+                onChange={(highValue) => change({ highValue })}
+              />
+            </RowGroup>
+          )}
         </Column>
       </Columns>
       {phase === 'pickup' && (
-        <>
-          <WordChips
-            title={t('evidence.condition.packing')}
-            words={PACKING_CODES}
-            labelOf={words.packing}
-            chosen={draft.packing}
-            onChange={(packing) => change({ packing })}
-          />
-          <RowGroup>
-            <Switch
-              icon="diamond-outline"
-              label={words.highValue}
-              caption={t('evidence.condition.highValueHelp')}
-              value={draft.highValue}
-              onChange={(highValue) => change({ highValue })}
-            />
-          </RowGroup>
-        </>
+        <WordChips
+          title={t('evidence.condition.packing')}
+          words={PACKING_CODES}
+          labelOf={words.packing}
+          chosen={draft.packing}
+          onChange={(packing) => change({ packing })}
+        />
       )}
     </Sheet>
   );

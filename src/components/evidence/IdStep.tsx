@@ -17,6 +17,7 @@ import { Columns } from '../primitives/Columns';
 import { Row } from '../primitives/Flex';
 import { Icon } from '../primitives/Icon';
 import { Caption } from '../primitives/Text';
+import { Chip } from '../ui/Chip';
 import { Notice } from '../ui/Notice';
 import { SectionCard } from '../ui/SectionCard';
 import { IdSlot } from './id/IdSlot';
@@ -44,10 +45,12 @@ export function IdStep({ job, phase }: StepProps) {
     if (name) setOffered(name);
   }
 
-  async function keepSide(side: IdSide, picture: Picture) {
-    // The name is a convenience: a barcode that cannot be read must not cost the photo.
-    if (side === 'back')
-      offerName(await pictures.readLicenceBarcode(picture.uri).catch(() => null));
+  function keepSide(side: IdSide, { uri, release }: Picture) {
+    // The name is a convenience: a barcode that is slow or cannot be read must not hold up the photo.
+    const reading = Promise.allSettled([
+      side === 'back' && pictures.readLicenceBarcode(uri).then(offerName),
+    ]);
+    const picture = { uri, release: () => void reading.then(release) };
     return keep(picture, (mediaId) => ({ type: 'id_image', side, mediaId }));
   }
 
@@ -89,11 +92,19 @@ export function IdStep({ job, phase }: StepProps) {
           form={form}
           name="idName"
           label={t('evidence.id.name')}
-          hint={t('evidence.id.nameHint', { name: job.customerName })}
           autoCapitalize="words"
           autoCorrect={false}
           enterKeyHint="done"
         />
+        {idName === '' && !offered && (
+          <Row>
+            <Chip
+              icon="checkmark"
+              label={t('evidence.id.sameName', { name: job.customerName })}
+              onPress={() => void form.put('idName', job.customerName)}
+            />
+          </Row>
+        )}
       </SectionCard>
       <Row gap="sm" align="start">
         <Icon name="lock-closed-outline" size={16} />

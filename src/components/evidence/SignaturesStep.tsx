@@ -18,6 +18,7 @@ import { ScrollArea } from '../primitives/ScrollArea';
 import { Notice } from '../ui/Notice';
 import { RecordView } from '../ui/states/RecordView';
 import { BeforeSigning } from './signing/BeforeSigning';
+import { DocumentRecap } from './signing/DocumentRecap';
 import { HandOver } from './signing/HandOver';
 import { SignerCard } from './signing/SignerCard';
 
@@ -78,6 +79,7 @@ export function SignaturesStep(step: StepProps) {
                 />
               ))}
             </Columns>
+            <DocumentRecap job={job} phase={phase} />
           </ScrollArea>
         )}
       </RecordView>

@@ -5,13 +5,15 @@ import type { PrintableDocument, Sharing } from '../Device';
 import { scratchFile } from './scratch';
 
 const POINTS_PER_INCH = 72;
-const US_LETTER = { width: 8.5, height: 11 };
+const US_LETTER = { width: 8.5, height: 11, margin: 0.6 };
 
 async function toPdf({ name, html, page = US_LETTER }: PrintableDocument): Promise<File> {
+  const margin = Math.round((page.margin ?? 0) * POINTS_PER_INCH);
   const { uri } = await printToFileAsync({
     html,
     width: Math.round(page.width * POINTS_PER_INCH),
     height: Math.round(page.height * POINTS_PER_INCH),
+    margins: { top: margin, right: margin, bottom: margin, left: margin },
   });
   const file = scratchFile(`${name}.pdf`);
   await new File(uri).move(file);

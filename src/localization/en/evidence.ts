@@ -60,7 +60,7 @@ export const evidence = {
     stored: 'Stored safely, and no longer on this device',
     show: 'Show it',
     name: 'Name on the ID',
-    nameHint: 'Exactly as printed. The job is booked for {{name}}.',
+    sameName: 'It reads {{name}}',
     offer: 'The barcode reads {{name}}.',
     useName: 'Use this name',
     privacy:
@@ -240,6 +240,11 @@ export const evidence = {
     recordDamage: 'Note damage',
     remarks: 'Loss or damage the customer wants noted',
   },
+  recap: {
+    pickup: { scanned: 'Loaded', absent: 'Not picked up', damaged: 'Damage noted' },
+    delivery: { scanned: 'Unloaded', absent: 'Missing', damaged: 'New damage' },
+    estimate: 'Estimate',
+  },
   signers: {
     customer: {
       title: 'Customer',
@@ -276,7 +281,7 @@ export const evidence = {
     readFirst: 'Please read this, then sign',
     pad: 'Signature pad',
     tooLittle: 'That is too little for a signature. Keep going.',
-    needsConsent: 'Tick the box above to sign electronically.',
+    needsConsent: 'Check the box above to sign electronically.',
     clear: 'Clear',
     accept: 'Accept and sign',
     notTaken: 'The signature could not be read from the pad. Sign again.',

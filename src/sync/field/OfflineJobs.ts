@@ -1,6 +1,6 @@
 import type { User } from '../../../domain/accounts/user';
 import { shiftDate } from '../../../domain/calendar';
-import type { JobSummary } from '../../../domain/jobs/job';
+import type { Job, JobSummary } from '../../../domain/jobs/job';
 import { jobAllows } from '../../../domain/jobs/states';
 import { can, canWorkJob } from '../../../domain/permissions';
 import { hasTripBetween } from '../../../domain/schedule/trips';
@@ -19,6 +19,7 @@ import { oneAtATime } from '../storage/oneAtATime';
 import type { Shelf } from '../storage/Shelf';
 import type { Views } from '../Views';
 import type { JobCopy } from './jobCopy';
+import type { Thumbnails } from './Thumbnails';
 
 export const DAYS_BACK = 7;
 const TIDY_AFTER_MS = 20_000;
@@ -33,6 +34,7 @@ interface Parts {
   outbox: Outbox;
   uploads: Uploads;
   copies: Shelf<JobCopy>;
+  thumbnails: Thumbnails;
 }
 
 /** Keeps on the device, and up to date, what this user will need when the signal goes. */
@@ -57,7 +59,7 @@ export class OfflineJobs {
 
   /** Call it after every change. */
   keepUp(): void {
-    const { cache, copies, views, clock } = this.parts;
+    const { cache, copies, views, clock, thumbnails } = this.parts;
     if (this.seenRevision === cache.revision) return;
     this.seenRevision = cache.revision;
 
@@ -73,6 +75,7 @@ export class OfflineJobs {
       ...SHARED_READS,
       ...this.ownJobsRead(),
       ...jobIds.map((id) => recordRead('job', id)),
+      ...jobIds.flatMap((id) => thumbnails.readsFor(this.wantedJob(id))),
     ]);
 
     if (copies.all.some(({ job }) => !views.savedJob(job.id))) void this.tidy();
@@ -81,7 +84,7 @@ export class OfflineJobs {
 
   /** Brings the copies up to date, and only then drops the entry files that they now hold. */
   tidy(): Promise<void> {
-    const { outbox, uploads, copies, cache } = this.parts;
+    const { outbox, uploads, copies, cache, thumbnails } = this.parts;
     this.cancelTidy?.();
     this.cancelTidy = null;
     const chore = async () => {
@@ -90,6 +93,7 @@ export class OfflineJobs {
         await (this.needsCopy(job.id) ? this.writeCopy(job.id) : copies.remove(job.id));
       }
       await uploads.dropSignatures((jobId) => !copies.get(jobId));
+      await thumbnails.drop((jobId) => !this.wantedJob(jobId));
       await cache.disk.flush();
       await outbox.remove(deliveredIds);
     };
@@ -114,6 +118,11 @@ export class OfflineJobs {
     if (!job || !canWorkJob(this.parts.user, job)) return false;
     if (job.status === 'picked_up') return hasTripBetween(job, this.earliestDate);
     return jobAllows(job.status, 'assign');
+  }
+
+  private wantedJob(jobId: string): Job | undefined {
+    const job = this.parts.views.savedJob(jobId);
+    return this.isWanted(job) ? job : undefined;
   }
 
   private needsCopy(jobId: string): boolean {

@@ -24,9 +24,23 @@ jest.mocked(printToFileAsync).mockImplementation(async () => {
 test('a PDF is made at its page size and shared under a name that is safe for a file', async () => {
   await sharing.sharePdf({ ...labels, name: 'Labels A/B #1042' });
 
-  expect(printToFileAsync).toHaveBeenCalledWith({ html: labels.html, width: 162, height: 90 });
+  expect(printToFileAsync).toHaveBeenCalledWith({
+    html: labels.html,
+    width: 162,
+    height: 90,
+    margins: { top: 0, right: 0, bottom: 0, left: 0 },
+  });
   expect(sharedFile().name).toBe('Labels AB 1042.pdf');
   expect(sharedFile().textSync()).toBe('%PDF');
+});
+
+test('paperwork keeps its margins on iOS, which ignores those in the page', async () => {
+  await sharing.sharePdf({ name: 'Bill of lading 1042', html: '<p>Signed</p>' });
+
+  expect(jest.mocked(printToFileAsync).mock.lastCall![0]).toMatchObject({
+    width: 612,
+    margins: { top: 43, left: 43 },
+  });
 });
 
 test('closing the print dialog is no failure, but a printer fault is', async () => {

@@ -11,7 +11,7 @@ import type { ConditionDraft } from './useConditionDraft';
 import { useConditionWords } from './useConditionWords';
 import { WordChips } from './WordChips';
 
-const USUAL_DAMAGE = ['SC', 'D', 'CH', 'G', 'ST', 'L', 'BR'] as const;
+const USUAL_DAMAGE = ['SC', 'D', 'CH', 'G', 'ST', 'L'] as const;
 const USUAL_PLACES = ['front', 'rear', 'left', 'right', 'top', 'corner', 'leg'] as const;
 
 /** The words to tap, and the marks that they make with the codes that will be printed. */

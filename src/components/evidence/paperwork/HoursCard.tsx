@@ -61,7 +61,6 @@ export function HoursCard({ job }: { job: Job }) {
             hint={t('evidence.hours.suggested', { hours: format.hours(worked.suggestedHours) })}
             suffix={t('common.units.hours')}
             inputMode="decimal"
-            selectTextOnFocus
             onSubmitEditing={() => void confirm()}
           />
           {confirmed && confirmed.actual === hours ? (

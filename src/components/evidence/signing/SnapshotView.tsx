@@ -116,7 +116,7 @@ const useStyles = themedStyles(({ colors }) => ({
     borderTopWidth: 1,
     borderColor: colors.hairline,
   },
-  stated: { width: '47%' },
+  stated: { flexGrow: 1, width: '47%', minWidth: 200 },
   across: { width: '100%' },
   row: { paddingTop: space.sm },
   number: { minWidth: space.xxl, flexShrink: 0 },
