@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from '../components/primitives/Flex';
 import { useSession } from '../hooks/useSession';
-import { useInterruptedWizard } from '../hooks/useWizardPlace';
 import { CreateCompanyScreen } from '../screens/auth/CreateCompanyScreen';
 import { ForgotScreen } from '../screens/auth/ForgotScreen';
 import { JoinScreen } from '../screens/auth/JoinScreen';
@@ -21,7 +20,7 @@ import { Scene } from './Scene';
 
 const { Navigator, Group, Screen } = createNativeStackNavigator<RootParams>();
 
-const wizards = (jobId: string | undefined) =>
+const wizards = (jobId?: string) =>
   Object.values(WIZARD_ROUTES).map((name) => (
     <Screen
       key={name}
@@ -38,13 +37,9 @@ export function RootStack() {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const { status, fieldJobId } = useSession();
-  const interrupted = useInterruptedWizard();
 
   return (
     <Navigator
-      initialRouteName={
-        status === 'signedIn' && interrupted ? WIZARD_ROUTES[interrupted.phase] : undefined
-      }
       // Opens the link that someone came by, once they have signed in.
       UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
       screenOptions={({ route: { name } }) => ({
@@ -80,7 +75,7 @@ export function RootStack() {
         <Group>
           <Screen name="Tabs" component={RoleTabs} />
           <Screen name="Labels" component={LabelsScreen} />
-          {wizards(interrupted?.jobId)}
+          {wizards()}
           <Screen name="Sync" component={SyncScreen} />
         </Group>
       )}

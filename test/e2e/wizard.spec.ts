@@ -1,7 +1,7 @@
-import { execFileSync } from 'node:child_process';
 import QRCode from 'qrcode';
 import sharp from 'sharp';
 import { takeMail } from '../support/mail';
+import { pdfText } from '../support/pdf';
 import { tabletFor } from '../support/tablet';
 import { chooseValuation, giveId } from './support/evidence';
 import { expect, test } from './support/fixtures';
@@ -17,8 +17,6 @@ import {
   press,
   stepRow,
 } from './support/wizard';
-
-const pdfText = (input) => execFileSync('pdftotext', ['-', '-'], { input }).toString();
 
 /** Nine labels, three by three, `pitch` pixels apart. */
 async function sheetOf(items, pitch) {
@@ -195,7 +193,7 @@ test('a pickup and its delivery in one offline stretch put a loss and a scratch 
     .flatMap((mail) => mail.attachments)
     .find(({ filename }) => /receipt/i.test(filename));
   for (const pdf of [receipt.content, await company.service.get(`/jobs/${job.id}/evidence`)]) {
-    const text = pdfText(pdf).replace(/\s+/g, ' ');
+    const text = (await pdfText(pdf)).replace(/\s+/g, ' ');
     expect(text).toContain('Not found on the truck');
     expect(text).toMatch(/SC-10|Scratched: top/);
   }

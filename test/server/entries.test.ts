@@ -153,6 +153,25 @@ onBothStores('field entries', (server) => {
     expect((await settle(dispatch, job.id, 'accept')).pickup).toEqual(sealed.job.pickup);
   });
 
+  test('a pickup and its delivery in one batch close the job and leave its figures on the list', async () => {
+    const { service, job, path, tablet } = await onSite();
+    tablet.prepare().finish().atDelivery().arrive().scan().scratch(job.items[0]);
+    await tablet.confirmHours(4.5, 4.25).sign().finish({ at: '2020-01-01T00:00:00.000Z' }).send();
+
+    expect((await service.get('/jobs')).items).toMatchObject([
+      { status: 'delivered', actualHours: 4.5, suggestedHours: 4.25, newDamageCount: 1 },
+    ]);
+    const { timeline, closedAt, entries } = await service.get(path);
+    expect(timeline.slice(2).map(({ type }) => type)).toEqual([
+      'arrived',
+      'picked_up',
+      'delivery_arrived',
+      'delivery_finished',
+    ]);
+    // A tablet's wrong clock must not bring forward the deletion of the ID.
+    expect(closedAt).toBe(entries.at(-1).receivedAt);
+  });
+
   test('two tablets pool their scans, and either can finish', async () => {
     const { otherCrew, job, tablet } = await onSite();
     const second = tabletFor(otherCrew, job).scan(job.items.slice(1));

@@ -3,6 +3,7 @@ import { stageOf } from '../../../domain/field/stage';
 import { useFormat } from '../../context/FormatProvider';
 import { useGuide } from '../../hooks/useGuide';
 import { useLayout } from '../../hooks/useLayout';
+import { useReopenAfterKill } from '../../hooks/useReopenAfterKill';
 import { DocumentActions } from '../evidence/DocumentActions';
 import { Column, Row } from '../primitives/Flex';
 import { ScrollArea } from '../primitives/ScrollArea';
@@ -27,6 +28,7 @@ export function FinishedState({ onDeliver, ...frame }: FrameProps & { onDeliver:
   const isSent = job.entries.every((entry) => entry.receivedAt !== null);
   const drivesOn = job.deliveryDate === null && stageOf(job, 'delivery') === 'ready';
   const { finishedAt } = job[phase];
+  useReopenAfterKill(drivesOn ? `/app/pickup/${job.id}` : null);
 
   const facts = [
     { label: t('pickup.finished.at'), value: finishedAt ? format.timestamp(finishedAt) : '' },

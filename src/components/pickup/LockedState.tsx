@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Column } from '../primitives/Flex';
 import { ScrollArea } from '../primitives/ScrollArea';
+import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/states/EmptyState';
+import { StartFieldWorkButton } from './StartFieldWorkButton';
 import { WizardHeader, type FrameProps } from './WizardHeader';
 
 type LockedStateProps = FrameProps & { why: 'notOnCrew' | 'waiting' | 'closed' };
@@ -25,8 +27,10 @@ export function LockedState(props: LockedStateProps) {
           tone={reason === 'cancelled' ? 'danger' : 'neutral'}
           title={t(`pickup.locked.${reason}.title`)}
           message={t(`pickup.locked.${reason}.message`)}
-          action={{ label: t('common.actions.back'), onPress: props.onClose }}
-        />
+        >
+          <StartFieldWorkButton job={props.job} />
+          <Button variant="outline" label={t('common.actions.back')} onPress={props.onClose} />
+        </EmptyState>
       </ScrollArea>
     </Column>
   );

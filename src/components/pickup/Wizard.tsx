@@ -7,7 +7,7 @@ import { useFieldWork } from '../../hooks/useFieldWork';
 import { useGuide } from '../../hooks/useGuide';
 import { useIsKeyboardOpen } from '../../hooks/useIsKeyboardOpen';
 import { useLayout } from '../../hooks/useLayout';
-import { useInterruptedWizard, useKeepWizardPlace } from '../../hooks/useWizardPlace';
+import { useReopenAfterKill } from '../../hooks/useReopenAfterKill';
 import { ifPossible } from '../../sync/failure';
 import { Column, Row } from '../primitives/Flex';
 import { GuideBar } from './guide/GuideBar';
@@ -20,7 +20,7 @@ import { StepStrip } from './steps/StepStrip';
 import { WizardHeader } from './WizardHeader';
 
 interface WizardProps extends StepProps {
-  /** Without one, it opens where it was interrupted, or else at the next thing to do. */
+  /** Without one, it opens at the next thing to do. */
   step: Step | undefined;
   onClose: () => void;
 }
@@ -31,15 +31,12 @@ export function Wizard({ step: asked, onClose, ...props }: WizardProps) {
   const { size, isWide, isPhone } = useLayout();
   const isTyping = useIsKeyboardOpen();
   const guide = useGuide(job, phase);
-  const left = useInterruptedWizard();
-  const [firstStep] = useState(() =>
-    left?.jobId === job.id && left.phase === phase ? left.step : nextTask(guide, 'arrival').step,
-  );
+  const [firstStep] = useState(() => nextTask(guide, 'arrival').step);
   const [lineKey, showLine] = useState<string | null>(null);
   const step = asked ?? firstStep;
   const guided = { ...props, guide, step };
 
-  useKeepWizardPlace({ jobId: job.id, phase, step });
+  useReopenAfterKill(`/app/${phase}/${job.id}/${step}`);
   useGuideAlerts(guided);
   const { start } = useFieldWork(job.id, phase);
   useEffect(() => void ifPossible(start()), [start]);

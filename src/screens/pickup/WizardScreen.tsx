@@ -10,7 +10,6 @@ import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { RecordView } from '../../components/ui/states/RecordView';
 import { useJob } from '../../hooks/useJobs';
 import { useSession, useUser } from '../../hooks/useSession';
-import { useForgetWizardPlace } from '../../hooks/useWizardPlace';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 
@@ -22,7 +21,6 @@ export function WizardScreen({ route, navigation }: RootScreenProps<'Pickup' | '
   const { status, leaveFieldWork } = useSession();
   const { goBack } = useAppNavigation();
   const onClose = status === 'fieldOnly' ? leaveFieldWork : () => goBack('MyJobs');
-  useForgetWizardPlace(jobId, phase);
 
   function draw(job: Job) {
     const frame = { job, phase, onClose } as const;
