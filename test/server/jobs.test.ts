@@ -1,6 +1,9 @@
-import { expect, test } from 'vitest';
+import { randomUUID } from 'node:crypto';
+import { expect, onTestFinished, test } from 'vitest';
 import { shiftDate } from '../../domain/calendar';
 import { jobSummarySchema } from '../../domain/jobs/job';
+import { notesOf } from '../../domain/jobs/notes';
+import { causesOfReview } from '../../domain/jobs/reviewCase';
 import { refused } from '../support/client';
 import { newCompany } from '../support/company';
 import { tabletFor } from '../support/tablet';
@@ -136,5 +139,80 @@ onBothStores('jobs', (server) => {
       }),
     ];
     expect(replies.map((reply) => reply.status)).toEqual(replies.map(() => 404));
+  });
+
+  test('a dated note is kept once, on any job, and gets in the way of no edit', async () => {
+    const { sales, service, crew, assignedJob } = await newCompany(server);
+    const job = await assignedJob();
+    const [path, note] = [`/jobs/${job.id}/notes`, { id: randomUUID(), text: ' Has a dog ' }];
+    await service.post(path, note);
+    await service.post(path, note);
+    await sales.post(`/jobs/${job.id}/cancel`, { version: job.version });
+
+    expect(notesOf(await sales.post(path, { text: 'May rebook in June' }))).toMatchObject([
+      { userId: sales.id, text: 'May rebook in June', at: expect.any(String) },
+      { userId: service.id, text: 'Has a dog' },
+    ]);
+    expect(await service.send('POST', path, { text: ' ' })).toMatchObject(
+      refused(400, 'invalid_input'),
+    );
+    expect((await crew.send('POST', path, { text: 'Mine' })).status).toBe(403);
+  });
+
+  test('a review names only those changes by the office that the crew could not see', async () => {
+    const { service, dispatch, crew, otherCrew, assignedJob } = await newCompany(server);
+    async function causesAfter(unseen) {
+      const seen = await edit(service, await assignedJob(), { origin: '1 Seen St' });
+      await edit(service, await edit(dispatch, seen, unseen), { notes: 'Harmless' });
+      await tabletFor(crew, seen).prepare().finish().send();
+      const causes = causesOfReview(await service.get(`/jobs/${seen.id}`));
+      return causes.flatMap(({ changes }) => changes.map(({ field }) => field));
+    }
+    expect(await causesAfter({ dest: '2 Unseen St' })).toEqual(['dest']);
+    expect(await causesAfter({ crewIds: [otherCrew.id] })).toEqual(['crewIds', 'leadId']);
+  });
+
+  test('loose ends are the jobs left waiting, however long ago, and no others', async () => {
+    const { service, crew, today, bookedJob, assignedJob } = await newCompany(server);
+    const on = (days) => ({ moveDate: shiftDate(today, days) });
+    const pickUp = async (job) => (await tabletFor(crew, job).prepare().finish().send()).job;
+    const close = ({ id, version }, how) => service.post(`/jobs/${id}/${how}`, { version });
+
+    const held = await assignedJob({}, on(-300));
+    await close(held, 'cancel');
+    const loose = [
+      await pickUp(held),
+      await bookedJob(on(-20)),
+      await pickUp(await assignedJob({}, on(-9))),
+      await assignedJob({}, on(30)),
+      await assignedJob({}, on(30)),
+    ];
+    await assignedJob({}, on(40));
+    await close(await bookedJob(on(-20)), 'cancel');
+    await close(await pickUp(await assignedJob({}, on(-15))), 'deliver');
+    await pickUp(await assignedJob({ deliveryDate: shiftDate(today, 9) }, on(-12)));
+    await (await newCompany(server)).bookedJob(on(-20));
+
+    const { jobs } = await service.get('/loose-ends');
+    expect(numbers({ items: jobs }).sort()).toEqual(numbers({ items: loose }));
+    expect((await crew.send('GET', '/loose-ends')).status).toBe(403);
+  });
+
+  test('an estimate unanswered for three days is a loose end for its rep and for admins', async () => {
+    const { admin, sales, dispatch, hire, sentEstimate, bookedJob } = await newCompany(server);
+    const otherRep = await hire('sales', 'Owen Gallagher');
+    const { id, customerName, total } = await sentEstimate();
+    await bookedJob();
+    const waitingOn = async (person) => (await person.get('/loose-ends')).estimates;
+    const HOUR = 3_600_000;
+    onTestFinished(() => server.advanceClock(-72 * HOUR));
+
+    server.advanceClock(71 * HOUR);
+    const early = await waitingOn(sales);
+    server.advanceClock(HOUR);
+    expect(early).toEqual([]);
+    expect(await waitingOn(sales)).toMatchObject([{ id, customerName, total }]);
+    expect(await waitingOn(admin)).toMatchObject([{ id }]);
+    expect([await waitingOn(otherRep), await waitingOn(dispatch)]).toEqual([[], []]);
   });
 });
