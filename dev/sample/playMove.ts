@@ -8,6 +8,7 @@ import { COMPANY } from './company';
 import { HOMES, routeOf } from './homes';
 import { CREWS, STAGES, type Move } from './moves';
 import type { Clerk, Office } from './Office';
+import { workDelivery } from './workDelivery';
 import { workPickup } from './workPickup';
 
 function instantOf(date: string, time: string): number {
@@ -79,6 +80,5 @@ export async function playMove(office: Office, move: Move, n: number): Promise<u
     reaches('picked_up'),
   );
   if (!reaches('delivered')) return worked;
-  office.setClock(daysBefore(0, '16:40'));
-  return act(dispatcher, `/jobs/${worked.id}/deliver`, worked);
+  return workDelivery(office, lead, worked, daysBefore(0, start));
 }

@@ -5,7 +5,7 @@ import { digitsOf } from '../search';
 // The joiners U+200C and U+200D are left in, since names in some scripts need them.
 const UNSEEN = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 const PLACEHOLDER =
-  /^(?:[-–—?.*]+|#?n\/a|n\.a\.?|none|null|nil|nan|undefined|unknown|tbd|\\n|\((?:none|blank)\)|no (?:e-?mail|phone)|not (?:given|provided|available))$/i;
+  /^(?:[-–—?.*]+|#?n\/a|n\.a\.?|none|null|nil|nan|undefined|unknown|tbd|\\n|\((?:none|blank)\))$/i;
 const LONGEST_CONTACT_CELL = 1000;
 
 /** Takes off what programs add to make a spreadsheet keep a value as text. */
@@ -16,7 +16,8 @@ export const oneLine = (cell: string): string =>
   unwrapped(cell.replace(UNSEEN, '')).normalize().replace(/\s+/g, ' ').trim();
 
 export const isPlaceholder = (text: string): boolean =>
-  PLACEHOLDER.test(text) || /^(?:na|no|0)$/i.test(text);
+  PLACEHOLDER.test(text) ||
+  /^(?:na|0|no(?: e-?mail| phone)?|not (?:given|provided|available))$/i.test(text);
 
 /** Null, Nan and Na are also names that people have. */
 export const isPlaceholderName = (text: string): boolean =>

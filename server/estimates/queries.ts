@@ -21,14 +21,14 @@ export function estimateQueries(db: Db): EstimateStore {
   return {
     find: (companyId, id) => first(select().where(ownRow(estimates, companyId, id))),
 
-    list: (companyId, filter, { after, limit }) =>
+    list: async (companyId, filter, { after, limit }) =>
       select()
         .where(
           and(
             eq(estimates.companyId, companyId),
             given(filter.status, (status) => eq(estimates.status, status)),
             given(filter.customerId, (id) => eq(estimates.customerId, id)),
-            searchMatches(companyId, filter.search),
+            await searchMatches(db, companyId, estimates.customerId, filter.search),
             keyset([estimates.createdAt, estimates.id], '<', after),
           ),
         )

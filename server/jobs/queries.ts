@@ -29,7 +29,7 @@ export function jobQueries(db: Db): JobStore {
       return row && { job: { ...row.job, quote: row.quote }, file: row.file };
     },
 
-    list(companyId, filter, { after, limit }) {
+    async list(companyId, filter, { after, limit }) {
       const sortKey = [jobs.date, jobs.number];
       return db
         .select(summarySelection)
@@ -46,7 +46,7 @@ export function jobQueries(db: Db): JobStore {
             given(filter.customerId, (id) => eq(jobs.customerId, id)),
             given(filter.crewId, onEitherCrew),
             given(filter.ids, (ids) => inArray(jobs.id, ids)),
-            searchMatches(companyId, filter.search),
+            await searchMatches(db, companyId, jobs.customerId, filter.search),
             keyset(sortKey, filter.from ? '>' : '<', after),
           ),
         )

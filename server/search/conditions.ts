@@ -1,6 +1,6 @@
-import { and, eq, or } from 'drizzle-orm';
+import { and, count, eq, lte, or, sql, type Column, type SQL } from 'drizzle-orm';
 import { mustStartWord, type CustomerTerms, type SearchTerms } from '../../domain/search';
-import { contains, given, startsWith } from '../db/drizzle';
+import { contains, given, startsWith, type Db } from '../db/drizzle';
 import { jobs } from '../db/schema/jobs';
 import { customers } from '../db/schema/sales';
 
@@ -16,9 +16,33 @@ export const customerMatches = ({ words, phoneDigits, emailStart }: CustomerTerm
     given(emailStart, (start) => startsWith(customers.email, start)),
   );
 
-/** For a query that joins customers and jobs. */
-export const searchMatches = (companyId: string, { jobNumber, customer }: SearchTerms = {}) =>
-  or(
-    given(jobNumber, (number) => and(eq(jobs.companyId, companyId), eq(jobs.number, number))),
-    given(customer, customerMatches),
-  );
+const MOST_LISTED_BY_ID = 2000;
+
+/**
+ * The condition for a list that joins customers and jobs. PostgreSQL cannot tell a rare name from a
+ * common one, and may walk the whole list for it, so the customers are found first. If there are
+ * many, a walk does fill the page soon.
+ */
+export async function searchMatches(
+  db: Db,
+  companyId: string,
+  customerId: Column,
+  { jobNumber, customer }: SearchTerms = {},
+): Promise<SQL | undefined> {
+  if (!customer) {
+    return given(jobNumber, (number) =>
+      and(eq(jobs.companyId, companyId), eq(jobs.number, number)),
+    );
+  }
+  const found = db
+    .select({ id: customers.id })
+    .from(customers)
+    .where(and(eq(customers.companyId, companyId), customerMatches(customer)))
+    .limit(MOST_LISTED_BY_ID + 1)
+    .as('found');
+  const [few] = await db
+    .select({ ids: sql<string>`coalesce(array_agg(${found.id})::text, '{}')` })
+    .from(found)
+    .having(lte(count(), MOST_LISTED_BY_ID));
+  return few ? sql`${customerId} = any(${few.ids}::uuid[])` : customerMatches(customer);
+}

@@ -69,7 +69,11 @@ export function CustomerDetail({ customerId }: { customerId: string }) {
                 list={jobs}
                 empty={t('customers.detail.noJobs')}
                 renderItem={(job) => (
-                  <JobCard job={job} showDate onPress={() => openTab('Jobs', { jobId: job.id })} />
+                  <JobCard
+                    job={job}
+                    hideCustomer
+                    onPress={() => openTab('Jobs', { jobId: job.id })}
+                  />
                 )}
               />
               <CustomerRecords
@@ -90,6 +94,7 @@ export function CustomerDetail({ customerId }: { customerId: string }) {
 function ContactCard({ customer }: { customer: Customer }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const { isPhone } = useLayout();
   const editing = useDisclosure();
   const since = wallClock(customer.createdAt, useTimeZone()).date;
   return (
@@ -105,6 +110,7 @@ function ContactCard({ customer }: { customer: Customer }) {
         <Button
           variant="link"
           icon="create-outline"
+          iconOnly={isPhone}
           label={t('common.actions.edit')}
           onPress={editing.open}
         />

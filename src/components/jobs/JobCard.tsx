@@ -22,12 +22,21 @@ interface JobCardProps extends PropsWithChildren {
   job: JobSummary;
   /** For a list that is not grouped by day. */
   showDate?: boolean;
+  /** Leads with the move date, for a list that is all one customer's. */
+  hideCustomer?: boolean;
   selected?: boolean;
   onPress: () => void;
 }
 
 /** A job in an office list. The whole card is one button, so its children must hold no other. */
-export function JobCard({ job, showDate, selected, onPress, children }: JobCardProps) {
+export function JobCard({
+  job,
+  showDate,
+  hideCustomer,
+  selected,
+  onPress,
+  children,
+}: JobCardProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const when = showDate ? format.date(job.date) : job.windowStart && format.time(job.windowStart);
@@ -39,7 +48,7 @@ export function JobCard({ job, showDate, selected, onPress, children }: JobCardP
       <Column gap="xxs">
         <Row gap="sm" align="baseline">
           <Text fill variant="subtitle" numberOfLines={2}>
-            {job.customerName}
+            {hideCustomer ? format.date(job.date) : job.customerName}
           </Text>
           {when ? (
             <Caption color="text" weight="medium" tabular>

@@ -27,7 +27,6 @@ export function ReportCard({ name, icon, period, isEmpty, children }: ReportCard
     <SectionCard
       icon={icon}
       title={title}
-      style={styles.card}
       trailing={
         !isEmpty && (
           <ExportButton
@@ -46,6 +45,5 @@ export function ReportCard({ name, icon, period, isEmpty, children }: ReportCard
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1 },
   export: { marginVertical: -space.sm, marginRight: -space.sm },
 });

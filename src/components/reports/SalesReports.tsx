@@ -14,7 +14,7 @@ export function BookedCard({ report: { rows, jobs, value }, period }: ReportProp
     <ReportCard name="booked" icon="trending-up-outline" period={period} isEmpty={jobs === 0}>
       <Figure
         value={format.roundMoney(value)}
-        unit={t('reports.jobs', { count: jobs, number: format.number(jobs) })}
+        unit={t('reports.booked.from', { count: jobs, number: format.number(jobs) })}
       />
       <WeekChart
         overlaid
@@ -54,7 +54,7 @@ export function RepsCard({ report, period }: ReportProps<'reps'>) {
       period={period}
       isEmpty={report.rows.length === 0}
     >
-      <Figure value={format.percent(report.winRatePct ?? 0)} unit={won(report)} />
+      <Figure value={format.percent(report.winRatePct ?? 0)} unit={`(${won(report)})`} />
       <RowGroup>
         {report.rows.map((rep) => (
           <ShareRow

@@ -7,7 +7,7 @@ import { IconTile } from '../ui/IconTile';
 import { ListRow, type ListRowProps } from '../ui/ListRow';
 import { StatusPill } from '../ui/StatusPill';
 
-const joined = (...facts: (string | null)[]) => facts.filter(Boolean).join(' · ');
+const joined = (...facts: string[]) => facts.join(' · ');
 
 export function HitRow({
   hit: { subject, record },
@@ -21,7 +21,7 @@ export function HitRow({
         {...row}
         leading={<Avatar name={record.name} />}
         title={record.name}
-        caption={joined(record.phone, record.email)}
+        caption={record.phone}
         trailing={<Caption>{t('customers.jobCount', { count: record.jobCount })}</Caption>}
       />
     );
@@ -38,11 +38,7 @@ export function HitRow({
       title={record.customerName}
       caption={
         subject === 'job'
-          ? joined(
-              `#${record.number}`,
-              format.day(record.date),
-              record.windowStart && format.time(record.windowStart),
-            )
+          ? joined(`#${record.number}`, format.day(record.date))
           : joined(format.money(record.total), format.day(record.moveDate))
       }
       trailing={<StatusPill status={record.status} />}

@@ -54,5 +54,5 @@ export const customerImport = {
   saved: '{{saved}} of {{total}}',
   done_one: '{{number}} customer imported',
   done_other: '{{number}} customers imported',
-  mend: 'Mend these rows and import the file again. Nobody is added twice.',
+  mend: 'Fix the rows under Problems and import the file again. Nobody is added twice.',
 } as const;

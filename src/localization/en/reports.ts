@@ -14,6 +14,8 @@ export const reports = {
   jobs_other: '{{number}} jobs',
   booked: {
     title: 'Booked value by week',
+    from_one: 'from {{number}} job',
+    from_other: 'from {{number}} jobs',
     value: 'Booked',
     cancelled: 'Cancelled since',
     empty: 'No estimate was accepted in this period. Try a longer one.',

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { PERIODS, type PeriodName } from '../../../domain/reports/periods';
 import { periodSchema, type Period } from '../../../domain/reports/report';
 import { Columns } from '../../components/primitives/Columns';
+import { Column } from '../../components/primitives/Flex';
 import { Screen } from '../../components/primitives/Screen';
 import { DamageCard, HoursCard, TrucksCard } from '../../components/reports/FieldReports';
 import { BookedCard, RepsCard } from '../../components/reports/SalesReports';
@@ -73,18 +74,17 @@ function ReportCards({ period }: { period: Period }) {
       </Skeleton>
     );
   }
-  const pair = { shares: [3, 2], stacked: !isWide };
   return (
-    <>
-      <Columns {...pair}>
+    <Columns shares={[3, 2]} stacked={!isWide}>
+      <Column gap="md">
         <BookedCard report={data.booked} period={period} />
-        <RepsCard report={data.reps} period={period} />
-      </Columns>
-      <Columns {...pair}>
         <HoursCard report={data.hours} period={period} />
+      </Column>
+      <Column gap="md">
+        <RepsCard report={data.reps} period={period} />
         <TrucksCard report={data.trucks} period={period} />
-      </Columns>
-      <DamageCard report={data.damage} period={period} />
-    </>
+        <DamageCard report={data.damage} period={period} />
+      </Column>
+    </Columns>
   );
 }
