@@ -44,5 +44,7 @@ export async function searchMatches(
     .select({ ids: sql<string>`coalesce(array_agg(${found.id})::text, '{}')` })
     .from(found)
     .having(lte(count(), MOST_LISTED_BY_ID));
-  return few ? sql`${customerId} = any(${few.ids}::uuid[])` : customerMatches(customer);
+  if (few) return sql`${customerId} = any(${few.ids}::uuid[])`;
+  // PostgreSQL takes a condition that it cannot see into to hold for half the rows, and so walks.
+  return sql`coalesce(${customerMatches(customer)}, false)`;
 }
