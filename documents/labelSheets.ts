@@ -36,6 +36,7 @@ export async function labelSheets(
             font:
               ${unit}in / 1.2 Helvetica,
               Arial,
+              'Noto Sans',
               sans-serif;
           }
           /* A hair short of the page, so that rounding never adds a blank one. */

@@ -22,6 +22,7 @@ const SHARED = html`<style>
       Arial,
       'Liberation Sans',
       Roboto,
+      'Noto Sans',
       sans-serif;
     font-variant-ligatures: none;
     overflow-wrap: anywhere;
@@ -142,6 +143,7 @@ export const pageStyle = (footer: string, landscape: boolean): Html =>
           7pt Helvetica,
           Arial,
           'Liberation Sans',
+          'Noto Sans',
           sans-serif;
         @bottom-left {
           content: '${cssText(footer)}';

@@ -1,5 +1,6 @@
 import pLimit from 'p-limit';
 import type { Browser } from 'playwright-core';
+import { fallbackFonts } from './fallbackFonts';
 import { findChromium } from './findChromium';
 import type { Printer } from './Printer';
 
@@ -28,7 +29,7 @@ export function chromiumPrinter(configuredPath: string | undefined): Printer {
     if (!browser?.isConnected()) browser = await launch();
     const page = await browser.newPage({ javaScriptEnabled: false, offline: true });
     try {
-      await page.setContent(html);
+      await page.setContent(html + (await fallbackFonts(html)));
       return await page.pdf({ preferCSSPageSize: true, printBackground: true });
     } finally {
       await page.close();

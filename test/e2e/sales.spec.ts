@@ -33,7 +33,7 @@ test('a two-bedroom home is quoted, e-mailed and booked in 15 taps', async ({
   expect(editor.taps).toBeLessThanOrEqual(15);
 
   const { attachments } = await takeMail(server.mail, address);
-  expect(pdfText(attachments[0].content)).toContain('$1,020.53');
+  expect(await pdfText(attachments[0].content)).toContain('$1,020.53');
   await expect(screenOf(page)).toContainText(`E-mailed to ${address}`);
   const [{ total, jobId }] = (await company.sales.get('/estimates')).items;
   expect(total).toBe(1020.53);

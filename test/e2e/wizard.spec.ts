@@ -193,7 +193,7 @@ test('a pickup and its delivery in one offline stretch put a loss and a scratch 
     .flatMap((mail) => mail.attachments)
     .find(({ filename }) => /receipt/i.test(filename));
   for (const pdf of [receipt.content, await company.service.get(`/jobs/${job.id}/evidence`)]) {
-    const text = (await pdfText(pdf)).replace(/\s+/g, ' ');
+    const text = await pdfText(pdf);
     expect(text).toContain('Not found on the truck');
     expect(text).toMatch(/SC-10|Scratched: top/);
   }

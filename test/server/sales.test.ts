@@ -56,7 +56,7 @@ onBothStores('the sales desk', (server) => {
     const mail = await takeMail(server.mail, emailTo);
     expect(mail.replyTo.text).toBe(sales.email);
     expect(mail.text).toContain('$783.27');
-    const text = pdfText(mail.attachments[0].content);
+    const text = await pdfText(mail.attachments[0].content);
     for (const fact of [
       'Non-binding',
       'Sat, May 29, 2027',
