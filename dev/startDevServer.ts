@@ -23,8 +23,10 @@ async function openStorage({ DATABASE_URL, MEDIA_DIR }: DevSettings, log: Logger
 }
 
 /** The real server, with a mail catcher and the sample company. Resolves to its stop function. */
-export async function startDevServer(settings: DevSettings): Promise<() => Promise<void>> {
-  const log = createLog();
+export async function startDevServer(
+  settings: DevSettings,
+  log: Logger = createLog(),
+): Promise<() => Promise<void>> {
   log.level = 'warn';
   const storage = await openStorage(settings, log);
   const mail = await startMailCatcher();
