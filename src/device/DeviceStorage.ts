@@ -45,6 +45,8 @@ export interface TokenVault {
 export interface Siblings {
   /** Runs `work` while no other holder of `name`, here or in a sibling, runs. */
   exclusively<Result>(name: string, work: () => Promise<Result>): Promise<Result>;
+  /** Whether this copy runs on out of sight, as a tab behind another does. */
+  isHidden(): boolean;
   announce(topic: string): void;
   listen(onTopic: (topic: string) => void): () => void;
 }
@@ -56,6 +58,6 @@ export interface DeviceStorage {
   token: TokenVault;
   siblings: Siblings;
   newId(): string;
-  /** Fires when a try is worthwhile: the network changed or the app came to the front. */
+  /** Fires when a try is worthwhile: the network changed or the app came into or went out of view. */
   onWake(listener: () => void): () => void;
 }

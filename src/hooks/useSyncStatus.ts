@@ -1,5 +1,3 @@
-import { useMemo } from 'react';
-import { useSessionContext } from '../context/SessionProvider';
 import type { Workspace } from '../sync/Workspace';
 import { useOptionalSelection } from './useWorkspace';
 
@@ -28,8 +26,4 @@ function statusOf(workspace: Workspace | null): SyncStatus {
 }
 
 /** Also works while nobody is signed in. */
-export function useSyncStatus(): SyncStatus & { syncNow(): void } {
-  const { workspace } = useSessionContext();
-  const status = useOptionalSelection(statusOf);
-  return useMemo(() => ({ ...status, syncNow: () => workspace?.wake() }), [status, workspace]);
-}
+export const useSyncStatus = (): SyncStatus => useOptionalSelection(statusOf);

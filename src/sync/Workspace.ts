@@ -84,7 +84,7 @@ export class Workspace {
     });
     this.worker = new Worker(locker, clock, outbox, uploads, courier);
     this.leftWork = new LeftWork(env, this.api, changed);
-    this.feed = new LiveFeed(api, clock, {
+    this.feed = new LiveFeed(api, env, {
       heard: (changes) => this.heard(changes),
       reachChanged: (online) => {
         if (online) this.worker.wake();

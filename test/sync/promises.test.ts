@@ -47,7 +47,7 @@ test('two jobs finished offline keep their own signatures, whichever is open', a
   for (const [jobId, pickup] of signed) {
     const job = await world.admin.get(`/jobs/${jobId}`);
     expect(job).toMatchObject({ status: 'picked_up', pickup, media: { length: 3 } });
-    expect(JSON.parse(signatureOf(job, 'pickup', 'customer').snapshot).job).toBe(job.number);
+    expect(JSON.parse(signatureOf(job, 'pickup', 'customer').snapshot).jobNumber).toBe(job.number);
     await expectStored(world, [pickup.customerSigId, pickup.crewSigId]);
   }
 });

@@ -103,3 +103,22 @@ test('a long list takes changed rows in their places without being read again', 
   expect(namesIn(office, list)).toEqual([...firstPage, ...names.slice(50), 'Zed Zane']);
   expect(office.link.served.filter(({ url }) => url === '/customers')).toHaveLength(2);
 });
+
+test('a tab out of sight holds no poll open, and catches up when it is shown', async ({
+  world,
+}) => {
+  const tab = await world.deviceOf(world.service);
+  const list = await tab.watch(listRead(customerListing({})));
+  const setHidden = async (isHidden) => {
+    tab.run.isHidden = isHidden;
+    tab.reportNetworkEvent();
+    await world.time.pass(500);
+  };
+  await setHidden(true);
+  const { name } = await world.addCustomer();
+  await world.time.pass(60_000);
+  expect(tab.link.polls.size).toBe(0);
+
+  await setHidden(false);
+  expect(namesIn(tab, list)).toEqual([name]);
+});

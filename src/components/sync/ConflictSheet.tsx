@@ -66,6 +66,7 @@ export function ConflictSheet({ outbox, edit, current, onClose }: ConflictSheetP
         <ContestedField
           key={field}
           {...{ field, bothChanged }}
+          label={words.label(edit, field)}
           theirs={current[field]}
           yours={edit.input[field]}
           kept={conceded.includes(field) ? 'theirs' : 'yours'}
@@ -80,7 +81,13 @@ export function ConflictSheet({ outbox, edit, current, onClose }: ConflictSheetP
           <Text weight="bold">{title}</Text>
           <RowGroup>
             {fields.map((field) => (
-              <ValueRow key={field} field={field} value={values[field]} was={was?.[field]} />
+              <ValueRow
+                key={field}
+                field={field}
+                label={words.label(edit, field)}
+                value={values[field]}
+                was={was?.[field]}
+              />
             ))}
           </RowGroup>
         </Column>

@@ -14,6 +14,7 @@ type Side = (typeof SIDES)[number];
 
 interface ContestedFieldProps extends Record<Side, unknown> {
   field: FieldName;
+  label: string;
   bothChanged: boolean;
   kept: Side;
   onKeep: (side: Side) => void;
@@ -22,6 +23,7 @@ interface ContestedFieldProps extends Record<Side, unknown> {
 /** Their value beside yours. Either can be chosen. */
 export function ContestedField({
   field,
+  label,
   theirs,
   yours,
   bothChanged,
@@ -31,7 +33,6 @@ export function ContestedField({
   const { t } = useTranslation();
   const styles = useStyles();
   const word = useValueWords();
-  const label = t(`sync.fields.${field}`);
   const values = { theirs: word(field, theirs, yours), yours: word(field, yours, theirs) };
 
   return (

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { can } from '../../../domain/permissions';
 import { useTeam, useTrucks } from '../../hooks/useCompany';
 import { FIELD_TYPES, type FieldName } from '../../sync/edits/fields';
@@ -15,6 +14,7 @@ import { useValueWords } from './useValueWords';
 interface MendFieldProps {
   field: FieldName;
   value: unknown;
+  label: string;
   hideLabel: boolean;
   error?: string;
   onChange: (value: unknown) => void;
@@ -23,13 +23,11 @@ interface MendFieldProps {
 const asOption = ({ id, name }: { id: string; name: string }) => ({ value: id, label: name });
 
 /** An input for whatever only the server can find fault with. Figures and lists are just shown. */
-export function MendField({ field, value, onChange, ...rest }: MendFieldProps) {
-  const { t } = useTranslation();
+export function MendField({ field, value, onChange, ...frame }: MendFieldProps) {
   const word = useValueWords();
   const team = useTeam().data ?? [];
   const trucks = useTrucks().data?.filter(({ active }) => active) ?? [];
   const crew = team.filter((person) => person.active && can(person, 'joinCrew'));
-  const frame = { ...rest, label: t(`sync.fields.${field}`) };
   const input = { ...frame, value: String(value ?? '') };
   const setOrClear = (text: string) => onChange(text || null);
 

@@ -7,6 +7,7 @@ import { isPatch, kindOf } from '../../sync/edits/kindOf';
 import type { Failure } from '../../sync/failure';
 import type { Outbox } from '../../sync/outbox/Outbox';
 import type { QueuedEdit } from '../../sync/outbox/write';
+import { Text } from '../primitives/Text';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Checkbox } from '../ui/fields/ChoiceRow';
@@ -59,12 +60,13 @@ export function MendSheet({ outbox, edit, refusal, onClose }: MendSheetProps) {
       }
     >
       <Notice tone="danger" title={words.what(edit)} message={words.why(refusal)} />
+      {isDivisible && <Text color="supporting">{t('sync.refusal.how')}</Text>}
       {fields.map((field) => (
         <Card key={field} gap="sm" padding="md">
           {isDivisible && (
             <Checkbox
-              label={t(`sync.fields.${field}`)}
-              aria-label={t('sync.refusal.include', { field: t(`sync.fields.${field}`) })}
+              label={words.label(edit, field)}
+              aria-label={t('sync.refusal.include', { field: words.label(edit, field) })}
               value={!leftOut.includes(field)}
               onChange={(on) =>
                 setLeftOut(on ? leftOut.filter((each) => each !== field) : [...leftOut, field])
@@ -75,6 +77,7 @@ export function MendSheet({ outbox, edit, refusal, onClose }: MendSheetProps) {
           {!leftOut.includes(field) && (
             <MendField
               field={field}
+              label={words.label(edit, field)}
               hideLabel={isDivisible}
               value={input[field]}
               error={input[field] === edit.input[field] ? refusal.fields?.[field] : undefined}

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../../context/FormatProvider';
 import { useLayout } from '../../hooks/useLayout';
-import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { useSelection } from '../../hooks/useWorkspace';
 import { Column, Row } from '../primitives/Flex';
 import { Caption, Text } from '../primitives/Text';
@@ -10,12 +9,13 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
 import { useSyncHeadline } from './useSyncHeadline';
+import { useSyncNow } from './useSyncNow';
 
 export function SyncSummary() {
   const { t } = useTranslation();
   const format = useFormat();
   const { isPhone } = useLayout();
-  const { syncNow } = useSyncStatus();
+  const syncNow = useSyncNow();
   const { state, count, icon, tone } = useSyncHeadline();
   const lastSync = useSelection(({ lastContactAt }) => lastContactAt);
 
@@ -33,13 +33,7 @@ export function SyncSummary() {
             </Caption>
           </Column>
         </Row>
-        <Button
-          fill={isPhone}
-          variant={state === 'waiting' ? 'primary' : 'outline'}
-          icon="sync-outline"
-          label={t('navigation.offline.syncNow')}
-          onPress={syncNow}
-        />
+        <Button fill={isPhone} variant={state === 'waiting' ? 'primary' : 'outline'} {...syncNow} />
       </Row>
       <Caption>{t('sync.summary.promise')}</Caption>
     </Card>

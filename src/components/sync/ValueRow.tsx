@@ -4,22 +4,21 @@ import { Column } from '../primitives/Flex';
 import { Caption, Text } from '../primitives/Text';
 import { useValueWords } from './useValueWords';
 
-export function ValueRow({
-  field,
-  value,
-  was,
-}: {
+interface ValueRowProps {
   field: FieldName;
+  label: string;
   value: unknown;
   was?: unknown;
-}) {
+}
+
+export function ValueRow({ field, label, value, was }: ValueRowProps) {
   const { t } = useTranslation();
   const word = useValueWords();
   return (
     <Column gap="xxs" padding="md">
-      <Caption weight="medium">{t(`sync.fields.${field}`)}</Caption>
+      <Caption weight="medium">{label}</Caption>
       <Text selectable>{word(field, value, was)}</Text>
-      {was !== undefined && (
+      {was !== undefined && was !== '' && (
         <Caption>{t('sync.conflict.was', { value: word(field, was, value) })}</Caption>
       )}
     </Column>

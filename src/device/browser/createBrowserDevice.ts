@@ -32,6 +32,7 @@ function createTabs(): Siblings {
     exclusively: isSecureContext
       ? async (name, work) => await navigator.locks.request(name, () => work())
       : createLocalLocks(),
+    isHidden: () => document.hidden,
     announce: (topic) => channel.postMessage(topic),
     listen(onTopic) {
       const hear = ({ data }: MessageEvent<string>) => onTopic(data);

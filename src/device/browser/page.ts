@@ -6,14 +6,12 @@ function onVisible(listener: () => void): () => void {
   return () => document.removeEventListener('visibilitychange', notify);
 }
 
+const WAKING_EVENTS = ['visibilitychange', 'online', 'offline'];
+
 export const onWake: Device['onWake'] = (listener) => {
-  const stop = onVisible(listener);
-  window.addEventListener('online', listener);
-  window.addEventListener('offline', listener);
+  for (const name of WAKING_EVENTS) window.addEventListener(name, listener);
   return () => {
-    stop();
-    window.removeEventListener('online', listener);
-    window.removeEventListener('offline', listener);
+    for (const name of WAKING_EVENTS) window.removeEventListener(name, listener);
   };
 };
 

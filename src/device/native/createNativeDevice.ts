@@ -93,7 +93,12 @@ export function createNativeDevice(): Device {
     files,
     cache,
     token,
-    siblings: { exclusively: createLocalLocks(), announce: () => undefined, listen: neverFires },
+    siblings: {
+      exclusively: createLocalLocks(),
+      isHidden: () => false,
+      announce: () => undefined,
+      listen: neverFires,
+    },
     newId: randomUUID,
     onWake,
     server: createServerAddress(),

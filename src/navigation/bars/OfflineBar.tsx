@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useSyncNow } from '../../components/sync/useSyncNow';
 import { useLayout } from '../../hooks/useLayout';
 import { useSession } from '../../hooks/useSession';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
@@ -11,7 +12,8 @@ export function OfflineBar() {
   const { isPhone, isWide } = useLayout();
   const { open } = useAppNavigation();
   const { status } = useSession();
-  const { online, refused, syncNow } = useSyncStatus();
+  const { online, refused } = useSyncStatus();
+  const syncNow = useSyncNow();
   if (status !== 'signedIn') return null;
 
   if (!online) {
@@ -24,12 +26,7 @@ export function OfflineBar() {
           isPhone ? 'navigation.offline.reassuranceShort' : 'navigation.offline.reassurance',
         )}
         onPress={() => open('Sync')}
-        action={{
-          icon: 'sync-outline',
-          iconOnly: isPhone,
-          label: t('navigation.offline.syncNow'),
-          onPress: syncNow,
-        }}
+        action={{ ...syncNow, iconOnly: isPhone }}
       />
     );
   }

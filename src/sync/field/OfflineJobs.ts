@@ -9,6 +9,7 @@ import { ifPossible } from '../failure';
 import { sameJson } from '../memo';
 import type { Outbox } from '../outbox/Outbox';
 import type { Uploads } from '../outbox/Uploads';
+import { isEntries } from '../outbox/write';
 import { jobListing } from '../reads/listings';
 import { listRead } from '../reads/listRead';
 import { cacheKey, type ReadCache } from '../reads/ReadCache';
@@ -24,6 +25,7 @@ import type { Thumbnails } from './Thumbnails';
 export const DAYS_BACK = 7;
 const TIDY_AFTER_MS = 20_000;
 const SHARED_READS = [companyRead, cubeSheetRead, teamRead, trucksRead];
+const SHARED_KEYS = SHARED_READS.map(({ key }) => cacheKey('value', key));
 
 interface Parts {
   user: User;
@@ -48,7 +50,7 @@ export class OfflineJobs {
 
   isReady(jobId: string): boolean {
     const { copies, cache } = this.parts;
-    const needed = [cacheKey('wholeJob', jobId), cacheKey('value', companyRead.key)];
+    const needed = [cacheKey('wholeJob', jobId), ...SHARED_KEYS];
     return Boolean(copies.get(jobId)) || needed.every((key) => cache.disk.has(key));
   }
 
@@ -68,7 +70,7 @@ export class OfflineJobs {
       ...copies.all.map(({ job }) => job.id),
     ];
     cache.pinned = new Set([
-      ...SHARED_READS.map(({ key }) => cacheKey('value', key)),
+      ...SHARED_KEYS,
       ...jobIds.flatMap((id) => [cacheKey('job', id), cacheKey('wholeJob', id)]),
     ]);
     this.watchOnly([
@@ -89,8 +91,10 @@ export class OfflineJobs {
     this.cancelTidy = null;
     const chore = async () => {
       const { deliveredIds } = outbox;
-      for (const { job } of copies.all) {
-        await (this.needsCopy(job.id) ? this.writeCopy(job.id) : copies.remove(job.id));
+      // A job with work and no copy was started while the disk was full.
+      const worked = outbox.shelf.all.filter(isEntries).map(({ recordId }) => recordId);
+      for (const id of new Set([...copies.all.map(({ job }) => job.id), ...worked])) {
+        await (this.needsCopy(id) ? this.writeCopy(id) : copies.remove(id));
       }
       await uploads.dropSignatures((jobId) => !copies.get(jobId));
       await thumbnails.drop((jobId) => !this.wantedJob(jobId));

@@ -32,7 +32,8 @@ async function inWizard(scene, device, jobId, act) {
 
   const crew = crewOn(device, jobId, phase);
   if (!device.workspace.copies.get(jobId)) await crew.start();
-  if (!device.job(jobId)) return;
+  const hasPaperwork = Object.values(device.workspace.views.shared).every(Boolean);
+  if (!device.job(jobId) || !hasPaperwork) return;
   const entries = await act(crew, workOf(device.job(jobId), phase));
   for (const entry of entries ?? []) scene.savedEntries.push({ jobId, userId: user.id, entry });
 }

@@ -20,6 +20,21 @@ export class FaultyDisk {
     return [...this.files.keys()].map((path) => path.slice(this.root.length + 1));
   }
 
+  /** The files as JSON can hold them: text as it is, and a picture as `{ base64 }`. */
+  get dump() {
+    const contents = [...this.files.values()].map((content) =>
+      Buffer.isBuffer(content) ? { base64: content.toString('base64') } : content,
+    );
+    return Object.fromEntries(this.paths.map((path, index) => [path, contents[index]]));
+  }
+
+  load(dump) {
+    for (const [path, content] of Object.entries(dump)) {
+      const { base64 } = content;
+      this.files.set(`${this.root}/${path}`, base64 ? Buffer.from(base64, 'base64') : content);
+    }
+  }
+
   moveRoot(root) {
     const moved = (path) => root + path.slice(this.root.length);
     this.files = new Map([...this.files].map(([path, content]) => [moved(path), content]));
@@ -91,6 +106,7 @@ export class FaultyDisk {
       },
       siblings: {
         exclusively: createLocalLocks(),
+        isHidden: () => Boolean(run.isHidden),
         announce: () => undefined,
         listen: () => () => undefined,
       },

@@ -3,6 +3,7 @@ import { basisOf } from '../../../domain/field/basis';
 import { signedFact } from '../../../domain/field/signing';
 import { nextItemNumber } from '../../../domain/jobs/item';
 import { itemIdFrom, labelFor } from '../../../domain/jobs/labels';
+import { snapshotToSign } from '../../../domain/paperwork/toSign';
 
 const ONE_PIXEL = Buffer.from(
   'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==',
@@ -47,7 +48,7 @@ export function crewOn(device, jobId, phase = 'pickup', bytesOf = pictureFor) {
     fillIn: (field, value) => record({ type: 'form_field', field, value }),
     confirmHours: () => record({ type: 'hours_confirmed', suggested: 4, actual: 4.5 }),
     sign(signer) {
-      const snapshot = JSON.stringify({ job: job().number, phase });
+      const snapshot = snapshotToSign({ ...device.workspace.views.shared, job: job() }, phase);
       const signature = { signer, name: `The ${signer}`, mediaId: randomUUID(), snapshot };
       return withPicture(signedFact(job(), phase, signature));
     },

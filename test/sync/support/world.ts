@@ -12,7 +12,8 @@ export const WITHOUT_TASKS = {
 /** A company on a real server, and devices that reach it in virtual time. */
 export async function newWorld(server, random = () => 0.5) {
   const time = virtualTime(server.settle);
-  const fetch = server.fetch ?? (async (path, init) => server.app.request(path, init));
+  const reach = async (path, init) =>
+    server.app ? server.app.request(path, init) : fetch(server.url + path, init);
   const devices = [];
 
   /** Opens a session without the cost of checking a password. */
@@ -22,7 +23,7 @@ export async function newWorld(server, random = () => 0.5) {
   }
 
   async function deviceOf(person) {
-    const device = new SimulatedDevice({ time, fetch, random });
+    const device = new SimulatedDevice({ time, fetch: server.fetch ?? reach, random });
     devices.push(device);
     await device.launch();
     if (person) await signIn(device, person);
