@@ -10,6 +10,28 @@ const forbid = (files, group, message) => ({
 
 const reactAndExpo = ['react', 'react-*', '@react-*', 'expo', 'expo-*'];
 
+// TypeScript's libraries declare these, but Hermes or Node 20 lacks them.
+const unsupportedGlobals = [
+  'crypto',
+  'document',
+  'indexedDB',
+  'localStorage',
+  'location',
+  'navigator',
+  'window',
+];
+const unsupportedProperties = [
+  { property: 'toReversed' },
+  { property: 'toSorted' },
+  { property: 'toSpliced' },
+  { property: 'formatRange' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Promise', property: 'withResolvers' },
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+];
+
 module.exports = defineConfig([
   globalIgnores(['dist', '**/.expo', '.data', 'test-results']),
   expo,
@@ -47,6 +69,14 @@ module.exports = defineConfig([
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/ban-ts-comment': 'error',
       '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
+    },
+  },
+  {
+    files: ['src/**', 'domain/**', 'documents/**'],
+    ignores: ['src/device/browser/**', '**/*.web.*'],
+    rules: {
+      'no-restricted-globals': ['error', ...unsupportedGlobals],
+      'no-restricted-properties': ['error', ...unsupportedProperties],
     },
   },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },

@@ -1,12 +1,29 @@
 // The only module that knows about time zones. It keeps to what Hermes has of Intl.
 
+// Node and Chrome report these deprecated identifiers, which Hermes rejects on iOS.
+const RENAMED_ZONES = new Map([
+  ['Africa/Asmera', 'Africa/Asmara'],
+  ['America/Buenos_Aires', 'America/Argentina/Buenos_Aires'],
+  ['America/Catamarca', 'America/Argentina/Catamarca'],
+  ['America/Coral_Harbour', 'America/Atikokan'],
+  ['America/Cordoba', 'America/Argentina/Cordoba'],
+  ['America/Indianapolis', 'America/Indiana/Indianapolis'],
+  ['America/Jujuy', 'America/Argentina/Jujuy'],
+  ['America/Louisville', 'America/Kentucky/Louisville'],
+  ['America/Mendoza', 'America/Argentina/Mendoza'],
+  ['Asia/Saigon', 'Asia/Ho_Chi_Minh'],
+  ['Atlantic/Faeroe', 'Atlantic/Faroe'],
+]);
+
+const resolveZoneName = (name: string): string => RENAMED_ZONES.get(name) ?? name;
+
 const clocks = new Map<string, Intl.DateTimeFormat>();
 
 function clockIn(timeZone: string): Intl.DateTimeFormat {
   let clock = clocks.get(timeZone);
   if (!clock) {
     clock = new Intl.DateTimeFormat('en-US', {
-      timeZone,
+      timeZone: resolveZoneName(timeZone),
       year: 'numeric',
       month: '2-digit',
       day: '2-digit',
@@ -28,12 +45,14 @@ export interface WallClock {
 export function wallClock(instant: Date | string | number, timeZone: string): WallClock {
   const parts = clockIn(timeZone).formatToParts(new Date(instant));
   const part = Object.fromEntries(parts.map(({ type, value }) => [type, value]));
-  return { date: `${part.year}-${part.month}-${part.day}`, time: `${part.hour}:${part.minute}` };
+  // On iOS, Hermes can return one digit for `hour: '2-digit'`.
+  const time = `${part.hour}:${part.minute}`.padStart('HH:MM'.length, '0');
+  return { date: `${part.year}-${part.month}-${part.day}`, time };
 }
 
 export function isTimeZone(name: string): boolean {
   try {
-    return Boolean(new Intl.DateTimeFormat('en-US', { timeZone: name }));
+    return Boolean(new Intl.DateTimeFormat('en-US', { timeZone: resolveZoneName(name) }));
   } catch {
     return false;
   }

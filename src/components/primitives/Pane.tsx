@@ -6,7 +6,13 @@ interface PaneProps extends ViewProps {
 }
 
 export const Pane = ({ hidden, style, ...props }: PaneProps) => (
-  <View {...props} aria-hidden={hidden} style={[style ?? styles.fill, hidden && styles.hidden]} />
+  <View
+    {...props}
+    // Otherwise Fabric flattens a visible pane, and each toggle re-parents its native views.
+    collapsable={false}
+    aria-hidden={hidden}
+    style={[style ?? styles.fill, hidden && styles.hidden]}
+  />
 );
 
 const styles = StyleSheet.create({

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useOpenQuestion } from '../../context/DialogProvider';
 import { useIsOverlayOpen } from '../../context/OverlayProvider';
 import { useSelection, useWorkspace } from '../../hooks/useWorkspace';
 import { isEdit, type QueuedEdit } from '../../sync/outbox/write';
@@ -7,7 +8,9 @@ import { RefusalSheet } from './RefusalSheet';
 /** Puts each edit that the server refuses before its user, once, wherever they are by then. */
 export function RefusalPrompt() {
   const { outbox } = useWorkspace();
-  const isBusy = useIsOverlayOpen();
+  const isOverlayOpen = useIsOverlayOpen();
+  const openQuestion = useOpenQuestion();
+  const isBusy = isOverlayOpen || openQuestion !== undefined;
   const refused = useSelection(() => outbox.unsent.filter(isEdit).filter(({ refusal }) => refusal));
   // Those from before this launch wait on the Sync screen.
   const [told, setTold] = useState(refused);

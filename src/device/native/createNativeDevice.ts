@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Camera as ExpoCamera } from 'expo-camera';
 import { randomUUID } from 'expo-crypto';
 import { File } from 'expo-file-system';
@@ -8,8 +7,9 @@ import * as SecureStore from 'expo-secure-store';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { Appearance, AppState, Linking } from 'react-native';
 import type { CameraPermission, Device, ServerAddress } from '../Device';
-import type { DeviceCache, TokenVault } from '../DeviceStorage';
+import type { TokenVault } from '../DeviceStorage';
 import { createLocalLocks } from '../localLocks';
+import { cache } from './cache';
 import { Camera } from './Camera';
 import { DateTimeInput } from './DateTimeInput';
 import { DocumentPreview } from './DocumentPreview';
@@ -20,16 +20,6 @@ import { createScanSignals } from './scanSignals';
 import { clearScratch } from './scratch';
 import { sharing } from './sharing';
 import { SignaturePad } from './SignaturePad';
-
-const cache: DeviceCache = {
-  getAllKeys: () => AsyncStorage.getAllKeys(),
-  multiGet: (keys) => AsyncStorage.multiGet(keys),
-  multiRemove: (keys) => AsyncStorage.multiRemove(keys),
-  // The library throws on an empty list.
-  async multiSet(pairs) {
-    if (pairs.length > 0) await AsyncStorage.multiSet(pairs);
-  },
-};
 
 // Readable while uploads finish behind a locked screen, and never restored to another device.
 const KEYCHAIN = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
@@ -68,8 +58,9 @@ const onWake: Device['onWake'] = (listener) => {
 
 const keepAwake: Device['keepAwake'] = () => {
   const tag = randomUUID();
-  const activation = activateKeepAwakeAsync(tag);
-  return () => void activation.then(() => deactivateKeepAwake(tag));
+  // On Android both calls reject once the activity is destroyed, which also ends the lock.
+  const activation = activateKeepAwakeAsync(tag).catch(() => undefined);
+  return () => void activation.then(() => deactivateKeepAwake(tag)).catch(() => undefined);
 };
 
 const pickFile: Device['pickFile'] = async (mimeTypes) => {

@@ -5,8 +5,14 @@ import { discard } from './files';
 
 const scratchFolder = () => new Directory(Paths.cache, 'scratch');
 
+// Where expo-camera, expo-image-manipulator, expo-image-picker and expo-print write their output.
+const OUTPUT_DIRECTORY_NAMES = ['Camera', 'ImageManipulator', 'ImagePicker', 'Print'];
+
 /** Run at launch, so that an ID photo or a shared document never outlives a crash. */
-export const clearScratch = (): void => discard(scratchFolder());
+export function clearScratch(): void {
+  discard(scratchFolder());
+  for (const name of OUTPUT_DIRECTORY_NAMES) discard(new Directory(Paths.cache, name));
+}
 
 /** In a folder of its own, so that it can carry the name that its recipient sees. */
 export function scratchFile(name: string): File {

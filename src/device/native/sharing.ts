@@ -14,6 +14,8 @@ async function toPdf({ name, html, page = US_LETTER }: PrintableDocument): Promi
     width: Math.round(page.width * POINTS_PER_INCH),
     height: Math.round(page.height * POINTS_PER_INCH),
     margins: { top: margin, right: margin, bottom: margin, left: margin },
+    // Android's WebView otherwise applies the system font scale, and text overflows its label.
+    textZoom: 100,
   });
   const file = scratchFile(`${name}.pdf`);
   await new File(uri).move(file);

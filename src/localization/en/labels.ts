@@ -23,7 +23,7 @@ export const labels = {
   },
   stockSize_one: '{{width}} × {{height}} in',
   stockSize_other: '{{width}} × {{height}} in, {{count}} a sheet',
-  actualSize: 'Print at actual size (100%), not “fit to page”.',
+  actualSize: 'Print single-sided at actual size (100%), not “fit to page”.',
   startAt: 'Start at label',
   startAtHint: 'To finish a part-used sheet',
   count_one: '{{count}} label',

@@ -29,6 +29,7 @@ test('a PDF is made at its page size and shared under a name that is safe for a 
     width: 162,
     height: 90,
     margins: { top: 0, right: 0, bottom: 0, left: 0 },
+    textZoom: 100,
   });
   expect(sharedFile().name).toBe('Labels AB 1042.pdf');
   expect(sharedFile().textSync()).toBe('%PDF');

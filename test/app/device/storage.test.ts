@@ -2,7 +2,7 @@ import { File, Paths } from 'expo-file-system';
 import { createNativeDevice } from '../../../src/device/native/createNativeDevice';
 import { scratchFile } from '../../../src/device/native/scratch';
 
-const { files, pictures, siblings } = createNativeDevice();
+const { cache, files, pictures, siblings } = createNativeDevice();
 
 test('files are listed by relative path, at any depth', async () => {
   await files.writeText('ana/outbox/1.json', 'first');
@@ -66,6 +66,22 @@ test('a kept picture outlives the next launch, and a temporary one does not', as
     name: 'id.jpg',
     type: 'image/jpeg',
   });
+});
+
+test('an unprocessed camera capture is deleted at the next launch', () => {
+  const capture = new File(Paths.cache, 'Camera', 'id.jpg');
+  capture.create({ intermediates: true });
+
+  createNativeDevice();
+
+  expect(capture.exists).toBe(false);
+});
+
+test('the cache returns every pair, in order, when the keys span several batches', async () => {
+  const pairs = Array.from({ length: 1201 }, (_, index) => [`key${index}`, `value${index}`]);
+  await cache.multiSet(pairs);
+
+  expect(await cache.multiGet(pairs.map(([key]) => key))).toEqual(pairs);
 });
 
 test('the server address is unknown at first and remembered once given', () => {

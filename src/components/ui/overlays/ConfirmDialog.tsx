@@ -8,6 +8,7 @@ import { Text } from '../../primitives/Text';
 import { Button } from '../Button';
 import { Entrance } from './Entrance';
 import { ModalWindow } from './ModalWindow';
+import { Scrim } from './Scrim';
 
 export function ConfirmDialog({
   title,
@@ -22,6 +23,7 @@ export function ConfirmDialog({
   const decline = () => answer(false);
   return (
     <ModalWindow label={title} onDismiss={decline}>
+      <Scrim onPress={decline} />
       <View style={styles.centre}>
         <Entrance from={space.md} style={styles.dialog}>
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.words}>

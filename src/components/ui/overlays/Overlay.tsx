@@ -5,6 +5,7 @@ import { useDevice } from '../../../context/DeviceProvider';
 import { useOverlayLayer } from '../../../context/OverlayProvider';
 import { Feedback } from './Feedback';
 import { ModalWindow, type ModalWindowProps } from './ModalWindow';
+import { Scrim } from './Scrim';
 
 /**
  * The base of a sheet or a full-screen viewer: a window in which gestures, the keyboard, toasts
@@ -21,7 +22,9 @@ export function Overlay({ children, ...window }: ModalWindowProps) {
 
   return (
     <ModalWindow {...window}>
-      <GestureHandlerRootView style={styles.layer}>
+      {/* On Android this view ignores `pointerEvents`, so the scrim must be inside it. */}
+      <GestureHandlerRootView>
+        <Scrim onPress={window.onDismiss} />
         <KeyboardAvoidingView behavior="padding" style={styles.layer}>
           {children}
         </KeyboardAvoidingView>

@@ -1,4 +1,6 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import { toneIcons } from '../../../constants/statusLooks';
 import { radius, space, widths } from '../../../constants/tokens';
 import { useToast, type Toast } from '../../../context/ToastProvider';
@@ -13,6 +15,9 @@ export function ToastCard({ message, detail, tone = 'success', action }: Toast) 
   const { t } = useTranslation();
   const styles = useStyles();
   const { dismiss } = useToast();
+  // VoiceOver and TalkBack do not treat role="status" as a live region.
+  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+
   return (
     <Entrance from={-space.xl} style={styles.toast}>
       <IconTile round icon={toneIcons[tone]} tone={tone} />
