@@ -6,14 +6,12 @@ const element = (barcode: string, id: string): string =>
 
 const PLACEHOLDER = /^(none|unavl|unavail)$/i;
 
-const capitalized = (word: string): string =>
+/** Upper-cases the first letter, and each letter after a hyphen, an apostrophe or "Mc". */
+const capitalizeName = (word: string): string =>
   word
     .toLowerCase()
-    .replace(
-      /(^mc|^|[-'’])(.)/g,
-      (_, before: string, letter: string) => before + letter.toUpperCase(),
-    )
-    .replace(/^mc/, 'Mc');
+    .replace(/(^|[-'’])./g, (start) => start.toUpperCase())
+    .replace(/Mc(.)/g, (_, letter: string) => `Mc${letter.toUpperCase()}`);
 
 /** The holder's name in a driver's licence barcode (AAMVA), and nothing else of it. */
 export function nameOnLicence(barcode: string): string | null {
@@ -29,5 +27,5 @@ export function nameOnLicence(barcode: string): string | null {
     .filter((part) => !PLACEHOLDER.test(part))
     .flatMap((part) => part.split(/[\s,]+/))
     .filter(Boolean);
-  return words.map(capitalized).join(' ').slice(0, LIMITS.nameLength) || null;
+  return words.map(capitalizeName).join(' ').slice(0, LIMITS.nameLength) || null;
 }

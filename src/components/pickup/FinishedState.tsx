@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { stageOf } from '../../../domain/field/stage';
 import { useFormat } from '../../context/FormatProvider';
 import { useGuide } from '../../hooks/useGuide';
-import { useLayout } from '../../hooks/useLayout';
 import { useReopenAfterKill } from '../../hooks/useReopenAfterKill';
 import { DocumentActions } from '../evidence/DocumentActions';
 import { Column, Row } from '../primitives/Flex';
@@ -18,12 +17,13 @@ import { JobTimerCard } from './JobTimer';
 import { StartFieldWorkButton } from './StartFieldWorkButton';
 import { UploadsPill } from './UploadsPill';
 import { WizardHeader, type FrameProps } from './WizardHeader';
+import { useWizardLayout } from './useWizardLayout';
 
 export function FinishedState({ onDeliver, ...frame }: FrameProps & { onDeliver: () => void }) {
   const { job, phase, onClose } = frame;
   const { t } = useTranslation();
   const format = useFormat();
-  const { isPhone } = useLayout();
+  const { isCompact } = useWizardLayout();
   const { counts } = useGuide(job, phase);
   const isSent = job.entries.every((entry) => entry.receivedAt !== null);
   const drivesOn = job.deliveryDate === null && stageOf(job, 'delivery') === 'ready';
@@ -41,7 +41,7 @@ export function FinishedState({ onDeliver, ...frame }: FrameProps & { onDeliver:
 
   return (
     <Column fill>
-      <WizardHeader {...frame}>{isPhone && <StatusPill status={job.status} />}</WizardHeader>
+      <WizardHeader {...frame}>{isCompact && <StatusPill status={job.status} />}</WizardHeader>
       <ScrollArea width="reading">
         <Card gap="lg">
           <Column gap="sm" align="center">

@@ -6,7 +6,6 @@ import { space } from '../../constants/tokens';
 import { useFieldWork } from '../../hooks/useFieldWork';
 import { useGuide } from '../../hooks/useGuide';
 import { useIsKeyboardOpen } from '../../hooks/useIsKeyboardOpen';
-import { useLayout } from '../../hooks/useLayout';
 import { useReopenAfterKill } from '../../hooks/useReopenAfterKill';
 import { ifPossible } from '../../sync/failure';
 import { Column, Row } from '../primitives/Flex';
@@ -18,6 +17,7 @@ import { StepMenu } from './steps/StepMenu';
 import { StepsCard } from './steps/StepsCard';
 import { StepStrip } from './steps/StepStrip';
 import { WizardHeader } from './WizardHeader';
+import { useWizardLayout } from './useWizardLayout';
 
 interface WizardProps extends StepProps {
   /** Without one, it opens at the next thing to do. */
@@ -28,7 +28,7 @@ interface WizardProps extends StepProps {
 /** The frame of a pickup or a delivery: the steps, the open one, and what to do next. */
 export function Wizard({ step: asked, onClose, ...props }: WizardProps) {
   const { job, phase } = props;
-  const { size, isWide, isPhone } = useLayout();
+  const { isWide, isCompact } = useWizardLayout();
   const isTyping = useIsKeyboardOpen();
   const guide = useGuide(job, phase);
   const [firstStep] = useState(() => nextTask(guide, 'arrival').step);
@@ -44,9 +44,9 @@ export function Wizard({ step: asked, onClose, ...props }: WizardProps) {
   return (
     <Column fill>
       <WizardHeader job={job} phase={phase} step={step} onClose={onClose}>
-        {isPhone && <StepMenu {...guided} />}
+        {isCompact && <StepMenu {...guided} />}
       </WizardHeader>
-      {size === 'tablet' && <StepStrip {...guided} />}
+      {!isWide && !isCompact && <StepStrip {...guided} />}
       <Row fill align="stretch">
         {isWide && <StepsCard {...guided} style={styles.steps} />}
         <Column fill>

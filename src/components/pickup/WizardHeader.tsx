@@ -7,7 +7,6 @@ import type { Job } from '../../../domain/jobs/job';
 import { assignmentOf } from '../../../domain/schedule/trips';
 import { space } from '../../constants/tokens';
 import { useContact } from '../../hooks/useContact';
-import { useLayout } from '../../hooks/useLayout';
 import { useNames } from '../../hooks/useNames';
 import { Button } from '../ui/Button';
 import { NumberTag } from '../ui/NumberTag';
@@ -16,6 +15,7 @@ import { StatusPill } from '../ui/StatusPill';
 import { JobTimerButton } from './JobTimer';
 import { stepTitleKey } from './steps/stepTitleKey';
 import { UploadsPill } from './UploadsPill';
+import { useWizardLayout } from './useWizardLayout';
 
 export interface FrameProps {
   job: Job;
@@ -32,17 +32,17 @@ export function WizardHeader({
   children,
 }: PropsWithChildren<FrameProps & { step?: Step }>) {
   const { t } = useTranslation();
-  const { isPhone, isWide } = useLayout();
+  const { isCompact, isWide } = useWizardLayout();
   const names = useNames();
   const { call } = useContact();
   const address = phase === 'pickup' ? job.origin : job.dest;
 
-  if (isPhone) {
+  if (isCompact) {
     return (
       <View style={styles.header}>
         <ScreenHeader
           title={step ? t(stepTitleKey(phase, step)) : t(`pickup.${phase}.name`)}
-          caption={`#${job.number} · ${job.customerName}`}
+          caption={`#${job.number} · ${step ? t(`pickup.${phase}.name`) : job.customerName}`}
           onClose={onClose}
         >
           {children}

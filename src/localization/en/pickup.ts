@@ -150,7 +150,7 @@ export const pickup = {
     mark_one: 'Write {{first}} on it.',
     mark_other: 'Number them {{first}} to {{last}}.',
     repeat: 'Already scanned',
-    atPickup: 'At pickup: {{condition}}',
+    atPickup: '{{condition}} (at pickup)',
     undone: 'Undone',
     otherJob: 'Belongs to job #{{number}}',
     unknown: 'Unknown code',

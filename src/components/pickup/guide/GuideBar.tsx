@@ -4,7 +4,6 @@ import { linesOf } from '../../../../domain/field/lines';
 import { radius, space } from '../../../constants/tokens';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { useDisclosure } from '../../../hooks/useDisclosure';
-import { useLayout } from '../../../hooks/useLayout';
 import { Column, Row } from '../../primitives/Flex';
 import { Caption, Text } from '../../primitives/Text';
 import { Button } from '../../ui/Button';
@@ -14,6 +13,7 @@ import type { ShownLine } from '../scan/ScanStep';
 import type { GuidedProps } from '../StepProps';
 import { NextButton } from './NextButton';
 import { useTaskWords } from './useTaskWords';
+import { useWizardLayout } from '../useWizardLayout';
 
 interface GuideBarProps extends GuidedProps, Pick<ShownLine, 'onShowLine'> {
   /** While the keyboard needs the room. */
@@ -25,7 +25,7 @@ export function GuideBar({ hidden, onShowLine, ...guided }: GuideBarProps) {
   const { job, phase, guide, step } = guided;
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isPhone } = useLayout();
+  const { isCompact } = useWizardLayout();
   const words = useTaskWords(guided);
   const absence = useDisclosure();
   const task = nextTask(guide, step);
@@ -45,24 +45,24 @@ export function GuideBar({ hidden, onShowLine, ...guided }: GuideBarProps) {
         role="region"
         aria-label={t('pickup.guide.title')}
         gap="md"
-        style={[styles.bar, isPhone ? styles.pinned : styles.card, hidden && styles.hidden]}
+        style={[styles.bar, isCompact ? styles.pinned : styles.card, hidden && styles.hidden]}
       >
-        {!isPhone && <IconTile icon="compass-outline" size={48} />}
+        {!isCompact && <IconTile icon="compass-outline" size={48} />}
         <Column fill gap="xxs">
           <Text
-            variant={isPhone ? 'caption' : 'subtitle'}
-            weight={isPhone ? 'bold' : undefined}
-            numberOfLines={isPhone ? 3 : 2}
+            variant={isCompact ? 'caption' : 'subtitle'}
+            weight={isCompact ? 'bold' : undefined}
+            numberOfLines={isCompact ? 3 : 2}
           >
             {title}
           </Text>
-          {!isPhone && (
+          {!isCompact && (
             <Caption numberOfLines={2}>
               {line ? t(`pickup.${phase}.absentHint`) : words.detail(task)}
             </Caption>
           )}
         </Column>
-        {line && !isPhone && (
+        {line && !isCompact && (
           <Button
             size="glove"
             variant="outline"

@@ -3,13 +3,13 @@ import { backAtWork } from '../../../../domain/field/breaks';
 import type { Task } from '../../../../domain/field/guide';
 import type { Line } from '../../../../domain/field/lines';
 import { stepAfter } from '../../../../domain/field/steps';
-import { useLayout } from '../../../hooks/useLayout';
 import { useRecordFacts } from '../../../hooks/useRecordFacts';
 import { Button, type ButtonProps } from '../../ui/Button';
 import { FinishButton } from '../FinishButton';
 import type { ShownLine } from '../scan/ScanStep';
 import type { GuidedProps } from '../StepProps';
 import { useTaskWords } from './useTaskWords';
+import { useWizardLayout } from '../useWizardLayout';
 
 interface NextButtonProps extends GuidedProps, Pick<ShownLine, 'onShowLine'> {
   task: Task;
@@ -21,7 +21,7 @@ interface NextButtonProps extends GuidedProps, Pick<ShownLine, 'onShowLine'> {
 export function NextButton({ task, line, onShowLine, ...guided }: NextButtonProps) {
   const { job, phase, step, goTo } = guided;
   const { t } = useTranslation();
-  const { isWide } = useLayout();
+  const { isWide } = useWizardLayout();
   const record = useRecordFacts(job.id, phase);
   const label = useTaskWords(guided).action(task);
   const moveOn = () => goTo(stepAfter(phase, step));

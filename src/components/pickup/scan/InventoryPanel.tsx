@@ -7,7 +7,6 @@ import { readLabel } from '../../../../domain/jobs/labels';
 import { space } from '../../../constants/tokens';
 import { useFormat } from '../../../context/FormatProvider';
 import { themedStyles } from '../../../hooks/themedStyles';
-import { useLayout } from '../../../hooks/useLayout';
 import { Row } from '../../primitives/Flex';
 import { Caption } from '../../primitives/Text';
 import { Button } from '../../ui/Button';
@@ -17,6 +16,7 @@ import { GroupLabel } from '../../ui/GroupLabel';
 import { Inset } from '../../ui/Inset';
 import type { ScanTools } from './ErrandSheet';
 import { LineRow } from './LineRow';
+import { useWizardLayout } from '../useWizardLayout';
 
 interface InventoryPanelProps extends ScanTools, Pick<ViewProps, 'style' | 'children'> {
   lines: readonly Line[];
@@ -34,7 +34,7 @@ export function InventoryPanel({
   const { t } = useTranslation();
   const format = useFormat();
   const styles = useStyles();
-  const { isPhone } = useLayout();
+  const { isCompact } = useWizardLayout();
   const [search, setSearch] = useState('');
   const rows = sectionsOf(searchLines(lines, search)).flatMap((section) => [
     section,
@@ -53,8 +53,8 @@ export function InventoryPanel({
     <Card
       role="region"
       aria-label={t('pickup.scan.inventory')}
-      padding={isPhone ? 'sm' : 'lg'}
-      gap={isPhone ? 'sm' : 'md'}
+      padding={isCompact ? 'sm' : 'lg'}
+      gap={isCompact ? 'sm' : 'md'}
       style={style}
     >
       {children}

@@ -4,7 +4,6 @@ import { AccessibilityInfo } from 'react-native';
 import { radius, space } from '../../../constants/tokens';
 import { useTheme } from '../../../context/ThemeProvider';
 import { themedStyles } from '../../../hooks/themedStyles';
-import { useLayout } from '../../../hooks/useLayout';
 import type { ScanResult } from '../../../hooks/useScanner';
 import { Column, Row } from '../../primitives/Flex';
 import { Caption, Text } from '../../primitives/Text';
@@ -13,6 +12,7 @@ import { IconTile } from '../../ui/IconTile';
 import type { ScanTools } from './ErrandSheet';
 import { RESULT_LOOKS } from './resultLooks';
 import { useResultWords } from './useResultWords';
+import { useWizardLayout } from '../useWizardLayout';
 
 const BRIEF: readonly ScanResult['kind'][] = ['repeat', 'undone'];
 const BRIEF_MS = 5_000;
@@ -22,7 +22,7 @@ export function ScanResultCard({ result, ...tools }: ScanTools & { result: ScanR
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
-  const { isWide } = useLayout();
+  const { isWide } = useWizardLayout();
   const { title, detail, room } = useResultWords(result, tools.phase);
   const actions = useActions(result, tools);
   const { tone, icon } = RESULT_LOOKS[result.kind];

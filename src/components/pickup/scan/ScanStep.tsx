@@ -1,14 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { linesOf } from '../../../../domain/field/lines';
+import { space } from '../../../constants/tokens';
 import { useDevice } from '../../../context/DeviceProvider';
 import { useIsOverlayOpen } from '../../../context/OverlayProvider';
-import { useLayout } from '../../../hooks/useLayout';
 import { useScanner } from '../../../hooks/useScanner';
 import { Column, Row } from '../../primitives/Flex';
-import { FilterPills } from '../../ui/FilterPills';
+import { Button } from '../../ui/Button';
 import type { GuidedProps } from '../StepProps';
 import { InventoryPanel } from './InventoryPanel';
 import { LineSheet } from './LineSheet';
@@ -16,6 +16,7 @@ import { ScanProgress } from './ScanProgress';
 import { ScanResultCard } from './ScanResultCard';
 import { ErrandSheet, type Errand } from './ErrandSheet';
 import { Viewfinder } from './Viewfinder';
+import { useWizardLayout } from '../useWizardLayout';
 
 /** The line whose items are open in a sheet. The guide opens it too. */
 export interface ShownLine {
@@ -27,7 +28,7 @@ export interface ShownLine {
 export function ScanStep({ lineKey, onShowLine, ...guided }: GuidedProps & ShownLine) {
   const { job, phase, guide } = guided;
   const { t } = useTranslation();
-  const { isPhone } = useLayout();
+  const { isCompact, isPhoneLandscape } = useWizardLayout();
   const { KeyboardScanner, keepAwake } = useDevice();
   const scanner = useScanner(job.id, phase);
   const [errand, setErrand] = useState<Errand | null>(null);
@@ -43,30 +44,31 @@ export function ScanStep({ lineKey, onShowLine, ...guided }: GuidedProps & Shown
     if (!openLine) onShowLine(null);
   }, [openLine, onShowLine]);
 
-  const showsCamera = !isPhone || view === 'camera';
+  const showsCamera = !isCompact || view === 'camera';
   const tools = { phase, scanner, onErrand: setErrand };
   const result = scanner.result && <ScanResultCard {...tools} result={scanner.result} />;
   const errandSheet = errand && (
     <ErrandSheet {...tools} job={job} errand={errand} onClose={() => setErrand(null)} />
   );
 
+  const progressRow = isCompact && (
+    <Row gap="md" align="start">
+      <Column fill>
+        <ScanProgress {...guided} small />
+      </Column>
+      <Button
+        size="touch"
+        variant="outline"
+        icon={showsCamera ? 'list-outline' : 'scan-outline'}
+        label={t(showsCamera ? 'pickup.scan.list' : 'pickup.scan.camera')}
+        onPress={() => setView(showsCamera ? 'list' : 'camera')}
+      />
+    </Row>
+  );
+
   return (
-    <Column fill gap="sm" padding="lg">
-      {isPhone && (
-        <>
-          <ScanProgress {...guided} small />
-          <FilterPills<typeof view>
-            fill
-            label={t('pickup.scan.view')}
-            options={[
-              { value: 'camera', icon: 'scan-outline', label: t('pickup.scan.camera') },
-              { value: 'list', icon: 'list-outline', label: t('pickup.scan.list') },
-            ]}
-            value={view}
-            onChange={setView}
-          />
-        </>
-      )}
+    <Column fill gap="sm" padding="lg" style={isCompact && styles.tight}>
+      {!isPhoneLandscape && progressRow}
       <Row fill gap="lg" align="stretch">
         {showsCamera && (
           <Viewfinder
@@ -76,21 +78,29 @@ export function ScanStep({ lineKey, onShowLine, ...guided }: GuidedProps & Shown
             onCode={isListening ? (code) => void scanner.scan(code, 'camera') : undefined}
             onType={() => setErrand({ kind: 'type' })}
           >
-            {result}
+            {!isPhoneLandscape && result}
           </Viewfinder>
         )}
-        {(!isPhone || view === 'list') && (
+        {(!isCompact || view === 'list') && (
           <InventoryPanel
             {...tools}
             lines={lines}
             onShowLine={onShowLine}
-            style={isPhone ? styles.whole : styles.beside}
+            style={isCompact ? styles.whole : styles.beside}
           >
-            {!isPhone && <ScanProgress {...guided} />}
+            {!isCompact && <ScanProgress {...guided} />}
           </InventoryPanel>
         )}
+        {isPhoneLandscape && (
+          <ScrollView keyboardShouldPersistTaps="handled" style={styles.beside}>
+            <Column gap="sm">
+              {progressRow}
+              {result}
+            </Column>
+          </ScrollView>
+        )}
       </Row>
-      {!showsCamera && result}
+      {!showsCamera && !isPhoneLandscape && result}
       {isListening && <KeyboardScanner onCode={(code) => void scanner.scan(code, 'typed')} />}
       {openLine ? (
         <LineSheet {...tools} line={openLine} onClose={() => onShowLine(null)}>
@@ -104,6 +114,7 @@ export function ScanStep({ lineKey, onShowLine, ...guided }: GuidedProps & Shown
 }
 
 const styles = StyleSheet.create({
+  tight: { paddingVertical: space.sm },
   whole: { flex: 1 },
-  beside: { width: '41%', minWidth: 280, maxWidth: 440 },
+  beside: { flexGrow: 0, width: '41%', minWidth: 280, maxWidth: 440 },
 });

@@ -20,9 +20,21 @@ interface ViewfinderProps extends PropsWithChildren {
   onType: () => void;
 }
 
-function frameIn({ width, height }: Size): Rect {
-  const side = Math.round(Math.min(width * 0.6, height * 0.44, 320));
-  return { x: (width - side) / 2, y: (height - side) / 2, width: side, height: side };
+const RESULT_HEIGHT = 184;
+const CONTROLS_HEIGHT = 76;
+const FRAME_SIDE = { min: 140, max: 320 };
+/** Below this height, the hint shares a row with the controls. */
+const TALL_MIN_HEIGHT = 570;
+
+/** Centres the frame, then lowers it if the result card would overlap it. */
+function getAimingFrame({ width, height }: Size): Rect {
+  const availableHeight = height - RESULT_HEIGHT - CONTROLS_HEIGHT;
+  const side = Math.round(
+    Math.max(FRAME_SIDE.min, Math.min(width * 0.6, height * 0.44, availableHeight, FRAME_SIDE.max)),
+  );
+  const preferredY = Math.max((height - side) / 2, RESULT_HEIGHT);
+  const y = Math.max(space.sm, Math.min(preferredY, height - CONTROLS_HEIGHT - side));
+  return { x: (width - side) / 2, y, width: side, height: side };
 }
 
 /** The camera with its aiming frame. Its children, the last result, lie over the top of it. */
@@ -30,10 +42,12 @@ export function Viewfinder({ isOn, result, onCode, onType, children }: Viewfinde
   const { t } = useTranslation();
   const styles = useStyles();
   const { Camera } = useDevice();
-  const [frame, setFrame] = useState<Rect>();
+  const [size, setSize] = useState<Size>();
   const [hasTorch, setHasTorch] = useState(false);
   const [torch, setTorch] = useState(false);
   const [isCrowded, setIsCrowded] = useState(false);
+  const frame = size && getAimingFrame(size);
+  const isTall = !size || size.height >= TALL_MIN_HEIGHT;
 
   const preview = (fail: () => void) =>
     frame &&
@@ -48,14 +62,22 @@ export function Viewfinder({ isOn, result, onCode, onType, children }: Viewfinde
           onFailure={fail}
         />
         <AimingFrame frame={frame} result={result} />
-        <Text
-          color="onMedia"
-          weight="medium"
-          align="center"
-          style={[styles.hint, { top: frame.y + frame.height + space.md }]}
+        <View
+          style={[
+            styles.hintRow,
+            isTall ? { top: frame.y + frame.height + space.md } : styles.betweenControls,
+          ]}
         >
-          {t(isCrowded ? 'pickup.scan.crowded' : 'pickup.scan.aim')}
-        </Text>
+          <Text
+            variant={isTall ? 'body' : 'caption'}
+            color="onMedia"
+            weight="medium"
+            align="center"
+            style={styles.hint}
+          >
+            {t(isCrowded ? 'pickup.scan.crowded' : 'pickup.scan.aim')}
+          </Text>
+        </View>
       </>
     );
 
@@ -63,7 +85,7 @@ export function Viewfinder({ isOn, result, onCode, onType, children }: Viewfinde
     <View
       role="region"
       aria-label={t('pickup.scan.camera')}
-      onLayout={({ nativeEvent }) => setFrame(frameIn(nativeEvent.layout))}
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
       style={styles.viewfinder}
     >
       <CameraGate instead={t('pickup.scan.withoutCamera')}>{preview}</CameraGate>
@@ -74,6 +96,7 @@ export function Viewfinder({ isOn, result, onCode, onType, children }: Viewfinde
             aria-checked={torch}
             size="glove"
             variant="media"
+            iconOnly={!isTall}
             icon={torch ? 'flashlight' : 'flashlight-outline'}
             iconColor={torch ? 'brand' : undefined}
             label={t('evidence.camera.light')}
@@ -83,6 +106,7 @@ export function Viewfinder({ isOn, result, onCode, onType, children }: Viewfinde
         <Button
           size="glove"
           variant="media"
+          iconOnly={!isTall}
           icon="keypad-outline"
           label={t('pickup.scan.typeCode')}
           onPress={onType}
@@ -103,10 +127,20 @@ const useStyles = themedStyles(({ colors }) => ({
     borderColor: colors.hairline,
     backgroundColor: colors.media,
   },
-  hint: {
+  hintRow: {
     position: 'absolute',
-    alignSelf: 'center',
-    maxWidth: '92%',
+    left: space.md,
+    right: space.md,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  betweenControls: {
+    left: CONTROLS_HEIGHT,
+    right: CONTROLS_HEIGHT,
+    bottom: 0,
+    minHeight: CONTROLS_HEIGHT,
+  },
+  hint: {
     overflow: 'hidden',
     paddingHorizontal: space.md,
     paddingVertical: space.xs,
