@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
 
 const PATIENCE_MS = 45_000;
@@ -13,3 +14,5 @@ export async function takeMail({ inbox }, address) {
 
 export const takeCode = async (catcher, address) =>
   /\b\d{6}\b/.exec((await takeMail(catcher, address)).text)[0];
+
+export const newAddress = () => `${randomUUID()}@example.com`;

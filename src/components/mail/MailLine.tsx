@@ -13,14 +13,20 @@ const LOOKS = {
   dropped: { name: 'remove-circle-outline', color: 'supporting' },
 } as const;
 
-export function MailLine({ mail: { to, status, queuedAt, sentAt } }: { mail: MailState }) {
+interface MailLineProps {
+  mail: MailState;
+  /** Leaves out the address, for a place that shows it already. */
+  brief?: boolean;
+}
+
+export function MailLine({ mail: { to, status, queuedAt, sentAt }, brief }: MailLineProps) {
   const { t } = useTranslation();
   const when = useFormat().timestamp(sentAt ?? queuedAt);
   return (
     <Row role="status" gap="xs" align="start">
       <Icon size={16} {...LOOKS[status]} />
       <Caption fill color={LOOKS[status].color}>
-        {t(`mail.${status}`, { to, when })}
+        {t(`mail.${brief ? 'brief' : 'to'}.${status}`, { to, when })}
       </Caption>
     </Row>
   );

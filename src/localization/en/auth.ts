@@ -68,7 +68,7 @@ export const auth = {
   },
   zone: {
     label: 'Time zone',
-    hint: 'Move dates and arrival windows follow this clock.',
+    hint: 'Every date and time follows this clock.',
     here: 'This device',
     eastern: 'Eastern Time',
     central: 'Central Time',

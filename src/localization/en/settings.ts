@@ -65,7 +65,7 @@ export const settings = {
       dispatch: 'Puts trucks and crews on jobs',
       crew: 'Their own jobs, pickups and deliveries',
     },
-    lostDevice: 'Signing out a lost device locks it at once. Its unsent work stays on it.',
+    lostDevice: 'Sign out a lost device to end its access at once. Its unsent work stays on it.',
     inviteTitle: 'Invite someone',
     inviteHint: 'They get a link and a code that work for seven days.',
     sendInvite: 'Send invitation',
@@ -124,8 +124,8 @@ export const settings = {
   },
   company: {
     title: 'Company',
-    caption: 'Details and terms on your paperwork',
-    identity: 'Name and logo',
+    caption: 'Paperwork details and terms',
+    identity: 'Basics',
     logo: 'Logo',
     logoHint: 'Printed at the top of estimates and bills of lading.',
     chooseLogo: 'Choose logo',
@@ -151,7 +151,7 @@ export const settings = {
   },
   log: {
     title: 'Activity log',
-    caption: 'Who changed what, who saw an ID',
+    caption: 'Who changed or opened what',
     show: 'Show',
     topics: { all: 'All', team: 'Team', rates: 'Rates', ids: 'Customer IDs' },
     empty: {

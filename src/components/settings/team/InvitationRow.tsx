@@ -39,7 +39,7 @@ export function InvitationRow({ invitation }: { invitation: Invitation }) {
             <Pill tone="warning" icon="time-outline" label={t('settings.invitations.expired')} />
           )}
         </Row>
-        <MailLine mail={mail} />
+        <MailLine brief mail={mail} />
       </Column>
       <Row>
         <Button
