@@ -15,12 +15,14 @@ export interface MailCatcher {
   close(): Promise<void>;
 }
 
-/** A real SMTP server on loopback that keeps whatever it is sent. */
+/** A real SMTP server on loopback that keeps whatever it is sent, except to `.invalid` addresses. */
 export async function startMailCatcher(): Promise<MailCatcher> {
   const smtp = new SMTPServer({
     disabledCommands: ['STARTTLS', 'AUTH'],
     disableReverseLookup: true,
     onConnect: (_session, done) => done(catcher.down ? new Error('Try again later') : undefined),
+    onRcptTo: ({ address }, _session, done) =>
+      done(address.endsWith('.invalid') ? new Error('No such mailbox') : undefined),
     onData(stream, { envelope }, done) {
       simpleParser(stream).then((mail) => {
         catcher.inbox.push({ ...mail, recipients: envelope.rcptTo.map(({ address }) => address) });

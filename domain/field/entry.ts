@@ -32,7 +32,7 @@ const hashSchema = z.string().regex(/^[0-9a-f]{64}$/);
 /** What a Finish saw: the items, each device's last entry, and the entries it left out. */
 const basisSchema = z.object({
   itemIds: z.array(itemIdSchema).max(2 * LIMITS.jobItems),
-  lastEntries: z.array(z.object({ deviceId: deviceIdSchema, seq: z.int() })).max(1_000),
+  lastEntries: z.array(z.object({ deviceId: deviceIdSchema, seq: counterSchema })).max(1_000),
   skippedIds: z.array(idSchema),
 });
 export type Basis = z.infer<typeof basisSchema>;

@@ -4,7 +4,7 @@ import { Refusal } from '../errors';
 import type { Caller } from '../http/caller';
 import { queueMail } from '../mail/queueMail';
 import type { Parts } from '../parts';
-import type { Transaction } from '../stores';
+import type { Stores, Transaction } from '../stores';
 import { limitGuesses } from '../throttle/throttle';
 import { holderOf } from './passwords';
 import type { Challenge, Grant, Purpose } from './store';
@@ -23,7 +23,16 @@ export const isFor =
 export const hasLapsed = ({ expiresAt, wrongTries }: Challenge, now: string): boolean =>
   wrongTries >= MAX_WRONG_TRIES || (expiresAt !== null && expiresAt <= now);
 
-const idsOf = (challenges: Challenge[]) => challenges.map(({ id }) => id);
+/** Their mails go too, so that none is still tried, shown as failing, or keeps a stranger's address. */
+export async function dropChallenges(
+  stores: Stores,
+  challenges: Pick<Challenge, 'id'>[],
+): Promise<void> {
+  const ids = challenges.map(({ id }) => id);
+  await stores.mails.removeAbout(ids);
+  await stores.challenges.remove(ids);
+}
+
 const senderOf = (grant: Grant) => (grant.purpose === 'invite' ? grant.companyId : null);
 
 /** Sign-ups stand side by side, so that a stranger's cancels nobody's. */
@@ -41,7 +50,10 @@ export async function issueChallenge(
 ): Promise<void> {
   await stores.lock(email);
   const earlier = await stores.challenges.listFor(email);
-  await stores.challenges.remove(idsOf(earlier.filter((each) => replaces(grant, each.grant))));
+  await dropChallenges(
+    stores,
+    earlier.filter((each) => replaces(grant, each.grant)),
+  );
 
   const id = randomUUID();
   const companyId = senderOf(grant);
@@ -66,7 +78,7 @@ export function redeemCode<For extends Purpose, Result>(
 
     const match = await holderOf(code, mailed, ({ codeHash }) => codeHash);
     if (match) {
-      await stores.challenges.remove(idsOf(all));
+      await dropChallenges(stores, all);
       return {
         result: await act(
           stores,

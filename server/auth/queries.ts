@@ -21,7 +21,6 @@ export const challengeQueries = (db: Db): ChallengeStore => ({
   async remove(ids) {
     await db.delete(challenges).where(inArray(challenges.id, ids));
   },
-  async removeExpiredBy(instant) {
-    await db.delete(challenges).where(lt(challenges.expiresAt, instant));
-  },
+  expiredBy: (instant, limit) =>
+    db.select().from(challenges).where(lt(challenges.expiresAt, instant)).limit(limit),
 });

@@ -1,7 +1,7 @@
 import type { Reset } from '../../domain/accounts/credentials';
 import type { Caller } from '../http/caller';
 import type { Parts } from '../parts';
-import { throttle } from '../throttle/throttle';
+import { forgivePasswordGuesses, throttle } from '../throttle/throttle';
 import { issueChallenge, redeemCode, wrongCode } from './challenges';
 import { hashNewPassword } from './passwords';
 
@@ -23,4 +23,5 @@ export async function resetPassword(parts: Parts, reset: Reset & Caller): Promis
     await stores.users.update(account.id, { passwordHash });
     await stores.sessions.removeAllOf(account.id);
   });
+  await forgivePasswordGuesses(parts.database, reset);
 }

@@ -26,5 +26,5 @@ export interface ChallengeStore {
   add(challenge: Challenge): Promise<void>;
   update(id: string, changes: Partial<Challenge>): Promise<void>;
   remove(ids: string[]): Promise<void>;
-  removeExpiredBy(instant: string): Promise<void>;
+  expiredBy(instant: string, limit: number): Promise<Challenge[]>;
 }

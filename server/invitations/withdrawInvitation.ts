@@ -1,4 +1,5 @@
 import { audit } from '../audit/audit';
+import { dropChallenges } from '../auth/challenges';
 import { found } from '../errors';
 import type { Work } from '../writes/work';
 
@@ -13,7 +14,7 @@ export async function withdrawInvitation(work: Work, id: string): Promise<void> 
   await stores.lock(email);
   found(await stores.challenges.find(id), 'invitation');
 
-  await stores.challenges.remove([id]);
+  await dropChallenges(stores, [{ id }]);
   await audit(work, { type: 'invitationWithdrawn', email });
   work.changed('mail', companyId);
 }

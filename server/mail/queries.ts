@@ -21,6 +21,10 @@ export const mailQueries = (db: Db): MailStore => ({
       .where(and(eq(mails.companyId, companyId), or(eq(mails.status, 'failing'), refused)));
   },
 
+  async removeAbout(aboutIds) {
+    await db.delete(mails).where(inArray(mails.aboutId, aboutIds));
+  },
+
   async add(mail) {
     await db.insert(mails).values(mail);
   },

@@ -11,6 +11,7 @@ export interface MailStore {
   latestAbout(companyId: string, aboutIds: string[]): Promise<Mail[]>;
   /** What is failing, and what was queued since `refusedSince` and refused. */
   undelivered(companyId: string, refusedSince: string): Promise<Mail[]>;
+  removeAbout(aboutIds: string[]): Promise<void>;
   add(mail: Mail): Promise<void>;
   update(id: string, state: Pick<Mail, 'status' | 'sentAt'>): Promise<void>;
 }

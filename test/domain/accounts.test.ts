@@ -29,7 +29,13 @@ test('plain HTTP is allowed for exactly the private IPv4 ranges', () => {
   const near = (...edges) => fc.oneof(fc.constantFrom(...edges), fc.nat(255));
   fc.assert(
     fc.property(near(10, 127, 169, 172, 192), near(15, 16, 31, 32, 168, 254), (a, b) => {
-      const isPrivate = [a === 10, a === 127, a === 172 && b >= 16 && b < 32, a === 192 && b === 168, a === 169 && b === 254].includes(true);
+      const isPrivate = [
+        a === 10,
+        a === 127,
+        a === 172 && b >= 16 && b < 32,
+        a === 192 && b === 168,
+        a === 169 && b === 254,
+      ].includes(true);
       const address = `http://${a}.${b}.0.1`;
       expect(originOf(address)).toBe(isPrivate ? address : 'httpsOnly');
     }),

@@ -46,6 +46,6 @@ export const challengeStore = ({ challenges }: Tables): ChallengeStore => ({
   add: async (challenge) => challenges.put(challenge.id, challenge),
   update: async (id, changes) => challenges.patch(id, changes),
   remove: async (ids) => challenges.remove((row) => ids.includes(row.id)),
-  removeExpiredBy: async (instant) =>
-    challenges.remove(({ expiresAt }) => expiresAt !== null && expiresAt < instant),
+  expiredBy: async (instant, limit) =>
+    challenges.where(({ expiresAt }) => expiresAt !== null && expiresAt < instant).slice(0, limit),
 });

@@ -14,6 +14,7 @@ export const mailStore = ({ mails }: Tables): MailStore => ({
         ({ status, queuedAt }) =>
           status === 'failing' || (status === 'refused' && queuedAt > refusedSince),
       ),
+  removeAbout: async (aboutIds) => mails.remove((row) => aboutIds.includes(row.aboutId)),
   add: async (mail) => mails.put(mail.id, mail),
   update: async (id, state) => mails.patch(id, state),
 });

@@ -5,7 +5,13 @@ import type { TextFieldProps } from '../ui/fields/TextField';
 /** The label, keypad and autofill of each field that the account forms share. Enter submits. */
 export function useCredentialFields(onSubmitEditing: () => void) {
   const { t } = useTranslation();
-  const submits = { enterKeyHint: 'go', onSubmitEditing } as const;
+  const submits = {
+    enterKeyHint: 'go',
+    onSubmitEditing,
+    // A phone puts its keyboard away to show the outcome. A browser keeps the focus for another try.
+    submitBehavior: 'blurAndSubmit',
+    blurOnSubmit: false,
+  } as const;
   const secret = {
     ...submits,
     label: t('auth.fields.password'),

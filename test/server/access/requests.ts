@@ -19,13 +19,17 @@ const search = () => ({ query: { q: 'Quixley' } });
 const theJob = ({ job }) => ({ id: job.id });
 const list = () => ({ file: 'Name,Phone\nAda Okafor,(312) 555-0142\n' });
 
-const fileOf = (kind, query = {}) => ({ job }) => ({ id: job.media.find((file) => file.kind === kind).id, query });
+const fileOf =
+  (kind, query = {}) =>
+  ({ job }) => ({ id: job.media.find((file) => file.kind === kind).id, query });
 
 /** An edit of a record that is made for the purpose. */
-const onNew = (make, fields = () => ({})) => async (scene) => {
-  const { id, version } = await make(scene.company);
-  return { id, body: { version, ...fields(scene) } };
-};
+const onNew =
+  (make, fields = () => ({})) =>
+  async (scene) => {
+    const { id, version } = await make(scene.company);
+    return { id, body: { version, ...fields(scene) } };
+  };
 
 async function worked(company, work) {
   const tablet = tabletFor(company.crew, await company.assignedJob());
@@ -37,7 +41,11 @@ async function worked(company, work) {
 const SAMPLES = {
   'POST /auth/register': () => ({ body: { name: 'Ada', email: newAddress(), password: PASSWORD } }),
   'POST /auth/verify': async (scene) => ({
-    body: await mailedCode(scene, { purpose: 'signup', name: 'Ada', passwordHash: scene.passwordHash }),
+    body: await mailedCode(scene, {
+      purpose: 'signup',
+      name: 'Ada',
+      passwordHash: scene.passwordHash,
+    }),
   }),
   'POST /auth/login': (_, { email }) => ({ body: { email, password: PASSWORD } }),
   async 'POST /auth/accept-invite'(scene) {
@@ -56,9 +64,13 @@ const SAMPLES = {
   'PATCH /company': () => ({ body: { phone: '(312) 555-0100' } }),
   'PATCH /rates': () => ({ body: { crewRates: [{ crewSize: 3, hourlyRate: 200 }] } }),
   async 'PATCH /cube-sheet'({ company }, caller) {
-    const reader = caller.role === 'admin' && caller.companyId !== company.id ? caller : company.admin;
-    const { version, rooms: [room] } = await reader.get('/cube-sheet');
-    return { body: { version, rooms: [{ ...room, items: room.items.slice(0, 1) }] } };
+    const reader =
+      caller.role === 'admin' && caller.companyId !== company.id ? caller : company.admin;
+    const { version } = await reader.get('/cube-sheet');
+    const items = [{ id: randomUUID(), name: 'Desk', cuFt: 20 }];
+    return {
+      body: { version, rooms: [{ id: randomUUID(), name: 'Den', everyRoom: false, items }] },
+    };
   },
   'PATCH /users/{id}': ({ company }) => ({ id: company.otherCrew.id, body: { name: 'Luis O.' } }),
   'POST /users/helpers': () => ({ body: { name: 'Jo Kim' } }),
@@ -80,7 +92,10 @@ const SAMPLES = {
   'GET /customers': search,
   'POST /customers': () => ({ body: { name: 'Ada Okafor', phone: '(312) 555-0142' } }),
   'GET /customers/{id}': ({ customer }) => ({ id: customer.id }),
-  'PATCH /customers/{id}': onNew((company) => company.addCustomer(), () => ({ notes: 'Has a piano' })),
+  'PATCH /customers/{id}': onNew(
+    (company) => company.addCustomer(),
+    () => ({ notes: 'Has a piano' }),
+  ),
   'POST /customers/import': list,
   'POST /customers/import/preview': list,
 
@@ -94,19 +109,30 @@ const SAMPLES = {
     },
   }),
   'GET /estimates/{id}': ({ estimateId }) => ({ id: estimateId }),
-  'PATCH /estimates/{id}': onNew((company) => company.draftEstimate(), () => ({ lines: [{ id: randomUUID(), name: 'Desk', qty: 1, cuFtEach: 20 }] })),
+  'PATCH /estimates/{id}': onNew(
+    (company) => company.draftEstimate(),
+    () => ({ lines: [{ id: randomUUID(), name: 'Desk', qty: 1, cuFtEach: 20 }] }),
+  ),
   'POST /estimates/{id}/send': onNew((company) => company.draftEstimate()),
   'POST /estimates/{id}/decline': onNew((company) => company.sentEstimate()),
   'POST /estimates/{id}/accept': onNew((company) => company.sentEstimate()),
 
   'GET /jobs': search,
   'GET /jobs/{id}': theJob,
-  'PATCH /jobs/{id}': onNew((company) => company.bookedJob(), () => ({ putItems: [{ id: 'ABCDEFGH', name: 'Lamp', room: '', cuFt: 3 }] })),
-  'PATCH /jobs/{id}:assignment': onNew((company) => company.bookedJob(), ({ truck, company }) => ({ truckId: truck.id, crewIds: [company.crew.id] })),
+  'PATCH /jobs/{id}': onNew(
+    (company) => company.bookedJob(),
+    () => ({ putItems: [{ id: 'ABCDEFGH', name: 'Lamp', room: '', cuFt: 3 }] }),
+  ),
+  'PATCH /jobs/{id}:assignment': onNew(
+    (company) => company.bookedJob(),
+    ({ truck, company }) => ({ truckId: truck.id, crewIds: [company.crew.id] }),
+  ),
   'PATCH /jobs/{id}:stale': ({ job }) => ({ id: job.id, body: { version: 1, notes: 'Late' } }),
   'POST /jobs/{id}/notes': ({ job }) => ({ id: job.id, body: { text: 'Called ahead' } }),
   'POST /jobs/{id}/cancel': onNew((company) => company.bookedJob()),
-  'POST /jobs/{id}/deliver': onNew((company) => worked(company, (tablet) => tablet.prepare().finish())),
+  'POST /jobs/{id}/deliver': onNew((company) =>
+    worked(company, (tablet) => tablet.prepare().finish()),
+  ),
   'POST /jobs/{id}/review': onNew(
     (company) =>
       worked(company, (tablet) => {
@@ -120,14 +146,24 @@ const SAMPLES = {
     const job = await company.assignedJob();
     const tablet = tabletFor(company.crew, job).arrive().add('Lamp').scratch(job.items[0]);
     const { unsent } = tablet.showId().scan().sign().finish();
-    return { id: job.id, body: { entries: [...new Map(unsent.map((entry) => [entry.type, entry])).values()] } };
+    return {
+      id: job.id,
+      body: { entries: [...new Map(unsent.map((entry) => [entry.type, entry])).values()] },
+    };
   },
-  'POST /jobs/{id}/media': async ({ job }) => ({ id: job.id, file: await picture(), body: { kind: 'photo', mediaId: randomUUID() } }),
+  'POST /jobs/{id}/media': async ({ job }) => ({
+    id: job.id,
+    file: await picture(),
+    body: { kind: 'photo', mediaId: randomUUID() },
+  }),
   'GET /media/{id}': fileOf('photo'),
   'GET /media/{id}:thumbnail': fileOf('photo', { size: 'thumb' }),
   'GET /media/{id}:identity': fileOf('id_front'),
   'GET /media/{id}:identityThumbnail': fileOf('id_front', { size: 'thumb' }),
-  'POST /jobs/{id}/copies': ({ job }) => ({ id: job.id, body: { to: newAddress(), phase: 'pickup' } }),
+  'POST /jobs/{id}/copies': ({ job }) => ({
+    id: job.id,
+    body: { to: newAddress(), phase: 'pickup' },
+  }),
   'GET /jobs/{id}/evidence': theJob,
 
   'GET /schedule': (scene) => ({ query: today(scene) }),

@@ -54,18 +54,42 @@ export function* fieldsOf(given, value, schemas, path = 'body', put = (other) =>
   if (Array.isArray(value)) {
     // Items of one kind are checked alike, so one of each will do.
     for (const at of new Map(value.map((item, index) => [item?.type, index])).values())
-      yield* fieldsOf(schema.items, value[at], schemas, `${path}.${at}`, (other) => put(value.with(at, other)));
+      yield* fieldsOf(schema.items, value[at], schemas, `${path}.${at}`, (other) =>
+        put(value.with(at, other)),
+      );
   } else if (value) {
     for (const [name, inner] of Object.entries(schema.properties ?? {}))
-      yield* fieldsOf(inner, value[name], schemas, `${path}.${name}`, (other) => put({ ...value, [name]: other }));
+      yield* fieldsOf(inner, value[name], schemas, `${path}.${name}`, (other) =>
+        put({ ...value, [name]: other }),
+      );
   }
 }
 
 export const BROKEN_BODIES = ['', '{', 'null', '{"a":1}{"b":2}', '\ufeff\u0000'];
 
-export const BAD_TEXTS = ['\u0000', '%', '\\', '-1', '1e308', '9'.repeat(30), '2147483648', 'x'.repeat(3_000), ...NO_SUCH_DAY];
+export const BAD_TEXTS = [
+  '\u0000',
+  '%',
+  '\\',
+  '-1',
+  '1e308',
+  '9'.repeat(30),
+  '2147483648',
+  'x'.repeat(3_000),
+  ...NO_SUCH_DAY,
+];
 
-const SORT_KEYS = [...UNSTORABLE, 'a', '2027-02-30', '2027-01-01', '2027-01-01T00:00:00.000Z', '0000-01-01T00:00:00.000Z', 2 ** 31, 1e308, -1];
+const SORT_KEYS = [
+  ...UNSTORABLE,
+  'a',
+  '2027-02-30',
+  '2027-01-01',
+  '2027-01-01T00:00:00.000Z',
+  '0000-01-01T00:00:00.000Z',
+  2 ** 31,
+  1e308,
+  -1,
+];
 
 export const FORGED_CURSORS = [
   '<deep>',

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { forgetExpired } from '../../../server/auth/forgetExpired';
 import { clientFor, refused } from '../../support/client';
 import { newCompany, PASSWORD } from '../../support/company';
 import { newAddress, takeMail } from '../../support/mail';
@@ -14,7 +15,9 @@ export function joiningTests(server) {
     const email = newAddress();
     const code = await visitor.signUpCode(` ${email.toUpperCase()} `);
     expect((await visitor.signIn(email)).status).toBe(401);
-    expect(JSON.stringify(await server.stores.challenges.listFor(email))).not.toContain(`"${code}"`);
+    expect(JSON.stringify(await server.stores.challenges.listFor(email))).not.toContain(
+      `"${code}"`,
+    );
 
     const spaced = `${code.slice(0, 3)} ${code.slice(3)}`;
     const { token, user } = (await visitor.post('verify', { email, code: spaced })).body;
@@ -84,8 +87,18 @@ export function joiningTests(server) {
     const { admin } = await newCompany(server);
     const email = newAddress();
     const code = await visitor.inviteCode(admin, email);
-    const join = (password) => visitor.post('accept-invite', { email, code, name: 'Zoë', password });
-    for (const password of ['eleven long', 'Password1234!', '1qaz2wsx3edc', 'qwertyuiopasdf', '123456789012', 'aaaaaaaaaaaa', 'passwordpassword', 'football2027'])
+    const join = (password) =>
+      visitor.post('accept-invite', { email, code, name: 'Zoë', password });
+    for (const password of [
+      'eleven long',
+      'Password1234!',
+      '1qaz2wsx3edc',
+      'qwertyuiopasdf',
+      '123456789012',
+      'aaaaaaaaaaaa',
+      'passwordpassword',
+      'football2027',
+    ])
       expect((await join(password)).body.error?.fields, password).toHaveProperty('password');
 
     const accented = 'café au lait twice';
@@ -119,6 +132,20 @@ export function joiningTests(server) {
     letMinutesPass(server, 8 * 24 * 60);
     expect((await admin.get('/invitations')).items).toMatchObject([{ expired: true }]);
     expect(await visitor.join(unwanted, late)).toMatchObject(WRONG_CODE);
+
+    letMinutesPass(server, 29.5 * 24 * 60);
+    await forgetExpired(server.parts);
+    expect((await admin.get('/invitations')).items).toEqual([]);
+  });
+
+  test('an address that does not exist is shown as refused, until the invitation is withdrawn', async () => {
+    const { admin } = await newCompany(server);
+    const undelivered = async () => (await admin.get('/mails')).items;
+    await admin.post('/users/invite', { email: 'marcus@mistyped.invalid', role: 'crew' });
+    await expect.poll(undelivered, { timeout: 30_000 }).toMatchObject([{ status: 'refused' }]);
+
+    await admin.send('DELETE', `/invitations/${(await undelivered())[0].aboutId}`);
+    expect(await undelivered()).toEqual([]);
   });
 
   test('a mail server that is down loses nothing, the sender sees it, and the log names nobody', async () => {
@@ -139,7 +166,8 @@ export function joiningTests(server) {
 
     const log = server.logLines.join('');
     expect(log).toContain('will be tried again');
-    for (const secret of ['@example.com', token, PASSWORD, 'Prairie']) expect(log).not.toContain(secret);
+    for (const secret of ['@example.com', token, PASSWORD, 'Prairie'])
+      expect(log).not.toContain(secret);
     expect(log).not.toMatch(new RegExp(`\\b${code}\\b`));
   });
 }

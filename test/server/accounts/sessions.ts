@@ -4,13 +4,15 @@ import { newCompany, PASSWORD } from '../../support/company';
 import { letMinutesPass, OTHER_PASSWORD, visitorOf } from './visitor';
 
 const DAY = 24 * 60;
-const IPAD = 'Mozilla/5.0 (iPad; CPU OS 18_0 like Mac OS X) Version/18.0 Mobile/15E148 Safari/604.1';
+const IPAD =
+  'Mozilla/5.0 (iPad; CPU OS 18_0 like Mac OS X) Version/18.0 Mobile/15E148 Safari/604.1';
 
 const statusOf = async (person) => (await person.send('GET', '/jobs')).status;
 
 export function sessionTests(server) {
   const visitor = visitorOf(server, { 'User-Agent': IPAD });
-  const onTablet = async ({ email }) => clientFor(server.url, (await visitor.signIn(email)).body.token);
+  const onTablet = async ({ email }) =>
+    clientFor(server.url, (await visitor.signIn(email)).body.token);
 
   test('an admin signs out a lost tablet, which hears of it at once, and no other device', async () => {
     const { admin, crew } = await newCompany(server);
@@ -21,8 +23,13 @@ export function sessionTests(server) {
 
     const waiting = tablet.send('GET', `/changes?since=${(await tablet.get('/changes')).cursor}`);
     await admin.send('DELETE', `${path}/${items[1].id}`);
-    expect([(await waiting).status, await statusOf(tablet), await statusOf(crew)]).toEqual([401, 401, 200]);
-    expect((await admin.get('/audit')).items[0].event).toEqual({ type: 'signedOut', name: crew.name });
+    expect([(await waiting).status, await statusOf(tablet), await statusOf(crew)]).toEqual([
+      401, 401, 200,
+    ]);
+    expect((await admin.get('/audit')).items[0].event).toEqual({
+      type: 'signedOut',
+      name: crew.name,
+    });
   });
 
   test("nobody ends another's session by naming it as their own", async () => {
@@ -36,7 +43,8 @@ export function sessionTests(server) {
     const { sales } = await newCompany(server);
     const { email } = sales;
     const tablet = await onTablet(sales);
-    const change = (currentPassword) => sales.send('POST', '/me/password', { currentPassword, password: OTHER_PASSWORD });
+    const change = (currentPassword) =>
+      sales.send('POST', '/me/password', { currentPassword, password: OTHER_PASSWORD });
 
     expect((await change('a guess')).body.error.fields).toHaveProperty('currentPassword');
     expect(await statusOf(tablet)).toBe(200);
@@ -44,7 +52,11 @@ export function sessionTests(server) {
     expect([await statusOf(sales), await statusOf(tablet)]).toEqual([200, 401]);
     expect((await visitor.signIn(email)).status).toBe(401);
 
-    await visitor.post('reset', { email, code: await visitor.resetCode(email), password: PASSWORD });
+    await visitor.post('reset', {
+      email,
+      code: await visitor.resetCode(email),
+      password: PASSWORD,
+    });
     expect(await statusOf(sales)).toBe(401);
     expect((await visitor.signIn(email)).status).toBe(200);
   });

@@ -7,7 +7,9 @@ export function teamTests(server) {
   test('the last admin stays, even when two remove each other at once', async () => {
     const { id, admin, hire } = await newCompany(server);
     for (const change of [{ role: 'sales' }, { active: false }]) {
-      expect(await admin.send('PATCH', `/users/${admin.id}`, change)).toMatchObject(refused(409, 'invalid_state'));
+      expect(await admin.send('PATCH', `/users/${admin.id}`, change)).toMatchObject(
+        refused(409, 'invalid_state'),
+      );
     }
 
     const partner = await hire('admin', 'Pat Whitlock');
@@ -37,12 +39,22 @@ export function teamTests(server) {
     const { items } = await admin.get('/audit');
     expect(items.map(({ userName, event }) => [userName, event])).toEqual([
       [admin.name, { type: 'roleChanged', name: sales.name, from: 'sales', to: 'service' }],
-      [admin.name, { type: 'ratesChanged', from: { defaultHourlyRate: 150 }, to: { defaultHourlyRate: 185.5 } }],
+      [
+        admin.name,
+        {
+          type: 'ratesChanged',
+          from: { defaultHourlyRate: 150 },
+          to: { defaultHourlyRate: 185.5 },
+        },
+      ],
     ]);
 
     for (let rate = 1; rate <= 50; rate++) await admin.patch('/rates', { defaultHourlyRate: rate });
     const { nextCursor } = await admin.get('/audit?topic=rates');
-    expect(await admin.get(`/audit?topic=rates&cursor=${nextCursor}`)).toEqual({ items: [items[1]], nextCursor: null });
+    expect(await admin.get(`/audit?topic=rates&cursor=${nextCursor}`)).toEqual({
+      items: [items[1]],
+      nextCursor: null,
+    });
   });
 
   test("a person's language follows them to the next device", async () => {

@@ -42,12 +42,15 @@ test('sign-up closes with the first company, also for a founder who came second'
   const company = { name: 'Acme', timeZone: 'America/Denver' };
   const replies = await times(2, (at) => founders[at].send('POST', '/companies', company));
   expect(replies.map(({ status }) => status).sort()).toEqual([201, 403]);
-  expect(await visitor.post('register', { name: 'Late', email: newAddress(), password: PASSWORD })).toMatchObject(refused(403, 'signup_closed'));
+  expect(
+    await visitor.post('register', { name: 'Late', email: newAddress(), password: PASSWORD }),
+  ).toMatchObject(refused(403, 'signup_closed'));
 });
 
 test('a new role, sign-out and deactivation hold from the next request on the other server', async () => {
   const { admin, sales, service } = await newCompany(direct);
-  const statusThere = async ({ token }) => (await clientFor(proxied.url, token).send('GET', '/customers')).status;
+  const statusThere = async ({ token }) =>
+    (await clientFor(proxied.url, token).send('GET', '/customers')).status;
 
   for (const [person, act, before, after] of [
     [sales, () => admin.patch(`/users/${sales.id}`, { role: 'crew' }), 200, 403],
@@ -79,14 +82,24 @@ test('a process that hears no notices spares the database, yet drops a session i
 test('wrong passwords are counted across servers, whatever address a guesser claims', async () => {
   const { sales, crew } = await newCompany(direct);
   const guesses = await times(14, (at) =>
-    (at % 2 ? from(direct, `203.0.113.${at}`) : visitorOf(proxied)).signIn(sales.email, `guess ${at}`),
+    (at % 2 ? from(direct, `203.0.113.${at}`) : visitorOf(proxied)).signIn(
+      sales.email,
+      `guess ${at}`,
+    ),
   );
   expect([howMany(guesses, 401), howMany(guesses, 429)]).toEqual([10, 4]);
 
   const locked = await visitorOf(direct).signIn(sales.email);
   expect(locked).toMatchObject(refused(429, 'rate_limited'));
   expect(Number(locked.headers.get('Retry-After'))).toBeGreaterThan(600);
-  expect((await from(proxied, '198.51.100.7, 127.0.0.2, 127.0.0.1').signIn(sales.email)).status).toBe(200);
+  expect(
+    (await from(proxied, '198.51.100.7, 127.0.0.2, 127.0.0.1').signIn(sales.email)).status,
+  ).toBe(200);
+
+  const owner = visitorOf(direct);
+  const { email } = sales;
+  await owner.post('reset', { email, code: await owner.resetCode(email), password: PASSWORD });
+  expect((await owner.signIn(email)).status).toBe(200);
 
   // The same office, all at once.
   expect(howMany(await times(12, () => visitorOf(direct).signIn(crew.email)), 200)).toBe(12);
@@ -99,7 +112,9 @@ test('nobody can flood a mailbox, and trying leaves its owner able to ask', asyn
   expect((await ask('198.51.100.7')).status).toBe(200);
 
   const invitation = { email: newAddress(), role: 'crew' };
-  expect(howMany(await times(7, () => admin.send('POST', '/users/invite', invitation)), 429)).toBe(2);
+  expect(howMany(await times(7, () => admin.send('POST', '/users/invite', invitation)), 429)).toBe(
+    2,
+  );
 });
 
 test.each([

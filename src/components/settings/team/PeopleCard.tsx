@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Teammate } from '../../../../domain/accounts/user';
+import { useLayout } from '../../../hooks/useLayout';
 import { useUser } from '../../../hooks/useSession';
 import type { IconName } from '../../primitives/Icon';
 import { Avatar } from '../../ui/Avatar';
@@ -18,6 +19,7 @@ interface PeopleCardProps {
 export function PeopleCard({ people, onOpen, ...heading }: PeopleCardProps) {
   const { t } = useTranslation();
   const user = useUser();
+  const { isPhone } = useLayout();
   if (people.length === 0) return null;
 
   return (
@@ -28,15 +30,19 @@ export function PeopleCard({ people, onOpen, ...heading }: PeopleCardProps) {
           return (
             <ListRow
               key={id}
-              leading={<Avatar name={name} size={40} solid={id === user.id} />}
+              leading={<Avatar name={name} size={isPhone ? 32 : 40} solid={id === user.id} />}
               title={id === user.id ? t('settings.team.you', { name }) : name}
               caption={email ?? t('dispatch.helpers.tag')}
               trailing={
-                <Pill
-                  tone={active && role === 'admin' ? 'accent' : 'neutral'}
-                  label={t(`common.roles.${role}`)}
-                />
+                // The heading already says who is crew.
+                (role !== 'crew' || !active) && (
+                  <Pill
+                    tone={active && role === 'admin' ? 'accent' : 'neutral'}
+                    label={t(`common.roles.${role}`)}
+                  />
+                )
               }
+              chevron={!isPhone}
               onPress={() => onOpen(person)}
             />
           );

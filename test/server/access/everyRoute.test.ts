@@ -1,0 +1,11 @@
+import { describe } from 'vitest';
+import { accessTests } from './access';
+import { badRequestTests } from './badRequests';
+import { sceneOnPostgres } from './scene';
+import { sideDoorTests } from './sideDoors';
+
+const scene = sceneOnPostgres();
+
+describe('who may call what', () => accessTests(scene));
+describe('ways around the table', () => sideDoorTests(scene));
+describe('bad requests', () => badRequestTests(scene));
