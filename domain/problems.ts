@@ -1,6 +1,6 @@
 /**
- * What can be wrong with a value. A schema names a problem instead of wording it, so that one rule
- * serves the form, in the user's language, and the API, in English.
+ * What can be wrong with a value or a request. A schema or a use case names a problem instead of
+ * wording it, so that one rule serves the screen, in the user's language, and the API, in English.
  */
 export const problemTexts = {
   invalid: 'Check this value.',
@@ -26,6 +26,8 @@ export const problemTexts = {
   deactivatedPerson: 'This person is deactivated. Reactivate them in the team list.',
   lastAdmin: 'A company needs at least one active admin.',
   inAnotherCompany: 'This address already belongs to a company.',
+  alreadyInCompany: 'You already belong to a company.',
+  helperRole: 'A helper can only be crew.',
   serverAddress: 'Enter an address, such as moves.example.com.',
   httpsOnly: 'Outside your own network, the address must start with https://.',
   timeZone: 'Choose a time zone, such as America/Chicago.',
@@ -39,6 +41,9 @@ export const problemTexts = {
   percentOnly: 'Enter a percentage here, not dollars.',
   nameRepeated: 'This name is on the list already.',
   crewRepeated: 'This crew size has a rate already.',
+  estimateNotSent: 'Mark this estimate sent first.',
+  estimateAccepted: 'This estimate was accepted, so it is read-only.',
+  estimateDeclined: 'This estimate was declined, so it is read-only.',
 
   windowOrder: 'The window must end after it starts.',
   windowIncomplete: 'Give both a start and an end.',
@@ -46,6 +51,30 @@ export const problemTexts = {
   periodTooLong: 'A report covers at most {{max}} days.',
   lastDayOrder: 'The last day cannot come before the first.',
   tooManyDays: 'Ask for {{max}} days or fewer.',
+
+  jobNotPickedUp: 'Job #{{number}} has not been picked up, so it cannot be delivered.',
+  jobInProgress: 'Job #{{number}} is in progress, so this change cannot be made.',
+  jobPickedUp: 'Job #{{number}} is picked up, so this change cannot be made.',
+  jobDelivered: 'Job #{{number}} is delivered, so this change cannot be made.',
+  jobCancelled: 'Job #{{number}} is cancelled, so this change cannot be made.',
+  nothingToReview: 'Job #{{number}} has nothing to review.',
+  itemLoaded: 'Item {{number}} is on the truck, so it cannot be removed.',
+  truckRetired: '{{name}} is retired.',
+  notForCrew: '{{name}} cannot be put on a crew.',
+  leadNotOnCrew: 'The crew lead must be on the crew.',
+  existsAlready: 'This exists already.',
+
+  fileTooLarge: 'A file can be at most {{max}} MB.',
+  requestTooLarge: 'A request can be at most {{max}} MB.',
+  brokenImage: 'The file is not a whole JPEG or PNG image.',
+  brokenPdf: 'The file is not a whole PDF document.',
+  mediaIdTaken: 'Another file is already stored under this mediaId.',
+  signaturesNotUploaded: 'The signatures have not been uploaded yet.',
+  pdfNotMade: 'The PDF has not been made yet.',
+  reviewNotSettled: 'Settle the review of this job first.',
+  notPrinted: 'The file could not be printed. Try again.',
+  printerNotFound: 'Chromium was not found on the server. Install it, or set CHROMIUM_PATH.',
+  printerFailed: 'Chromium could not print on the server.',
 
   snapshotHash: 'The hash does not match the signed document.',
   importEncoding:
@@ -87,21 +116,31 @@ export function problem(code: ProblemCode, values: ProblemValues = {}): string {
   return PREFIX + JSON.stringify({ code, values });
 }
 
-const CODES_BY_TEXT = new Map<string, ProblemCode>(
-  Object.entries(problemTexts).map(([code, text]) => [text, code as ProblemCode]),
-);
+const PLACEHOLDER = /{{(\w+)}}/g;
+
+/** The placeholder values with which `template` reads as `message`, or null if there are none. */
+function matchTemplate(template: string, message: string): ProblemValues | null {
+  const pattern = template.replace(/[.?$()]/g, '\\$&').replace(PLACEHOLDER, '([^]*)');
+  const match = new RegExp(`^${pattern}$`).exec(message);
+  if (!match) return null;
+  const names = Array.from(template.matchAll(PLACEHOLDER), ([, name = '']) => name);
+  return Object.fromEntries(names.map((name, index) => [name, match[index + 1] ?? '']));
+}
 
 /** Also knows a problem by its English, as the server sends it. Null for any other message. */
 export function readProblem(message: string): Problem | null {
   if (message.startsWith(PREFIX)) return JSON.parse(message.slice(PREFIX.length)) as Problem;
-  const code = CODES_BY_TEXT.get(message);
-  return code ? { code, values: {} } : null;
+  for (const [code, template] of Object.entries(problemTexts)) {
+    const values = matchTemplate(template, message);
+    if (values) return { code: code as ProblemCode, values };
+  }
+  return null;
 }
 
 export function problemInEnglish(message: string): string {
   const found = readProblem(message);
   if (!found) return message;
-  return problemTexts[found.code].replace(/{{(\w+)}}/g, (_, name: string) =>
+  return problemTexts[found.code].replace(PLACEHOLDER, (_, name: string) =>
     (found.values[name] ?? '').toLocaleString('en-US'),
   );
 }

@@ -1,5 +1,10 @@
 import type { ApiErrorBody, ErrorCode } from '../domain/apiError';
-import { problemInEnglish } from '../domain/problems';
+import {
+  problem,
+  problemInEnglish,
+  type ProblemCode,
+  type ProblemValues,
+} from '../domain/problems';
 
 /** A request that the server understood and will not carry out. */
 export class Refusal extends Error {
@@ -27,10 +32,12 @@ export const notAllowed = () => new Refusal('forbidden', 'You are not allowed to
 
 export const notFound = (what: string) => new Refusal('not_found', `There is no such ${what}.`);
 
-export const invalidState = (message: string) => new Refusal('invalid_state', message);
+/** Takes a problem code rather than a message, so that the app can translate the refusal. */
+export const invalidState = (code: ProblemCode, values?: ProblemValues) =>
+  new Refusal('invalid_state', problemInEnglish(problem(code, values)));
 
-export const tooLarge = (what: string, maxBytes: number) =>
-  new Refusal('too_large', `${what} can be at most ${maxBytes / 1024 / 1024} MB.`);
+export const tooLarge = (code: 'fileTooLarge' | 'requestTooLarge', maxBytes: number) =>
+  new Refusal('too_large', problemInEnglish(problem(code, { max: maxBytes / 1024 / 1024 })));
 
 /** Takes a message, or a packed problem, for each field at fault. */
 export function invalidInput(problems: Record<string, string>): Refusal {
@@ -53,7 +60,7 @@ export function assertVersion(current: { version: number }, version: number): vo
 
 /** For an id that a client chose and that is in use. Another company's record stays unseen. */
 export const idTaken = (ownRecord: object | undefined, what: string) =>
-  ownRecord ? invalidState(`This ${what} exists already.`) : notFound(what);
+  ownRecord ? invalidState('existsAlready') : notFound(what);
 
 const POSTGRES_DISK_FULL = '53100';
 

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Joining } from '../../domain/accounts/credentials';
 import type { SignedIn } from '../../domain/accounts/user';
-import { problemTexts } from '../../domain/problems';
 import { audit } from '../audit/audit';
 import { invalidState } from '../errors';
 import type { Caller } from '../http/caller';
@@ -17,7 +16,7 @@ export async function acceptInvite(parts: Parts, joining: Joining & Caller): Pro
   return redeemCode(parts, 'invite', joining, async (stores, { companyId, role }) => {
     // People often sign up by themselves before they find their invitation.
     const earlier = (await stores.users.findLogin(email))?.account;
-    if (earlier?.companyId) throw invalidState(problemTexts.inAnotherCompany);
+    if (earlier?.companyId) throw invalidState('inAnotherCompany');
 
     const { id = randomUUID(), language = null } = earlier ?? {};
     const user = { id, companyId, email, name, role, active: true, language };

@@ -35,7 +35,7 @@ export const createCompany = (
     await stores.lock('companies');
     await stores.lock(founder.email);
     if ((await stores.users.findLogin(founder.email))?.account.companyId) {
-      throw invalidState('You already belong to a company.');
+      throw invalidState('alreadyInCompany');
     }
     await assertSignupOpen(parts, stores);
 

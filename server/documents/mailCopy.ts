@@ -6,10 +6,10 @@ import { queueMail } from '../mail/queueMail';
 import type { CompanyWork } from '../writes/work';
 
 const NOT_READY = {
-  signatures: 'The signatures have not been uploaded yet.',
-  printer: 'The PDF has not been made yet.',
-  review: 'Settle the review of this job first.',
-};
+  signatures: 'signaturesNotUploaded',
+  printer: 'pdfNotMade',
+  review: 'reviewNotSettled',
+} as const;
 
 export async function queueCopy(work: CompanyWork, jobId: string, phase: Phase, to: string) {
   const { stores, companyId, now } = work;

@@ -6,7 +6,8 @@ import type { Job } from '../../domain/jobs/job';
 import { hasEvidence, lossOf } from '../../domain/paperwork/evidence';
 import { photosFor } from '../../domain/paperwork/photos';
 import { signedDocumentsOf } from '../../domain/paperwork/signedDocument';
-import { found, invalidState } from '../errors';
+import { problemTexts } from '../../domain/problems';
+import { found, Refusal } from '../errors';
 import type { FileStore } from '../files/FileStore';
 import { loadJob } from '../jobs/readJobs';
 import type { Parts } from '../parts';
@@ -58,6 +59,6 @@ export async function printEvidence(
   });
   return printer.toPdf(page).catch((err: unknown) => {
     log.error({ err, jobId }, 'An evidence file could not be printed');
-    throw invalidState(printer.trouble() ?? 'The file could not be printed. Try again.');
+    throw new Refusal('invalid_state', printer.trouble() ?? problemTexts.notPrinted);
   });
 }

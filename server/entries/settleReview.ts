@@ -14,7 +14,8 @@ export const settleReview = (
   { version, decision }: ReviewDecision,
 ): Promise<Job> =>
   rescheduling(work, id, async (before) => {
-    if (!before.needsReview) throw invalidState(`Job #${before.number} has nothing to review.`);
+    if (!before.needsReview)
+      throw invalidState('nothingToReview', { number: String(before.number) });
     assertVersion(before, version);
 
     const { job, settled } = withVerdict(before, decision);

@@ -12,11 +12,8 @@ export async function holdEstimate(work: Work, id: string): Promise<Estimate> {
 /** The state comes first: re-applying on a newer version cannot mend a wrong one. */
 export function assertMay(action: EstimateAction, estimate: Estimate, version: number): void {
   if (!estimateAllows(estimate.status, action)) {
-    throw invalidState(
-      estimate.status === 'draft'
-        ? `Mark this estimate sent before you ${action} it.`
-        : `This estimate was ${estimate.status}, so it is read-only.`,
-    );
+    if (estimate.status === 'draft') throw invalidState('estimateNotSent');
+    throw invalidState(estimate.status === 'accepted' ? 'estimateAccepted' : 'estimateDeclined');
   }
   assertVersion(estimate, version);
 }

@@ -9,7 +9,7 @@ export const jsonLimit = except(
   bodyLimit({
     maxSize: LIMITS.jsonBytes,
     onError() {
-      throw tooLarge('A request', LIMITS.jsonBytes);
+      throw tooLarge('requestTooLarge', LIMITS.jsonBytes);
     },
   }),
 );

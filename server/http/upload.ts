@@ -43,7 +43,7 @@ export async function withUpload<Result>(
   handle: (upload: Upload) => Promise<Result>,
 ): Promise<Result> {
   if (Number(request.headers.get('Content-Length')) > maxBytes + ROOM_FOR_FIELDS) {
-    throw tooLarge('A file', maxBytes);
+    throw tooLarge('fileTooLarge', maxBytes);
   }
   const folder = await mkdtemp(join(tmpdir(), SCRATCH_PREFIX));
   try {
@@ -81,7 +81,7 @@ async function receive(request: Request, maxBytes: number, path: string): Promis
   await pipeline(body, stopPast(maxBytes), parser).finally(() => Promise.allSettled([written]));
   if (!written) throw malformed();
   await written;
-  if (bytes > maxBytes) throw tooLarge('A file', maxBytes);
+  if (bytes > maxBytes) throw tooLarge('fileTooLarge', maxBytes);
   return { fields: Object.fromEntries(fields), path, bytes, sha256: hash.digest('hex') };
 }
 
@@ -91,7 +91,7 @@ const stopPast = (maxBytes: number) =>
     let seen = 0;
     for await (const chunk of chunks) {
       seen += chunk.length;
-      if (seen > maxBytes + ROOM_FOR_FIELDS) throw tooLarge('A file', maxBytes);
+      if (seen > maxBytes + ROOM_FOR_FIELDS) throw tooLarge('fileTooLarge', maxBytes);
       yield chunk;
     }
   };

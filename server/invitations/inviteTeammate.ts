@@ -1,5 +1,4 @@
 import type { Invite } from '../../domain/accounts/credentials';
-import { problemTexts } from '../../domain/problems';
 import { audit } from '../audit/audit';
 import { issueChallenge } from '../auth/challenges';
 import { invalidState } from '../errors';
@@ -9,7 +8,7 @@ import type { Work } from '../writes/work';
 export async function inviteTeammate(work: Work, { email, role }: Invite): Promise<void> {
   const { stores, companyId, now } = work;
   const known = (await stores.users.list(companyId)).find((person) => person.email === email);
-  if (known) throw invalidState(problemTexts[known.active ? 'alreadyOnTeam' : 'deactivatedPerson']);
+  if (known) throw invalidState(known.active ? 'alreadyOnTeam' : 'deactivatedPerson');
 
   await issueChallenge(stores, email, { purpose: 'invite', companyId, role }, now);
   await audit(work, { type: 'invited', email, role });

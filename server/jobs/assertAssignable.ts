@@ -1,6 +1,7 @@
 import type { JobChanges } from '../../domain/jobs/edit';
 import type { Job } from '../../domain/jobs/job';
 import { can } from '../../domain/permissions';
+import { problem } from '../../domain/problems';
 import { found, invalidInput } from '../errors';
 import { readTruck } from '../trucks/readTrucks';
 import type { View } from '../writes/work';
@@ -27,15 +28,15 @@ export async function assertAssignable(
     const { [truck]: truckId, [crew]: crewIds = before[crew], [lead]: leadId } = changes;
     if (truckId && truckId !== before[truck]) {
       const { name, active } = await readTruck(view, truckId);
-      if (!active) throw invalidInput({ [truck]: `${name} is retired.` });
+      if (!active) throw invalidInput({ [truck]: problem('truckRetired', { name }) });
     }
     for (const person of crewIds.filter((id) => !before[crew].includes(id)).map(teammate)) {
       if (!person.active || !can(person, 'joinCrew')) {
-        throw invalidInput({ [crew]: `${person.name} cannot be put on a crew.` });
+        throw invalidInput({ [crew]: problem('notForCrew', { name: person.name }) });
       }
     }
     if (leadId && !crewIds.includes(teammate(leadId).id)) {
-      throw invalidInput({ [lead]: 'The crew lead must be on the crew.' });
+      throw invalidInput({ [lead]: problem('leadNotOnCrew') });
     }
   }
 }

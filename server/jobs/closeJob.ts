@@ -15,7 +15,7 @@ export const closeJob = (
 ): Promise<Job> =>
   rescheduling(work, id, (job) => {
     const status = ENDS_AS[action];
-    assertJobAllows(job, action, `it cannot be ${status}`);
+    assertJobAllows(job, action);
     assertVersion(job, version);
     const closed = { ...job, status, closedAt: work.now, version: version + 1 };
     return saveJob(work, closed, [byCaller(work, { type: status, reason })]);

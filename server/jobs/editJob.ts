@@ -21,7 +21,7 @@ export const editJob = (work: Work, id: string, { version, ...changes }: JobEdit
 
     const { job, listed, changedFields, happenings } = applyEdit(before, changes);
     for (const field of changedFields) {
-      assertJobAllows(before, ACTION_OF[field], `its ${field} can no longer change`);
+      assertJobAllows(before, ACTION_OF[field]);
     }
     const problems = scheduleProblems(job);
     if (Object.keys(problems).length > 0) throw invalidInput(problems);
@@ -31,7 +31,7 @@ export const editJob = (work: Work, id: string, { version, ...changes }: JobEdit
       await work.stores.jobs.rememberCrew(id, [...job.crewIds, ...job.deliveryCrewIds]);
     }
     if (changes.putItems || changes.removeItemIds) {
-      assertJobAllows(before, 'editScope', 'its items can no longer change');
+      assertJobAllows(before, 'editScope');
       assertItemsFit(job, 'putItems');
       assertNoneLoaded(before, new Set(changes.removeItemIds));
       await work.stores.jobs.setInventory(id, listed);
@@ -45,5 +45,5 @@ export const editJob = (work: Work, id: string, { version, ...changes }: JobEdit
 
 function assertNoneLoaded(job: Job, itemIds: ReadonlySet<string>): void {
   const loaded = job.items.find((item) => item.scanned && itemIds.has(item.id));
-  if (loaded) throw invalidState(`Item ${loaded.number} is on the truck, so it cannot be removed.`);
+  if (loaded) throw invalidState('itemLoaded', { number: String(loaded.number) });
 }

@@ -12,9 +12,18 @@ export async function holdJob(work: CompanyWork, id: string): Promise<Job> {
   return loadJob(work.stores, work.companyId, id);
 }
 
-export function assertJobAllows(job: Job, action: JobAction, consequence: string): void {
+const STATUS_PROBLEMS = {
+  booked: 'jobNotPickedUp',
+  assigned: 'jobNotPickedUp',
+  in_progress: 'jobInProgress',
+  picked_up: 'jobPickedUp',
+  delivered: 'jobDelivered',
+  cancelled: 'jobCancelled',
+} as const;
+
+export function assertJobAllows(job: Job, action: JobAction): void {
   if (jobAllows(job.status, action)) return;
-  throw invalidState(`Job #${job.number} is ${job.status.replace('_', ' ')}, so ${consequence}.`);
+  throw invalidState(STATUS_PROBLEMS[job.status], { number: String(job.number) });
 }
 
 export const byCaller = ({ user, now }: Work, happening: Happening): TimelineEvent => ({

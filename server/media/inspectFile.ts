@@ -2,6 +2,7 @@ import { createReadStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
 import sharp from 'sharp';
 import type { MediaKind } from '../../domain/field/media';
+import { problemTexts } from '../../domain/problems';
 import { Refusal } from '../errors';
 import type { Upload } from '../http/upload';
 import { decodeInTurn, shrunk } from './decoding';
@@ -20,7 +21,7 @@ export const inspectFile = (upload: Upload, kind: MediaKind): Promise<Inspected>
 
 async function inspectImage({ path }: Upload): Promise<Inspected> {
   const refuse = () => {
-    throw new Refusal('invalid_file', 'The file is not a whole JPEG or PNG image.');
+    throw new Refusal('invalid_file', problemTexts.brokenImage);
   };
   const image = sharp(path, { failOn: 'error' });
   const { format } = await image.metadata().catch(refuse);
@@ -34,7 +35,7 @@ async function inspectPdf({ path, bytes }: Upload): Promise<Inspected> {
   const head = await buffer(createReadStream(path, { end: 4 }));
   const tail = await buffer(createReadStream(path, { start: Math.max(0, bytes - 1024) }));
   if (!head.includes('%PDF-') || !tail.includes('%%EOF')) {
-    throw new Refusal('invalid_file', 'The file is not a whole PDF document.');
+    throw new Refusal('invalid_file', problemTexts.brokenPdf);
   }
   return { contentType: 'application/pdf', extension: 'pdf', thumbnail: null };
 }

@@ -38,7 +38,7 @@ export async function storeUpload(
   const acknowledge = (stored: MediaRow): Uploaded => {
     const isSameFile = stored.sha256 === sha256 || stored.sha256 === DELETED.sha256;
     if (stored.jobId !== jobId || stored.kind !== kind || !isSameFile) {
-      throw invalidState('Another file is already stored under this mediaId.');
+      throw invalidState('mediaIdTaken');
     }
     return { mediaId: id, storageKey: stored.storageKey };
   };

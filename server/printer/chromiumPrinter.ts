@@ -1,12 +1,11 @@
 import pLimit from 'p-limit';
 import type { Browser } from 'playwright-core';
+import { problemTexts } from '../../domain/problems';
 import { fallbackFonts } from './fallbackFonts';
 import { findChromium } from './findChromium';
 import type { Printer } from './Printer';
 
 const IDLE_MS = 30_000;
-const NOT_FOUND = 'Chromium was not found on the server. Install it, or set CHROMIUM_PATH.';
-const FAILED = 'Chromium could not print on the server.';
 
 /** Prints one document at a time, and keeps the browser only while there is work. */
 export function chromiumPrinter(configuredPath: string | undefined): Printer {
@@ -17,7 +16,7 @@ export function chromiumPrinter(configuredPath: string | undefined): Printer {
 
   async function launch(): Promise<Browser> {
     const executablePath = findChromium(configuredPath);
-    if (!executablePath) throw new Error(NOT_FOUND);
+    if (!executablePath) throw new Error(problemTexts.printerNotFound);
     // Loaded on demand: it is large, and most processes print rarely.
     const { chromium } = await import('playwright-core');
     // Hinting fits letters to a screen's pixels, which spaces them unevenly on paper.
@@ -57,8 +56,8 @@ export function chromiumPrinter(configuredPath: string | undefined): Printer {
         }
       }),
     trouble() {
-      if (!findChromium(configuredPath)) return NOT_FOUND;
-      return failed ? FAILED : null;
+      if (!findChromium(configuredPath)) return problemTexts.printerNotFound;
+      return failed ? problemTexts.printerFailed : null;
     },
     close,
   };

@@ -1,6 +1,5 @@
 import type { Teammate, TeammateChanges } from '../../domain/accounts/user';
 import { can } from '../../domain/permissions';
-import { problemTexts } from '../../domain/problems';
 import { audit } from '../audit/audit';
 import { found, invalidState } from '../errors';
 import { takeOffComingJobs } from '../schedule/takeOffComingJobs';
@@ -22,10 +21,10 @@ export async function changeTeammate(
   );
   const changed = { ...before, ...changes };
   if (!team.some((person) => runsCompany(person.id === id ? changed : person))) {
-    throw invalidState(problemTexts.lastAdmin);
+    throw invalidState('lastAdmin');
   }
 
-  if (!changed.signsIn && changed.role !== 'crew') throw invalidState('A helper can only be crew.');
+  if (!changed.signsIn && changed.role !== 'crew') throw invalidState('helperRole');
 
   const { name, role, active } = changed;
   await work.stores.users.update(id, { name, role, active });

@@ -1,19 +1,50 @@
-import { useLayoutEffect, type PropsWithChildren } from 'react';
+import { useEffect, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Language } from '../../domain/accounts/user';
 import { useSession } from '../hooks/useSession';
 import { languageFor } from '../localization/languages';
+import { loadLanguage } from '../localization/loadLanguage';
 import { useDevice } from './DeviceProvider';
+import { usePreferences } from './PreferencesProvider';
 
-/** Speaks the language that the signed-in person chose, or else the device's. */
+/** The account's choice wins once signed in, and the sign-in screen's switch until then. */
+function useChosenLanguage(): Language {
+  const { status, user } = useSession();
+  const { preferences } = usePreferences();
+  const device = useDevice();
+  const chosen =
+    status === 'signedIn'
+      ? (user?.language ?? preferences.language)
+      : (preferences.language ?? user?.language);
+  return chosen ?? languageFor(device.language());
+}
+
 export function LanguageProvider({ children }: PropsWithChildren) {
   const { i18n } = useTranslation();
   const device = useDevice();
-  const language = useSession().user?.language ?? languageFor(device.language());
+  const { status } = useSession();
+  const language = useChosenLanguage();
+  const [hasLoadFailed, setHasLoadFailed] = useState(false);
+  const [hasStarted, setHasStarted] = useState(false);
+  const activeLanguage = i18n.language;
 
-  useLayoutEffect(() => {
-    if (i18n.language !== language) void i18n.changeLanguage(language);
-    device.applyLanguage(language);
-  }, [device, i18n, language]);
+  useEffect(() => {
+    if (activeLanguage === language) return;
+    let isCurrent = true;
+    loadLanguage(i18n, language)
+      .then(() => {
+        if (isCurrent) void i18n.changeLanguage(language);
+      })
+      .catch(() => setHasLoadFailed(true));
+    return () => {
+      isCurrent = false;
+    };
+  }, [i18n, activeLanguage, language]);
 
-  return children;
+  useEffect(() => device.applyLanguage(activeLanguage), [device, activeLanguage]);
+
+  // The first screen waits for its language. A later change keeps the screens mounted.
+  const isReady = activeLanguage === language || hasLoadFailed;
+  if (!hasStarted && isReady && status !== 'starting') setHasStarted(true);
+  return hasStarted || isReady ? children : null;
 }

@@ -1,12 +1,16 @@
 import { createContext, useEffect, useMemo, useState, type PropsWithChildren } from 'react';
 import { z } from 'zod';
+import { LANGUAGES } from '../../domain/accounts/user';
 import { useDevice } from './DeviceProvider';
 import { useProvided } from './useProvided';
 
 export const THEME_CHOICES = ['system', 'light', 'dark'] as const;
 
 const FILE = 'preferences.json';
-const preferencesSchema = z.object({ theme: z.enum(THEME_CHOICES).default('system') });
+const preferencesSchema = z.object({
+  theme: z.enum(THEME_CHOICES).default('system'),
+  language: z.enum(LANGUAGES).optional(),
+});
 type Preferences = z.infer<typeof preferencesSchema>;
 
 interface PreferencesValue {

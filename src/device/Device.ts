@@ -87,6 +87,8 @@ export interface DateTimeInputProps {
   inWords?: boolean;
   /** Closes the picker on iOS. */
   doneLabel: string;
+  /** The picker's locale on iOS, such as `es-US`. Android and browsers use the system's. */
+  locale?: string;
   colors: { scheme: 'light' | 'dark'; text: string; accent: string; sheet: string; scrim: string };
 }
 

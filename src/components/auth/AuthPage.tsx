@@ -7,6 +7,7 @@ import { Column, Row } from '../primitives/Flex';
 import { ScrollArea } from '../primitives/ScrollArea';
 import { Text } from '../primitives/Text';
 import { Logo } from '../ui/Logo';
+import { LanguageSwitch } from './LanguageSwitch';
 import { MovingDay } from './MovingDay';
 
 /** The frame of every screen before the tabs: the brand beside the form, or above it. */
@@ -35,6 +36,7 @@ export function AuthPage({ children }: PropsWithChildren) {
         <ScrollArea width="dialog" contentContainerStyle={styles.content}>
           {!isWide && brand}
           {children}
+          <LanguageSwitch />
         </ScrollArea>
       </Column>
     </Row>

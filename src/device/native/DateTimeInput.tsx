@@ -77,6 +77,7 @@ export function DateTimeInput(field: DateTimeInputProps) {
                 mode={mode}
                 display={display}
                 value={shown}
+                locale={field.locale}
                 themeVariant={colors.scheme}
                 accentColor={colors.accent}
                 onValueChange={(_, picked) => setShown(picked)}

@@ -37,6 +37,7 @@ export function createFormats(language: string, t: TFunction, timeZone: string) 
   }
 
   return {
+    locale,
     failure,
     ...numbers,
     ...calendarFormats(locale, t, timeZone),

@@ -67,6 +67,7 @@ async function setScene(server) {
   return {
     ...{ server, company, rival, customer, truck, job, invitee, estimateId: sent.id },
     ...{ passwordHash, signUp, signIn },
+    jobForEntries: await company.assignedJob(),
 
     /** A route that uses up a session or a password gets people of its own. */
     callersFor: async ({ route }) =>

@@ -5,6 +5,7 @@ import { typedFeesOf, typedFeesSchema } from '../../../../domain/estimates/form'
 import { LIMITS } from '../../../../domain/limits';
 import { useFormat } from '../../../context/FormatProvider';
 import type { EstimateFormHandle } from '../../../hooks/useEstimateForm';
+import { FOR_PRINT } from '../../../localization/languages';
 import { Row } from '../../primitives/Flex';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
@@ -21,7 +22,7 @@ export function FeesSheet({ form, onClose }: { form: EstimateFormHandle; onClose
   const format = useFormat();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(typedFeesSchema),
-    defaultValues: typedFeesOf(form.getValues(), t('estimates.fees.unnamed')),
+    defaultValues: typedFeesOf(form.getValues(), t('estimates.fees.unnamed', FOR_PRINT)),
   });
   const { fields, append, remove } = useFieldArray({ control, name: 'fees' });
   const { fees: errors } = formState.errors;
@@ -77,8 +78,13 @@ export function FeesSheet({ form, onClose }: { form: EstimateFormHandle; onClose
       {sumProblem ? <Notice tone="danger" message={format.problem(sumProblem)} /> : null}
       {fields.length < LIMITS.namedFees && (
         <Row wrap gap="sm">
-          {USUAL_FEES.map((fee) => t(`estimates.fees.usual.${fee}`)).map((name) => (
-            <Chip key={name} icon="add" label={name} onPress={() => add(name)} />
+          {USUAL_FEES.map((fee) => (
+            <Chip
+              key={fee}
+              icon="add"
+              label={t(`estimates.fees.usual.${fee}`)}
+              onPress={() => add(t(`estimates.fees.usual.${fee}`, FOR_PRINT))}
+            />
           ))}
           <Chip icon="add" label={t('estimates.fees.other')} onPress={() => add('')} />
         </Row>

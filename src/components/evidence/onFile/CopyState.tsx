@@ -7,6 +7,7 @@ import {
   type SignedDocument,
 } from '../../../../domain/paperwork/signedDocument';
 import { can } from '../../../../domain/permissions';
+import { useFormat } from '../../../context/FormatProvider';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { usePrinterTrouble } from '../../../hooks/useDocuments';
 import { useMail } from '../../../hooks/useMail';
@@ -20,6 +21,7 @@ import { CopySheet } from './CopySheet';
 /** What has become of a signed document's PDF and of the customer's copy, or what they wait for. */
 export function CopyState({ job, document }: { job: Job; document: SignedDocument }) {
   const { t } = useTranslation();
+  const format = useFormat();
   const user = useUser();
   const sheet = useDisclosure();
   const { phase } = document;
@@ -31,7 +33,9 @@ export function CopyState({ job, document }: { job: Job; document: SignedDocumen
     if (mail) return <MailLine mail={mail} />;
     if (trouble)
       return (
-        <Caption color="danger">{t('evidence.documents.printerTrouble', { trouble })}</Caption>
+        <Caption color="danger">
+          {t('evidence.documents.printerTrouble', { trouble: format.problem(trouble) })}
+        </Caption>
       );
     if (wait) return <Caption color="warning">{t(`evidence.documents.waits.${wait}`)}</Caption>;
     return (

@@ -10,6 +10,7 @@ import { absentFacts } from '../../../../domain/field/scanning';
 import type { WorkItem } from '../../../../domain/field/work';
 import { space } from '../../../constants/tokens';
 import { useRecordFacts } from '../../../hooks/useRecordFacts';
+import { FOR_PRINT } from '../../../localization/languages';
 import { Column, Row } from '../../primitives/Flex';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
@@ -44,7 +45,10 @@ export function AbsentSheet({ jobId, phase, items, preselected, onClose }: Absen
     defaultValues: { reason: '' },
   });
   const typed = useWatch({ control, name: 'reason' });
-  const usual: string[] = USUAL_REASONS[phase].map((reason) => t(`pickup.absence.${reason}`));
+  const usual = USUAL_REASONS[phase].map((key) => ({
+    label: t(`pickup.absence.${key}`),
+    reason: t(`pickup.absence.${key}`, FOR_PRINT),
+  }));
   const describe = ({ number, room }: WorkItem) =>
     [t('pickup.itemNumber', { number }), room].filter(Boolean).join(' · ');
 
@@ -55,11 +59,11 @@ export function AbsentSheet({ jobId, phase, items, preselected, onClose }: Absen
   const form = (
     <Column gap="md">
       <Row wrap gap="sm" role="radiogroup" aria-label={t('pickup.absence.usual')}>
-        {usual.map((reason) => (
+        {usual.map(({ label, reason }) => (
           <Chip
             key={reason}
             role="radio"
-            label={reason}
+            label={label}
             selected={reason === typed}
             onPress={() => setValue('reason', reason, { shouldValidate: true })}
           />
@@ -91,7 +95,7 @@ export function AbsentSheet({ jobId, phase, items, preselected, onClose }: Absen
       caption={only && `${only.name} · ${describe(only)}`}
       tall={!only}
       scroll={Boolean(only)}
-      dirty={typed !== '' && !usual.includes(typed)}
+      dirty={typed !== '' && !usual.some(({ reason }) => reason === typed)}
       onClose={onClose}
       footer={
         <Button

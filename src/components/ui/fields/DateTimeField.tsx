@@ -59,6 +59,7 @@ function DateTimeField({
           label={field.label}
           text={value ? format[words](value) : t(prompt)}
           doneLabel={t('common.actions.done')}
+          locale={format.locale}
           colors={{
             scheme,
             text: colors.text,

@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import { LANGUAGES } from '../../../domain/accounts/user';
+import { usePreferences } from '../../context/PreferencesProvider';
+import { useAttempt } from '../../hooks/useAttempt';
+import { LANGUAGE_NAMES } from '../../localization/languages';
+import { Button } from '../ui/Button';
+
+/** Offers the other language. There is no account yet, so the device stores the choice. */
+export function LanguageSwitch() {
+  const { i18n } = useTranslation();
+  const { setPreferences } = usePreferences();
+  const { attempt } = useAttempt();
+  const language = LANGUAGES.find((candidate) => candidate !== i18n.language) ?? 'en';
+
+  return (
+    <Button
+      variant="plain"
+      icon="globe-outline"
+      label={LANGUAGE_NAMES[language]}
+      onPress={() => attempt(() => setPreferences({ language }))}
+    />
+  );
+}

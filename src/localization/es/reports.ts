@@ -1,0 +1,56 @@
+import type { Translation } from '../Translation';
+
+export const reports: Translation['reports'] = {
+  period: 'Período',
+  periods: {
+    twelveWeeks: 'Últimas 12 semanas',
+    thisMonth: 'Este mes',
+    lastMonth: 'Mes pasado',
+    thisYear: 'Este año',
+    lastYear: 'Año pasado',
+    own: 'Otras fechas',
+  },
+  earlierWeek: 'Semana anterior',
+  laterWeek: 'Semana siguiente',
+  jobs_one: '{{number}} trabajo',
+  jobs_other: '{{number}} trabajos',
+  booked: {
+    title: 'Reservado por semana',
+    from_one: 'en {{number}} trabajo',
+    from_other: 'en {{number}} trabajos',
+    value: 'Reservado',
+    cancelled: 'Cancelado después',
+    empty: 'No se aceptó ningún estimado en este período. Pruebe con uno más largo.',
+  },
+  reps: {
+    title: 'Cierre por vendedor',
+    won: '{{accepted}} de {{answered}} aceptados',
+    empty: 'No se aceptó ni se rechazó ningún estimado en este período.',
+  },
+  hours: {
+    title: 'Horas estimadas y reales',
+    estimated: 'Estimadas',
+    actual: 'Reales',
+    over: 'más de lo estimado',
+    under: 'menos de lo estimado',
+    empty: 'Las horas aparecen aquí cuando una cuadrilla las confirma en una entrega.',
+  },
+  trucks: {
+    title: 'Uso de camiones',
+    daysOut_one: 'Salió {{daysOut}} de {{count}} día',
+    daysOut_other: 'Salió {{daysOut}} de {{count}} días',
+    trips_one: '{{number}} viaje',
+    trips_other: '{{number}} viajes',
+    load: '{{percent}} lleno',
+    empty: 'No hay camiones: agregue uno en Ajustes',
+  },
+  damage: {
+    title: 'Trabajos con daños nuevos',
+    of_one: 'de {{number}} trabajo entregado ({{percent}})',
+    of_other: 'de {{number}} trabajos entregados ({{percent}})',
+    items_one: '{{count}} artículo',
+    items_other: '{{count}} artículos',
+    more: 'Estos son los más recientes. La exportación los incluye todos.',
+    empty: 'Aún no se entrega ningún trabajo de este período.',
+  },
+};
