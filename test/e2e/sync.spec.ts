@@ -108,7 +108,7 @@ test('changes arrive live, and a conflict or a refusal comes up wherever its aut
     await editElsewhere({ notes: 'Use the freight elevator', dest: '12 Oak Ave' });
     await page.getByRole('navigation').getByText('Settings').click();
     await press(page, 'Sign out');
-    await expect(page.getByText(/1 thing is not sent yet. It stays on this device/)).toBeVisible();
+    await expect(page.getByText(/1 change is not sent yet. It stays on this device/)).toBeVisible();
     await press(page, 'Cancel');
 
     await goOnline(page);

@@ -6,14 +6,13 @@ import { Button } from '../ui/Button';
 export function SignOutButton() {
   const { t } = useTranslation();
   const signOut = useSignOut();
-  const { busy, attempt } = useAttempt();
+  const { attempt } = useAttempt();
   return (
     <Button
       variant="quiet"
       color="danger"
       icon="log-out-outline"
       label={t('settings.signOut')}
-      busy={busy}
       onPress={() => attempt(signOut)}
     />
   );

@@ -28,10 +28,24 @@ export function ConflictSheet({ outbox, edit, current, onClose }: ConflictSheetP
   const { settle, discard } = useSettle();
   const [conceded, setConceded] = useState<FieldName[]>([]);
   const { contested, onlyMine, onlyTheirs } = compare(edit, current);
-  const lists = [
-    { title: t('sync.conflict.alsoYours'), fields: onlyMine, values: edit.input },
-    { title: t('sync.conflict.alsoTheirs'), fields: onlyTheirs, values: current, was: edit.seen },
-  ].filter(({ fields }) => fields.length > 0);
+  const changedByBoth = contested.filter(({ bothChanged }) => bothChanged);
+  const changedByUser = contested.filter(({ bothChanged }) => !bothChanged);
+
+  const renderChoice = ({ field, bothChanged }: (typeof contested)[number]) => (
+    <ContestedField
+      key={field}
+      field={field}
+      bothChanged={bothChanged}
+      label={words.label(edit, field)}
+      theirs={current[field]}
+      yours={edit.input[field]}
+      kept={conceded.includes(field) ? 'theirs' : 'yours'}
+      onKeep={(side) => {
+        const others = conceded.filter((each) => each !== field);
+        setConceded(side === 'theirs' ? [...others, field] : others);
+      }}
+    />
+  );
 
   return (
     <Sheet
@@ -59,39 +73,53 @@ export function ConflictSheet({ outbox, edit, current, onClose }: ConflictSheetP
       <Column gap="xxs">
         <Text weight="medium">{words.what(edit)}</Text>
         <Text color="supporting">
-          {t(contested.length > 0 ? 'sync.conflict.choose' : 'sync.conflict.noClash')}
+          {t(changedByBoth.length > 0 ? 'sync.conflict.choose' : 'sync.conflict.noClash')}
         </Text>
       </Column>
-      {contested.map(({ field, bothChanged }) => (
-        <ContestedField
-          key={field}
-          {...{ field, bothChanged }}
-          label={words.label(edit, field)}
-          theirs={current[field]}
-          yours={edit.input[field]}
-          kept={conceded.includes(field) ? 'theirs' : 'yours'}
-          onKeep={(side) => {
-            const others = conceded.filter((each) => each !== field);
-            setConceded(side === 'theirs' ? [...others, field] : others);
-          }}
-        />
-      ))}
-      {lists.map(({ title, fields, values, was }) => (
-        <Column key={title} gap="xs">
-          <Text weight="bold">{title}</Text>
-          <RowGroup>
-            {fields.map((field) => (
-              <ValueRow
-                key={field}
-                field={field}
-                label={words.label(edit, field)}
-                value={values[field]}
-                was={was?.[field]}
-              />
-            ))}
-          </RowGroup>
-        </Column>
-      ))}
+      {changedByBoth.map(renderChoice)}
+      <ValueList
+        title={t('sync.conflict.alsoTheirs')}
+        edit={edit}
+        fields={onlyTheirs}
+        values={current}
+        previousValues={edit.seen}
+      />
+      {changedByUser.map(renderChoice)}
+      <ValueList
+        title={t('sync.conflict.alsoYours')}
+        edit={edit}
+        fields={onlyMine}
+        values={edit.input}
+      />
     </Sheet>
+  );
+}
+
+interface ValueListProps {
+  title: string;
+  edit: QueuedEdit;
+  fields: FieldName[];
+  values: EditInput;
+  previousValues?: EditInput;
+}
+
+function ValueList({ title, edit, fields, values, previousValues }: ValueListProps) {
+  const words = useSyncWords();
+  if (fields.length === 0) return null;
+  return (
+    <Column gap="xs">
+      <Text weight="bold">{title}</Text>
+      <RowGroup>
+        {fields.map((field) => (
+          <ValueRow
+            key={field}
+            field={field}
+            label={words.label(edit, field)}
+            value={values[field]}
+            was={previousValues?.[field]}
+          />
+        ))}
+      </RowGroup>
+    </Column>
   );
 }

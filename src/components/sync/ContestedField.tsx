@@ -34,6 +34,10 @@ export function ContestedField({
   const styles = useStyles();
   const word = useValueWords();
   const values = { theirs: word(field, theirs, yours), yours: word(field, yours, theirs) };
+  const labels = {
+    theirs: t(bothChanged ? 'sync.conflict.theirs' : 'sync.conflict.current'),
+    yours: t('sync.conflict.yours'),
+  };
 
   return (
     <Column gap="xs">
@@ -50,7 +54,7 @@ export function ContestedField({
             role="radio"
             aria-checked={kept === side}
             aria-label={t('sync.conflict.side', {
-              side: t(`sync.conflict.${side}`),
+              side: labels[side],
               value: values[side],
             })}
             onPress={() => onKeep(side)}
@@ -58,7 +62,7 @@ export function ContestedField({
           >
             <Row justify="between">
               <Caption weight="bold" color={kept === side ? 'accent' : 'supporting'}>
-                {t(`sync.conflict.${side}`)}
+                {labels[side]}
               </Caption>
               <Icon
                 name={kept === side ? 'checkmark-circle' : 'ellipse-outline'}

@@ -38,4 +38,4 @@ export function SyncRow({ title, caption, standing, children }: SyncRowProps) {
   );
 }
 
-const styles = StyleSheet.create({ words: { flexGrow: 1, flexShrink: 1, flexBasis: 180 } });
+const styles = StyleSheet.create({ words: { flexGrow: 1, flexShrink: 1, flexBasis: 260 } });

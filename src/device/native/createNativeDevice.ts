@@ -24,15 +24,27 @@ import { SignaturePad } from './SignaturePad';
 // Readable while uploads finish behind a locked screen, and never restored to another device.
 const KEYCHAIN = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
+/**
+ * Android throws for a value that its Keystore cannot decrypt. That must not stop the launch:
+ * signing in stores a new value, and unsent work is then sent.
+ */
+function readSecureValue(key: string): string | null {
+  try {
+    return SecureStore.getItem(key, KEYCHAIN);
+  } catch {
+    return null;
+  }
+}
+
 const token: TokenVault = {
-  read: () => SecureStore.getItemAsync('token', KEYCHAIN),
+  read: async () => readSecureValue('token'),
   write: (value) => SecureStore.setItemAsync('token', value, KEYCHAIN),
   clear: () => SecureStore.deleteItemAsync('token', KEYCHAIN),
 };
 
 /** Kept beside the token: AsyncStorage can be wiped, and unsent work needs the address. */
 function createServerAddress(): ServerAddress {
-  let current = SecureStore.getItem('server', KEYCHAIN);
+  let current = readSecureValue('server');
   return {
     current: () => current,
     change(address) {

@@ -2,8 +2,8 @@ export const sync = {
   summary: {
     upToDate: 'Everything is sent',
     offline: 'No signal, and nothing to send',
-    waiting_one: '{{count}} thing to send',
-    waiting_other: '{{count}} things to send',
+    waiting_one: '{{count}} change to send',
+    waiting_other: '{{count}} changes to send',
     refused_one: '{{count}} unsent change needs you',
     refused_other: '{{count}} unsent changes need you',
     lastSync: 'Last sync: {{when}}',
@@ -104,6 +104,7 @@ export const sync = {
     noClash: 'Your change overwrites nothing of theirs. Check that you still want it.',
     bothChanged: 'You both changed this',
     theirs: 'Theirs',
+    current: 'Current',
     yours: 'Yours',
     side: '{{side}}: {{value}}',
     alsoTheirs: 'Changed meanwhile, and kept',
@@ -151,9 +152,9 @@ export const sync = {
   signOut: {
     title: 'Sign out now?',
     unsent_one:
-      '{{count}} thing is not sent yet. It stays on this device, unseen by others, and is sent when you sign in here again.',
+      '{{count}} change is not sent yet. It stays on this device, unseen by others, and is sent when you sign in here again.',
     unsent_other:
-      '{{count}} things are not sent yet. They stay on this device, unseen by others, and are sent when you sign in here again.',
+      '{{count}} changes are not sent yet. They stay on this device, unseen by others, and are sent when you sign in here again.',
     offline: 'Signing in again needs a signal.',
     confirm: 'Sign out',
   },

@@ -4,8 +4,8 @@ export const sync: Translation['sync'] = {
   summary: {
     upToDate: 'Todo está enviado',
     offline: 'Sin señal y sin nada por enviar',
-    waiting_one: '{{count}} cosa por enviar',
-    waiting_other: '{{count}} cosas por enviar',
+    waiting_one: '{{count}} cambio por enviar',
+    waiting_other: '{{count}} cambios por enviar',
     refused_one: '{{count}} cambio sin enviar requiere su atención',
     refused_other: '{{count}} cambios sin enviar requieren su atención',
     lastSync: 'Última sincronización: {{when}}',
@@ -103,6 +103,7 @@ export const sync: Translation['sync'] = {
     noClash: 'Su cambio no reemplaza nada de la otra persona. Confirme que aún lo quiere.',
     bothChanged: 'Ambos cambiaron esto',
     theirs: 'Otra persona',
+    current: 'Actual',
     yours: 'Usted',
     side: '{{side}}: {{value}}',
     alsoTheirs: 'Cambió mientras tanto y se conserva',
@@ -153,9 +154,9 @@ export const sync: Translation['sync'] = {
   signOut: {
     title: '¿Cerrar sesión ahora?',
     unsent_one:
-      'Falta enviar {{count}} cosa. Se queda en este dispositivo, sin que otros la vean, y se envía cuando vuelva a iniciar sesión aquí.',
+      'Falta enviar {{count}} cambio. Se queda en este dispositivo, sin que otros lo vean, y se envía cuando vuelva a iniciar sesión aquí.',
     unsent_other:
-      'Falta enviar {{count}} cosas. Se quedan en este dispositivo, sin que otros las vean, y se envían cuando vuelva a iniciar sesión aquí.',
+      'Falta enviar {{count}} cambios. Se quedan en este dispositivo, sin que otros los vean, y se envían cuando vuelva a iniciar sesión aquí.',
     offline: 'Necesitará señal para volver a iniciar sesión.',
     confirm: 'Cerrar sesión',
   },

@@ -4,6 +4,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { useSession } from '../../hooks/useSession';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { useAppNavigation } from '../useAppNavigation';
+import { useIsRouteOpen } from '../useIsRouteOpen';
 import { TopBar } from './TopBar';
 
 /** With no rail to show it, work that needs a person gets the bar too. */
@@ -14,6 +15,7 @@ export function OfflineBar() {
   const { status } = useSession();
   const { online, refused } = useSyncStatus();
   const syncNow = useSyncNow();
+  const isSyncScreenOpen = useIsRouteOpen('Sync');
   if (status !== 'signedIn') return null;
 
   if (!online) {
@@ -30,7 +32,7 @@ export function OfflineBar() {
       />
     );
   }
-  if (refused === 0 || isWide) return null;
+  if (refused === 0 || isWide || isSyncScreenOpen) return null;
   return (
     <TopBar
       tone="danger"

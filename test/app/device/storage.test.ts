@@ -1,8 +1,9 @@
 import { File, Paths } from 'expo-file-system';
+import { getItem } from 'expo-secure-store';
 import { createNativeDevice } from '../../../src/device/native/createNativeDevice';
 import { scratchFile } from '../../../src/device/native/scratch';
 
-const { cache, files, pictures, siblings } = createNativeDevice();
+const { cache, files, pictures, siblings, token } = createNativeDevice();
 
 test('files are listed by relative path, at any depth', async () => {
   await files.writeText('ana/outbox/1.json', 'first');
@@ -89,6 +90,15 @@ test('the server address is unknown at first and remembered once given', () => {
   expect(server.current()).toBeNull();
   server.change?.('https://moves.example.com');
   expect(createNativeDevice().server.current()).toBe('https://moves.example.com');
+});
+
+test('a token that cannot be decrypted reads as null', async () => {
+  await token.write('secret');
+  jest.mocked(getItem).mockImplementationOnce(() => {
+    throw new Error('Could not decrypt the value');
+  });
+
+  expect(await token.read()).toBeNull();
 });
 
 test('a lock is held by one at a time, and passes on after a failure', async () => {

@@ -43,12 +43,11 @@ jest.mock('expo-audio', () => ({
 
 jest.mock('expo-secure-store', () => {
   const keychain = new Map<string, string>();
-  const getItem = (key: string) => keychain.get(key) ?? null;
+  const getItem = jest.fn((key: string) => keychain.get(key) ?? null);
   const setItem = (key: string, value: string) => void keychain.set(key, value);
   return {
     getItem,
     setItem,
-    getItemAsync: async (key: string) => getItem(key),
     setItemAsync: async (key: string, value: string) => setItem(key, value),
     deleteItemAsync: async (key: string) => void keychain.delete(key),
   };

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { isCounted } from '../../../domain/field/entry';
 import { fileNamedBy } from '../../../domain/field/foldMedia';
 import { pictureFor } from '../support/crewOn';
 import { listsOf } from './Scene';
@@ -57,6 +58,30 @@ export const FINAL_CHECKS = {
       const isBuried =
         job.status === 'cancelled' && job[entry.phase].finishedAt && !job.needsReview;
       assert.ok(!isBuried, 'The job is finished and cancelled, and nobody is asked.');
+    }
+  },
+
+  'unseen work never blocks a Finish, and goes to review'({ savedEntries }, jobs) {
+    for (const job of Object.values(jobs)) {
+      const phases = job.pickup.finishedAt ? ['pickup', 'delivery'] : ['pickup'];
+      for (const phase of phases) {
+        const counted = job.entries.filter((entry) => entry.phase === phase && isCounted(entry));
+        const finishes = counted.filter(({ type }) => type === 'finished');
+        const savedFinish = savedEntries.find(({ entry }) => entry.id === finishes[0]?.id);
+        if (finishes.length !== 1 || !savedFinish) continue;
+
+        const seenIds = new Set(savedFinish.seenEntries.map(({ id }) => id));
+        // A Finish that relies on held or set-aside entries waits for the office's decision.
+        if (job.entries.some((entry) => seenIds.has(entry.id) && !isCounted(entry))) continue;
+        assert.ok(job[phase].finishedAt, `The ${phase} is not finished.`);
+
+        const unseenRemarks = counted.filter(
+          ({ id, type }) => type === 'form_field' && !seenIds.has(id),
+        );
+        for (const { id, verdict, value } of unseenRemarks) {
+          assert.ok(verdict || job.review.entryIds.includes(id), `${value} is not under review.`);
+        }
+      }
     }
   },
 

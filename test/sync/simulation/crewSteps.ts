@@ -4,6 +4,8 @@ import { canWorkPhase } from '../../../domain/permissions';
 import { crewOn } from '../support/crewOn';
 
 const PHASE_IN = { assigned: 'pickup', in_progress: 'pickup', picked_up: 'delivery' };
+/** Arrival, ID image, ID name, two scans, two signatures and Finish. */
+const PICKUP_ACTION_COUNT = 8;
 
 const REMEDIES = {
   arrival: (crew) => crew.arrive(),
@@ -34,8 +36,11 @@ async function inWizard(scene, device, jobId, act) {
   if (!device.workspace.copies.get(jobId)) await crew.start();
   const hasPaperwork = Object.values(device.workspace.views.shared).every(Boolean);
   if (!device.job(jobId) || !hasPaperwork) return;
+  const seenEntries = device.job(jobId).entries;
   const entries = await act(crew, workOf(device.job(jobId), phase));
-  for (const entry of entries ?? []) scene.savedEntries.push({ jobId, userId: user.id, entry });
+  for (const entry of entries ?? []) {
+    scene.savedEntries.push({ jobId, userId: user.id, entry, seenEntries });
+  }
 }
 
 /** Takes the wizard's next steps, through the pickup and on through the delivery. */
@@ -50,3 +55,12 @@ export async function work(scene, { device, jobId, count }) {
 
 export const workAside = (scene, { device, jobId, what }) =>
   inWizard(scene, device, jobId, (crew, { items }) => ASIDES[what](crew, items, scene));
+
+/** One tablet works offline to a Finish on the shared job, while the other adds a remark. */
+export async function workConcurrently(scene, { device }) {
+  const { tabletA, tabletB } = scene.devices;
+  const [jobId] = scene.jobIds;
+  device.setSignal('noSignal');
+  await workAside(scene, { device: device === tabletA ? tabletB : tabletA, jobId, what: 'remark' });
+  await work(scene, { device, jobId, count: PICKUP_ACTION_COUNT });
+}

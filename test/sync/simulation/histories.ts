@@ -16,6 +16,7 @@ const officeEdit = fc.constantFrom('notes', 'notes', 'customer', ...Object.keys(
 const STEPS = {
   work: [20, { device: tablet, job, count: upTo(8) }],
   workAside: [6, { device: tablet, job, what: fc.constantFrom(...Object.keys(ASIDES)) }],
+  workConcurrently: [1, { device: tablet }],
   sell: [5, { device: fc.constant('rep'), count: upTo(5) }],
   edit: [14, { device: clerk, job, what: officeEdit }],
   editAtDesk: [6, { job, what: officeEdit }],

@@ -7,7 +7,7 @@ import { SAFEGUARDS } from './safeguards';
 import { startWorker } from './startWorker';
 
 const USAGE =
-  'Usage: npm run soak -- [count] [--postgres count] [--seed n] [--workers n] [--safeguards]';
+  'Usage: npm run soak -- [count] [--postgres count] [--seed n] [--workers n] [--safeguards [--only pattern]]';
 /** The in-memory store scans whole tables, so each batch gets a new one. */
 const BATCH = 25;
 const SHARE_ON_POSTGRES = 0.02;
@@ -16,7 +16,13 @@ function readOptions() {
   const text = { type: 'string' };
   const { values, positionals } = parseArgs({
     strict: false,
-    options: { postgres: text, seed: text, workers: text, safeguards: { type: 'boolean' } },
+    options: {
+      postgres: text,
+      seed: text,
+      workers: text,
+      only: text,
+      safeguards: { type: 'boolean' },
+    },
   });
   const whole = z.coerce.number().int().min(0);
   return z
@@ -26,6 +32,7 @@ function readOptions() {
       seed: whole.default(randomInt(1_000_000)),
       workers: whole.min(1).default(availableParallelism()),
       safeguards: z.boolean().optional(),
+      only: z.string().default(''),
     })
     .safeParse({ ...values, count: positionals[0] }).data;
 }
@@ -75,7 +82,7 @@ async function soak({ count, seed, workers, postgres = Math.ceil(count * SHARE_O
 }
 
 /** Plays up to `count` histories without each safeguard, until a check notices. */
-async function trySafeguards({ count, seed, workers }) {
+async function trySafeguards({ count, seed, workers, only }) {
   async function tryWithout(safeguard) {
     const worker = await startWorker(safeguard);
     let [histories, check] = [0, undefined];
@@ -91,7 +98,8 @@ async function trySafeguards({ count, seed, workers }) {
 
   console.log(`Seed ${seed}\n| Switched off | Check that fails | Histories |`);
   const inTurn = pLimit(workers);
-  await Promise.all(SAFEGUARDS.map((safeguard) => inTurn(tryWithout, safeguard)));
+  const selected = SAFEGUARDS.filter(({ name }) => new RegExp(only, 'i').test(name));
+  await Promise.all(selected.map((safeguard) => inTurn(tryWithout, safeguard)));
 }
 
 const options = readOptions();

@@ -5,6 +5,7 @@ import type { Job } from '../../../../domain/jobs/job';
 import { useFormat } from '../../../context/FormatProvider';
 import { useNames } from '../../../hooks/useNames';
 import { Column, Row } from '../../primitives/Flex';
+import { Icon } from '../../primitives/Icon';
 import { Caption, Text } from '../../primitives/Text';
 import { Avatar } from '../../ui/Avatar';
 import { Inset } from '../../ui/Inset';
@@ -29,10 +30,13 @@ export function CrewWork({ job, entries }: { job: Job; entries: readonly FiledEn
   function line([type, alike]: [FiledEntry['type'], FiledEntry[]]) {
     const subjects = [...new Set(alike.flatMap(subjectOf))];
     return (
-      <Text key={type}>
-        {t(`jobs.review.did.${type}`, { count: countOf(alike) })}
-        {subjects.length > 0 && <Caption>{` · ${format.list(subjects, NAMES_SHOWN)}`}</Caption>}
-      </Text>
+      <Row key={type} gap="sm" align="start">
+        <Icon name="checkmark" color="success" />
+        <Text fill>
+          {t(`jobs.review.did.${type}`, { count: countOf(alike) })}
+          {subjects.length > 0 && <Caption>{` · ${format.list(subjects, NAMES_SHOWN)}`}</Caption>}
+        </Text>
+      </Row>
     );
   }
 
