@@ -27,12 +27,13 @@ export type Signer = (typeof SIGNERS)[number];
 export const MAX_LABEL_LENGTH = 2_000;
 
 const deviceIdSchema = requiredText(100);
+const sequenceSchema = z.int32().min(0);
 const hashSchema = z.string().regex(/^[0-9a-f]{64}$/);
 
 /** What a Finish saw: the items, each device's last entry, and the entries it left out. */
 const basisSchema = z.object({
   itemIds: z.array(itemIdSchema).max(2 * LIMITS.jobItems),
-  lastEntries: z.array(z.object({ deviceId: deviceIdSchema, seq: counterSchema })).max(1_000),
+  lastEntries: z.array(z.object({ deviceId: deviceIdSchema, seq: sequenceSchema })).max(1_000),
   skippedIds: z.array(idSchema),
 });
 export type Basis = z.infer<typeof basisSchema>;
@@ -41,7 +42,7 @@ const stampSchema = z.object({
   id: idSchema,
   phase: z.enum(PHASES),
   deviceId: deviceIdSchema,
-  seq: z.int32().min(0),
+  seq: sequenceSchema,
   /** The device's clock. It is shown and printed, but orders nothing. */
   at: timestampSchema,
   seenVersion: counterSchema,

@@ -85,15 +85,19 @@ async function soak({ count, seed, workers, postgres = Math.ceil(count * SHARE_O
 async function trySafeguards({ count, seed, workers, only }) {
   async function tryWithout(safeguard) {
     const worker = await startWorker(safeguard);
-    let [histories, check] = [0, undefined];
+    let historyCount = 0;
+    let failure = null;
     for (const batch of batchesOf('memory', count, seed)) {
-      const { played, failure } = await worker.play({ ...batch, shrinks: false });
-      [histories, check] = [histories + played, failure?.check];
-      if (check) break;
+      const outcome = await worker.play({ ...batch, shrinks: false });
+      historyCount += outcome.played;
+      failure = outcome.failure;
+      // A crash is a fault of the trial, and does not show that a check works.
+      if (failure?.check === 'nothing crashes') report(failure, batch);
+      if (failure) break;
     }
     await worker.stop();
-    if (!check) process.exitCode = 1;
-    console.log(`| ${safeguard.name} | ${check ?? 'NOT NOTICED'} | ${histories} |`);
+    if (!failure) process.exitCode = 1;
+    console.log(`| ${safeguard.name} | ${failure?.check ?? 'NOT NOTICED'} | ${historyCount} |`);
   }
 
   console.log(`Seed ${seed}\n| Switched off | Check that fails | Histories |`);
