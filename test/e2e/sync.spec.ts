@@ -6,8 +6,8 @@ import { expect, test } from './support/fixtures';
 import { frontDoor } from './support/frontDoor';
 import { goOffline, goOnline, screenOf } from './support/pages';
 import { storeFiles } from './support/storedFiles';
+import { openStep, press } from './support/wizard';
 
-const press = (scope, name) => scope.getByRole('button', { name, exact: true }).click();
 const expectText = (page, text) => expect(screenOf(page).getByText(text).first()).toBeVisible();
 
 test('the installed app works offline in two tabs, and takes an update with work unsent', async ({
@@ -57,6 +57,8 @@ test('the installed app works offline in two tabs, and takes an update with work
     await press(second, 'We’ve arrived');
     await expectText(first, /Field work: 2 entries/);
     expect(await second.evaluate(() => window.askedToPersist)).toBe(true);
+    // Stops the barcode decoder, which would compete with the update for the CPU.
+    await openStep(second, 'Arrival');
   });
 
   await test.step('an update keeps it', async () => {
@@ -125,14 +127,14 @@ test('changes arrive live, and a conflict or a refusal comes up wherever its aut
     await editOffline({ 'Pinned note': 'Bring wardrobe boxes', Origin: '3 Pine Rd' });
     await company.dispatch.post(`/jobs/${id}/cancel`, { version: (await onServer()).version });
     await goOnline(page);
+    await expect(sheet.getByText('Was: Booked')).toBeVisible();
+    await press(sheet, 'Re-apply');
     await expect(sheet.getByText(/is cancelled/)).toBeVisible();
 
     await page.goto('sync');
     await press(page, 'Mend');
     await sheet.getByRole('checkbox', { name: /Origin/ }).click();
     await press(sheet, 'Send again');
-    await expect(sheet.getByText('Was: Booked')).toBeVisible();
-    await press(sheet, 'Re-apply');
     await expectText(page, 'Everything is sent');
     expect(await onServer()).toMatchObject({ status: 'cancelled', notes: 'Bring wardrobe boxes' });
   });

@@ -59,8 +59,11 @@ export const workAside = (scene, { device, jobId, what }) =>
 /** One tablet works offline to a Finish on the shared job, while the other adds a remark. */
 export async function workConcurrently(scene, { device }) {
   const { tabletA, tabletB } = scene.devices;
+  const otherTablet = device === tabletA ? tabletB : tabletA;
+  if (otherTablet.disk.isFull) return;
+
   const [jobId] = scene.jobIds;
   device.setSignal('noSignal');
-  await workAside(scene, { device: device === tabletA ? tabletB : tabletA, jobId, what: 'remark' });
+  await workAside(scene, { device: otherTablet, jobId, what: 'remark' });
   await work(scene, { device, jobId, count: PICKUP_ACTION_COUNT });
 }

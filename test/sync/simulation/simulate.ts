@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { assertAgrees, FINAL_CHECKS } from './checks';
+import { askForIds } from './faultSteps';
 import { histories } from './histories';
 import { Scene } from './Scene';
 
@@ -70,6 +71,8 @@ async function play(server, { luck, steps }) {
     for (const step of steps) await scene.take(step);
     await heal(scene);
     for (const device of Object.values(scene.devices)) await drain(scene, device);
+    for (const device of Object.values(scene.devices)) askForIds(scene, { device });
+    await scene.pause(1_000);
 
     const jobs = {};
     for (const { id } of (await scene.read('/jobs')).items)
