@@ -1,3 +1,5 @@
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { brotliCompressSync, constants } from 'node:zlib';
 import { build } from 'esbuild';
 import { getManifest } from 'workbox-build';
 import { sha256Hex } from '../domain/hash';
@@ -10,7 +12,7 @@ async function buildServiceWorker(): Promise<void> {
     globDirectory: FOLDER,
     globPatterns: ['**/*'],
     // This replaces the default, which would skip the fonts and decoder under assets/node_modules.
-    globIgnores: ['metadata.json'],
+    globIgnores: ['metadata.json', '**/*.br'],
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
     maximumFileSizeToCacheInBytes: 20 * 1024 * 1024,
   });
@@ -26,5 +28,16 @@ async function buildServiceWorker(): Promise<void> {
   });
 }
 
+/** Writes a Brotli copy beside each script, for the server to send in its place. */
+function compressScripts(): void {
+  const directory = `${FOLDER}/_expo/static/js/web`;
+  const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };
+  for (const name of readdirSync(directory)) {
+    const path = `${directory}/${name}`;
+    writeFileSync(`${path}.br`, brotliCompressSync(readFileSync(path), { params }));
+  }
+}
+
 exportApp(['web'], FOLDER);
+compressScripts();
 void buildServiceWorker();

@@ -41,7 +41,11 @@ export function webApp(root: string): Hono {
         const forever = c.res.ok && FINGERPRINTED.test(c.req.path);
         c.header('Cache-Control', forever ? 'public, max-age=31536000, immutable' : 'no-cache');
       },
-      serveStatic({ root, rewriteRequestPath: (path) => path.slice('/app'.length) }),
+      serveStatic({
+        root,
+        precompressed: true,
+        rewriteRequestPath: (path) => path.slice('/app'.length),
+      }),
       (c, next) => (/\.\w+$/.test(c.req.path) ? next() : shell(c, next)),
     );
 }

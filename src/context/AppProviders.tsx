@@ -1,6 +1,5 @@
 import { useState, type PropsWithChildren } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from '../components/ui/states/ErrorBoundary';
 import type { Device } from '../device/Device';
@@ -17,7 +16,6 @@ import { ToastProvider } from './ToastProvider';
 
 /** Outermost first: each may use those before it. */
 const LAYERS = [
-  GestureHandlerRootView,
   PreferencesProvider,
   ThemeProvider,
   ErrorBoundary,

@@ -1,11 +1,10 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView } from 'react-native';
+import { ActivityIndicator, KeyboardAvoidingView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { RefusalPrompt } from '../components/sync/RefusalPrompt';
 import { Feedback } from '../components/ui/overlays/Feedback';
 import { useAppSlots } from '../context/AppSlots';
 import { useIsOverlayOpen } from '../context/OverlayProvider';
@@ -15,8 +14,8 @@ import { useSession } from '../hooks/useSession';
 import { OfflineBar } from './bars/OfflineBar';
 import { UpdateBar } from './bars/UpdateBar';
 import { linking } from './linking';
-import { ReopenInterrupted } from './ReopenInterrupted';
 import { RootStack } from './RootStack';
+import { useSignedInApp } from './useSignedInApp';
 
 /** Keeps every screen clear of the system bars and the keyboard. */
 export function AppFrame() {
@@ -25,7 +24,12 @@ export function AppFrame() {
   const theme = useNavigationTheme();
   const { Banner } = useAppSlots();
   const { status } = useSession();
-  if (status === 'starting') return null;
+  const app = useSignedInApp();
+  const isAwaitingApp = !app && status !== 'signedOut' && status !== 'expired';
+  // The initial link is resolved once, at mount, so the screen that it names must exist by then.
+  const [hasMounted, setHasMounted] = useState(false);
+  if (status === 'starting' || (isAwaitingApp && !hasMounted)) return null;
+  if (!hasMounted) setHasMounted(true);
 
   return (
     <NavigationContainer
@@ -42,11 +46,19 @@ export function AppFrame() {
           {Banner && <Banner />}
           <UpdateBar />
           <OfflineBar />
-          <RootStack />
+          <RootStack app={app} />
+          {isAwaitingApp && (
+            <ActivityIndicator
+              size="large"
+              aria-label={t('common.states.loading')}
+              color={theme.colors.primary}
+              style={styles.loading}
+            />
+          )}
         </SafeAreaView>
       </KeyboardAvoidingView>
-      {status === 'signedIn' && <RefusalPrompt />}
-      {status === 'signedIn' && <ReopenInterrupted />}
+      {status === 'signedIn' && app && <app.RefusalPrompt />}
+      {status === 'signedIn' && app && <app.ReopenInterrupted />}
       <PageFeedback />
     </NavigationContainer>
   );
@@ -75,4 +87,5 @@ function useNavigationTheme(): Theme {
 
 const useStyles = themedStyles(({ colors }) => ({
   page: { flex: 1, backgroundColor: colors.page },
+  loading: { position: 'absolute', inset: 0, backgroundColor: colors.page },
 }));

@@ -3,6 +3,7 @@ import { useNavigationState } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Deferred } from '../components/primitives/Deferred';
 import { Pane } from '../components/primitives/Pane';
 import { useLayout } from '../hooks/useLayout';
 import { useUser } from '../hooks/useSession';
@@ -67,7 +68,9 @@ function TabScene({ route, tab, children }: PropsWithChildren<{ route: TabRoute;
   if (!isOpen && tab?.name !== route) return null;
   return (
     <Pane role="main" hidden={!isOpen}>
-      <Scene allowed={tab !== undefined}>{children}</Scene>
+      <Scene allowed={tab !== undefined}>
+        <Deferred>{children}</Deferred>
+      </Scene>
     </Pane>
   );
 }

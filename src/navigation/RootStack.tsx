@@ -1,31 +1,30 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Deferred } from '../components/primitives/Deferred';
 import { Column } from '../components/primitives/Flex';
 import { useSession } from '../hooks/useSession';
-import { CreateCompanyScreen } from '../screens/auth/CreateCompanyScreen';
 import { ForgotScreen } from '../screens/auth/ForgotScreen';
 import { JoinScreen } from '../screens/auth/JoinScreen';
 import { ResetScreen } from '../screens/auth/ResetScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { SignUpScreen } from '../screens/auth/SignUpScreen';
 import { VerifyScreen } from '../screens/auth/VerifyScreen';
-import { LabelsScreen } from '../screens/labels/LabelsScreen';
 import { NotFoundScreen } from '../screens/NotFoundScreen';
-import { WizardScreen } from '../screens/pickup/WizardScreen';
-import { SyncScreen } from '../screens/sync/SyncScreen';
-import { RoleTabs } from './RoleTabs';
 import { WIZARD_ROUTES, type RootParams } from './routes';
 import { Scene } from './Scene';
+import type { SignedInApp } from './useSignedInApp';
 
 const { Navigator, Group, Screen } = createNativeStackNavigator<RootParams>();
 
-const wizards = (jobId?: string) =>
+const DEFERRED_ROUTES: readonly (keyof RootParams)[] = ['Labels', 'Pickup', 'Delivery', 'Sync'];
+
+const renderWizards = (app: SignedInApp, jobId?: string) =>
   Object.values(WIZARD_ROUTES).map((name) => (
     <Screen
       key={name}
       name={name}
-      component={WizardScreen}
+      component={app.WizardScreen}
       initialParams={jobId ? { jobId } : undefined}
       // A stroke that starts at the edge of the signature pad must not close the wizard.
       options={{ gestureEnabled: false }}
@@ -33,7 +32,7 @@ const wizards = (jobId?: string) =>
   ));
 
 /** The session decides which screens exist, so signing in or out needs no navigating. */
-export function RootStack() {
+export function RootStack({ app }: { app: SignedInApp | undefined }) {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const { status, fieldJobId } = useSession();
@@ -51,11 +50,13 @@ export function RootStack() {
       })}
       screenLayout={({ route, children }) => (
         <Column fill role={route.name === 'Tabs' ? undefined : 'main'}>
-          <Scene>{children}</Scene>
+          <Scene>
+            {DEFERRED_ROUTES.includes(route.name) ? <Deferred>{children}</Deferred> : children}
+          </Scene>
         </Column>
       )}
     >
-      {(status === 'signedOut' || status === 'expired') && (
+      {(!app || status === 'signedOut' || status === 'expired') && (
         <Group>
           <Screen name="SignIn" component={SignInScreen} />
           <Screen name="SignUp" component={SignUpScreen} />
@@ -65,22 +66,22 @@ export function RootStack() {
           <Screen name="Reset" component={ResetScreen} />
         </Group>
       )}
-      {status === 'noCompany' && (
+      {app && status === 'noCompany' && (
         <Group navigationKey={status}>
-          <Screen name="CreateCompany" component={CreateCompanyScreen} />
+          <Screen name="CreateCompany" component={app.CreateCompanyScreen} />
           <Screen name="Join" component={JoinScreen} />
         </Group>
       )}
-      {status === 'signedIn' && (
+      {app && status === 'signedIn' && (
         <Group>
-          <Screen name="Tabs" component={RoleTabs} />
-          <Screen name="Labels" component={LabelsScreen} />
-          {wizards()}
-          <Screen name="Sync" component={SyncScreen} />
+          <Screen name="Tabs" component={app.RoleTabs} />
+          <Screen name="Labels" component={app.LabelsScreen} />
+          {renderWizards(app)}
+          <Screen name="Sync" component={app.SyncScreen} />
         </Group>
       )}
-      {status === 'fieldOnly' && fieldJobId ? (
-        <Group navigationKey={status}>{wizards(fieldJobId)}</Group>
+      {app && status === 'fieldOnly' && fieldJobId ? (
+        <Group navigationKey={status}>{renderWizards(app, fieldJobId)}</Group>
       ) : null}
       <Screen name="NotFound" component={NotFoundScreen} />
     </Navigator>

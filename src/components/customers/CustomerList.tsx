@@ -1,7 +1,8 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { fieldsFromSearch } from '../../../domain/customers/customer';
+import type { Customer } from '../../../domain/customers/customer';
 import { space } from '../../constants/tokens';
 import { useCustomers } from '../../hooks/useCustomers';
 import { useDisclosure } from '../../hooks/useDisclosure';
@@ -71,10 +72,10 @@ export function CustomerList({ selectedId, onOpen }: CustomerListProps) {
         gap="sm"
         Bones={CustomerRowBones}
         renderItem={(customer) => (
-          <CustomerRow
+          <CustomerListRow
             customer={customer}
             selected={customer.id === selectedId}
-            onPress={() => onOpen(customer.id)}
+            onOpen={onOpen}
           />
         )}
         empty={
@@ -100,6 +101,15 @@ export function CustomerList({ selectedId, onOpen }: CustomerListProps) {
     </Screen>
   );
 }
+
+interface CustomerListRowProps extends Pick<CustomerListProps, 'onOpen'> {
+  customer: Customer;
+  selected: boolean;
+}
+
+const CustomerListRow = memo(function CustomerListRow({ onOpen, ...row }: CustomerListRowProps) {
+  return <CustomerRow {...row} onPress={() => onOpen(row.customer.id)} />;
+});
 
 // The links keep their full targets without pushing the list down.
 const styles = StyleSheet.create({ tools: { marginVertical: -space.sm, marginRight: -space.sm } });

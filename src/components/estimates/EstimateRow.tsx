@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Estimate } from '../../../domain/estimates/estimate';
@@ -18,7 +19,11 @@ interface EstimateRowProps {
 }
 
 /** Opens the estimate when pressed. */
-export function EstimateRow({ estimate, hideCustomer, showRoute }: EstimateRowProps) {
+export const EstimateRow = memo(function EstimateRow({
+  estimate,
+  hideCustomer,
+  showRoute,
+}: EstimateRowProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const { openTab } = useAppNavigation();
@@ -57,6 +62,6 @@ export function EstimateRow({ estimate, hideCustomer, showRoute }: EstimateRowPr
       </Row>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({ route: { flex: 1.7 }, alignedTotal: { minWidth: 120 } });

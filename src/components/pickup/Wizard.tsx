@@ -8,6 +8,7 @@ import { useGuide } from '../../hooks/useGuide';
 import { useIsKeyboardOpen } from '../../hooks/useIsKeyboardOpen';
 import { useReopenAfterKill } from '../../hooks/useReopenAfterKill';
 import { ifPossible } from '../../sync/failure';
+import { Deferred } from '../primitives/Deferred';
 import { Column, Row } from '../primitives/Flex';
 import { GuideBar } from './guide/GuideBar';
 import { useGuideAlerts } from './guide/useGuideAlerts';
@@ -51,7 +52,9 @@ export function Wizard({ step: asked, onClose, ...props }: WizardProps) {
         {isWide && <StepsCard {...guided} style={styles.steps} />}
         <Column fill>
           <Column fill>
-            <OpenStep {...guided} lineKey={lineKey} onShowLine={showLine} />
+            <Deferred key={step}>
+              <OpenStep {...guided} lineKey={lineKey} onShowLine={showLine} />
+            </Deferred>
           </Column>
           <GuideBar {...guided} hidden={isTyping} onShowLine={showLine} />
         </Column>

@@ -1,5 +1,6 @@
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { space, type Space } from '../../constants/tokens';
+import { createTokenStyles } from './createTokenStyles';
 
 const POSITIONS = { start: 'flex-start', center: 'center', end: 'flex-end' } as const;
 const ALIGN = { ...POSITIONS, stretch: 'stretch', baseline: 'baseline' } as const;
@@ -15,18 +16,37 @@ export interface FlexProps extends ViewProps {
   fill?: boolean;
 }
 
-export function Column({ gap, padding, align, justify, wrap, fill, style, ...props }: FlexProps) {
-  const layout: ViewStyle = {
-    gap: gap && space[gap],
-    padding: padding && space[padding],
-    alignItems: align && ALIGN[align],
-    justifyContent: justify && JUSTIFY[justify],
-    flexWrap: wrap ? 'wrap' : undefined,
-    flex: fill ? 1 : undefined,
-  };
-  return <View {...props} style={[layout, style]} />;
+function renderFlex(
+  { gap, padding, align, justify, wrap, fill, style, ...props }: FlexProps,
+  baseStyle?: ViewStyle,
+) {
+  return (
+    <View
+      {...props}
+      style={[
+        baseStyle,
+        gap && gaps[gap],
+        padding && paddings[padding],
+        align && alignments[align],
+        justify && justifications[justify],
+        wrap && styles.wrap,
+        fill && styles.fill,
+        style,
+      ]}
+    />
+  );
 }
 
-export const Row = ({ align = 'center', style, ...props }: FlexProps) => (
-  <Column align={align} {...props} style={[{ flexDirection: 'row' }, style]} />
-);
+export const Column = (props: FlexProps) => renderFlex(props);
+export const Row = (props: FlexProps) => renderFlex(props, styles.row);
+
+const gaps = createTokenStyles(space, (gap) => ({ gap }));
+const paddings = createTokenStyles(space, (padding) => ({ padding }));
+const alignments = createTokenStyles(ALIGN, (alignItems) => ({ alignItems }));
+const justifications = createTokenStyles(JUSTIFY, (justifyContent) => ({ justifyContent }));
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+  fill: { flex: 1 },
+});

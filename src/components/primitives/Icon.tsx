@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import type { ColorRole } from '../../constants/palette';
 import { useTheme } from '../../context/ThemeProvider';
 
@@ -11,7 +12,7 @@ interface IconProps {
 }
 
 /** Decoration only: whatever holds an icon carries the name that is read out. */
-export function Icon({ name, size = 20, color = 'supporting' }: IconProps) {
+export const Icon = memo(function Icon({ name, size = 20, color = 'supporting' }: IconProps) {
   const { colors } = useTheme();
   return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
-}
+});

@@ -1,7 +1,8 @@
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import type { ColorRole } from '../../constants/palette';
 import { typography, weights } from '../../constants/typography';
-import { useTheme } from '../../context/ThemeProvider';
+import { themedStyles } from '../../hooks/themedStyles';
+import { createTokenStyles } from './createTokenStyles';
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
@@ -27,7 +28,7 @@ export function Text({
   style,
   ...props
 }: TextProps) {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       role={heading && 'heading'}
@@ -36,9 +37,9 @@ export function Text({
       style={[
         styles.wrapping,
         variants[variant],
-        { color: colors[color] },
-        weight && { fontWeight: weights[weight] },
-        align && { textAlign: align },
+        colorStyles[color],
+        weight && weightStyles[weight],
+        align && styles[align],
         tabular && styles.tabular,
         fill && styles.fill,
         style,
@@ -53,9 +54,15 @@ export const Caption = (props: TextProps) => (
 );
 
 const variants = StyleSheet.create(typography);
+const weightStyles = createTokenStyles(weights, (fontWeight) => ({ fontWeight }));
+const useColorStyles = themedStyles(({ colors }) =>
+  createTokenStyles(colors, (color) => ({ color })),
+);
 
 const styles = StyleSheet.create({
   wrapping: { flexShrink: 1, minWidth: 0 },
   tabular: { fontVariant: ['tabular-nums'] },
   fill: { flex: 1 },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
 });

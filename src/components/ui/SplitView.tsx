@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { widths } from '../../constants/tokens';
 import { themedStyles } from '../../hooks/themedStyles';
 import { useLayout } from '../../hooks/useLayout';
@@ -14,9 +14,11 @@ interface SplitViewProps {
 }
 
 /** Both panes stay mounted in every layout, so turning the device loses nothing in either. */
-export function SplitView({ list, detail, invitation }: SplitViewProps) {
+export function SplitView({ list, detail: latestDetail, invitation }: SplitViewProps) {
   const styles = useStyles();
   const { isWide } = useLayout();
+  // The list shows the new selection at once, while its detail renders in the background.
+  const detail = useDeferredValue(latestDetail);
   const hasDetail = Boolean(detail);
   return (
     <Row fill align="stretch">

@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CustomerDetail } from '../../components/customers/CustomerDetail';
 import { CustomerList } from '../../components/customers/CustomerList';
@@ -10,14 +11,13 @@ export function CustomersScreen({ route }: TabScreenProps<'Customers'>) {
   const { t } = useTranslation();
   const { openTab } = useAppNavigation();
   const selectedId = route.params?.customerId;
+  const openCustomer = useCallback(
+    (customerId: string) => openTab('Customers', { customerId }),
+    [openTab],
+  );
   return (
     <SplitView
-      list={
-        <CustomerList
-          selectedId={selectedId}
-          onOpen={(customerId) => openTab('Customers', { customerId })}
-        />
-      }
+      list={<CustomerList selectedId={selectedId} onOpen={openCustomer} />}
       detail={selectedId ? <CustomerDetail key={selectedId} customerId={selectedId} /> : null}
       invitation={
         <EmptyState

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { weekOf } from '../../../domain/calendar';
 import { dateSchema } from '../../../domain/values';
 import { AssignSheet } from '../../components/dispatch/AssignSheet';
@@ -12,6 +12,7 @@ import { Toolbar, type BoardView } from '../../components/dispatch/Toolbar';
 import { useBoardMoves } from '../../components/dispatch/useBoardMoves';
 import { useTripWords } from '../../components/dispatch/useTripWords';
 import { WeekBoard, WeekList } from '../../components/dispatch/week/WeekBoard';
+import { Deferred } from '../../components/primitives/Deferred';
 import { Screen } from '../../components/primitives/Screen';
 import { ErrorState } from '../../components/ui/states/ErrorState';
 import { useDispatchSchedule } from '../../hooks/useDispatchSchedule';
@@ -37,20 +38,26 @@ function Board({
   const { isPhone } = useLayout();
   const now = useWallClock();
   const words = useTripWords();
-  const date = dateSchema.safeParse(params?.date).data ?? now.date;
-  const view: BoardView = params?.view === 'week' ? 'week' : 'day';
+  const selectedDate = dateSchema.safeParse(params?.date).data ?? now.date;
+  const selectedView: BoardView = params?.view === 'week' ? 'week' : 'day';
+  // The toolbar shows the selection at once, while the board for it renders in the background.
+  const date = useDeferredValue(selectedDate);
+  const view = useDeferredValue(selectedView);
   const days = view === 'week' ? weekOf(date) : [];
   const { data: schedule, failure, refresh } = useDispatchSchedule(days[0] ?? date, days.at(-1));
   const { onOpen, onDrop, sheet } = useBoardMoves(schedule, words);
   const board = schedule && { schedule, date, now, words, onOpen };
+  const openDay = (day: string) => navigation.setParams({ date: day, view: undefined });
 
   function body() {
     if (failure) return <ErrorState failure={failure} onRetry={refresh} />;
     if (!board) return <BoardSkeleton />;
-    if (view === 'day') return isPhone ? <DayList {...board} /> : <DayBoard {...board} />;
+    const Day = isPhone ? DayList : DayBoard;
     const Week = isPhone ? WeekList : WeekBoard;
     return (
-      <Week {...board} onOpenDay={(day) => navigation.setParams({ date: day, view: undefined })} />
+      <Deferred fallback={<BoardSkeleton />}>
+        {view === 'day' ? <Day {...board} /> : <Week {...board} onOpenDay={openDay} />}
+      </Deferred>
     );
   }
 
@@ -63,8 +70,8 @@ function Board({
         scroll={false}
         header={
           <Toolbar
-            date={date}
-            view={view}
+            date={selectedDate}
+            view={selectedView}
             onDate={(day) => navigation.setParams({ date: day })}
             onView={(next) => navigation.setParams({ view: next === 'week' ? next : undefined })}
           >

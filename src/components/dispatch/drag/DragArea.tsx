@@ -7,6 +7,7 @@ import {
   type ReactNode,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import type { DropTarget } from '../../../../domain/schedule/drop';
 import type { Trip } from '../../../../domain/schedule/trips';
@@ -32,10 +33,10 @@ export function DragArea({ renderLifted, onDrop, children }: DragAreaProps) {
 
   return (
     <DragContext value={drag}>
-      <View style={styles.area}>
+      <GestureHandlerRootView style={styles.area}>
         {children}
         <LiftedLayer renderLifted={renderLifted} />
-      </View>
+      </GestureHandlerRootView>
     </DragContext>
   );
 }

@@ -1,5 +1,6 @@
+import { useState, useTransition } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type NativeScrollEvent } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { weekOf } from '../../../../domain/calendar';
 import { radius, space } from '../../../constants/tokens';
@@ -17,6 +18,9 @@ import { DayLoad } from './DayLoad';
 
 type WeekProps = BoardProps & { onOpenDay: (date: string) => void };
 
+/** More than the tallest window shows. A busy week has hundreds, so the rest mount on scroll. */
+const CARDS_PER_BATCH = 12;
+
 /** A column for each day. A card dropped on another keeps its window, truck and crew. */
 export function WeekBoard({ onOpenDay, ...board }: WeekProps) {
   const { t } = useTranslation();
@@ -32,6 +36,15 @@ export function WeekBoard({ onOpenDay, ...board }: WeekProps) {
     scrolled,
     scrollBy: ({ y }) => scroll(y),
   });
+  const [cardLimit, setCardLimit] = useState(CARDS_PER_BATCH);
+  const [isExtending, startExtending] = useTransition();
+  const hasMoreCards = days.some((date) => board.schedule.tripsOn(date).length > cardLimit);
+
+  function extendNearEnd({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) {
+    const isNearEnd = contentOffset.y + 2 * layoutMeasurement.height > contentSize.height;
+    if (isNearEnd && hasMoreCards && !isExtending)
+      startExtending(() => setCardLimit(cardLimit + CARDS_PER_BATCH));
+  }
 
   return (
     <View ref={zone} role="region" aria-label={t('dispatch.toolbar.week')} style={styles.board}>
@@ -48,6 +61,7 @@ export function WeekBoard({ onOpenDay, ...board }: WeekProps) {
       </Row>
       <Animated.ScrollView
         ref={list}
+        onScroll={({ nativeEvent }) => extendNearEnd(nativeEvent)}
         showsVerticalScrollIndicator={false}
         contentContainerStyle={styles.days}
       >
@@ -59,9 +73,12 @@ export function WeekBoard({ onOpenDay, ...board }: WeekProps) {
             style={[styles.day, index > 0 && styles.divided]}
           >
             <Wash date={date} />
-            {board.schedule.tripsOn(date).map((trip) => (
-              <WeekCard key={trip.key} {...cardProps(board, trip)} />
-            ))}
+            {board.schedule
+              .tripsOn(date)
+              .slice(0, cardLimit)
+              .map((trip) => (
+                <WeekCard key={trip.key} {...cardProps(board, trip)} />
+              ))}
           </View>
         ))}
       </Animated.ScrollView>

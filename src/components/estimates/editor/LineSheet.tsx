@@ -5,7 +5,8 @@ import type { EstimateLine } from '../../../../domain/estimates/estimate';
 import { typedLineSchema } from '../../../../domain/estimates/form';
 import { Columns } from '../../primitives/Columns';
 import { Button } from '../../ui/Button';
-import { FormSelect, FormTextField } from '../../ui/fields/FormFields';
+import { FormTextField } from '../../ui/fields/FormFields';
+import { FormSelect } from '../../ui/fields/FormSelect';
 import { Sheet } from '../../ui/overlays/Sheet';
 
 /** A line to change, or with no volume yet, the start of one of the rep's own. */

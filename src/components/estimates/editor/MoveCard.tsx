@@ -12,7 +12,8 @@ import { Columns } from '../../primitives/Columns';
 import { Column } from '../../primitives/Flex';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { FormDateField, FormSelect, FormTextField, useFormField } from '../../ui/fields/FormFields';
+import { FormDateField, FormTextField, useFormField } from '../../ui/fields/FormFields';
+import { FormSelect } from '../../ui/fields/FormSelect';
 import { StopMarker } from '../../ui/RouteStops';
 import { useIsCramped } from '../EstimateFrame';
 

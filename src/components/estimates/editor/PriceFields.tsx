@@ -17,7 +17,7 @@ import {
 import { useLayout } from '../../../hooks/useLayout';
 import { Columns } from '../../primitives/Columns';
 import { Column } from '../../primitives/Flex';
-import { FormSelect } from '../../ui/fields/FormFields';
+import { FormSelect } from '../../ui/fields/FormSelect';
 import { PickerField } from '../../ui/fields/PickerField';
 import { PriceSummary, PriceTotal } from '../PriceSummary';
 import { Suggestion } from './Suggestion';

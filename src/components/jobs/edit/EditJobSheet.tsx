@@ -16,12 +16,8 @@ import { jobEdits } from '../../../sync/edits/jobEdits';
 import { Columns } from '../../primitives/Columns';
 import { Column } from '../../primitives/Flex';
 import { Button } from '../../ui/Button';
-import {
-  FormDateField,
-  FormSelect,
-  FormTextField,
-  FormTimeField,
-} from '../../ui/fields/FormFields';
+import { FormDateField, FormTextField, FormTimeField } from '../../ui/fields/FormFields';
+import { FormSelect } from '../../ui/fields/FormSelect';
 import { FormSheet } from '../../ui/overlays/FormSheet';
 import { StopMarker } from '../../ui/RouteStops';
 import { ClashPreview } from './ClashPreview';

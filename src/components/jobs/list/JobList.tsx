@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toMinutes } from '../../../../domain/calendar';
 import { groupBy } from '../../../../domain/groupBy';
@@ -79,11 +79,11 @@ export function JobList({ selectedId, onOpen }: JobListProps) {
             {!isSearch && job.date !== previous?.date && (
               <GroupLabel title={format.dayAndDate(job.date)} caption={countOf(job.date)} />
             )}
-            <JobCard
+            <JobListCard
               job={job}
               showDate={isSearch}
               selected={job.id === selectedId}
-              onPress={() => onOpen(job.id)}
+              onOpen={onOpen}
             />
           </>
         )}
@@ -91,6 +91,16 @@ export function JobList({ selectedId, onOpen }: JobListProps) {
     </Screen>
   );
 }
+
+interface JobListCardProps extends Pick<JobListProps, 'onOpen'> {
+  job: JobSummary;
+  showDate: boolean;
+  selected: boolean;
+}
+
+const JobListCard = memo(function JobListCard({ onOpen, ...card }: JobListCardProps) {
+  return <JobCard {...card} onPress={() => onOpen(card.job.id)} />;
+});
 
 function NoJobs({ search, status, dates, showEveryDateAndStatus }: JobFilters) {
   const { t } = useTranslation();

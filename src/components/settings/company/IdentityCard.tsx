@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useTimeZoneField } from '../../auth/useTimeZoneField';
 import { Columns } from '../../primitives/Columns';
-import { FormSelect, FormTextField } from '../../ui/fields/FormFields';
+import { FormTextField } from '../../ui/fields/FormFields';
+import { FormSelect } from '../../ui/fields/FormSelect';
 import { SectionCard } from '../../ui/SectionCard';
 import type { CompanyCardProps } from './companyForm';
 import { LogoField } from './LogoField';

@@ -10,7 +10,6 @@ import { Checkbox, type ToggleProps } from './ChoiceRow';
 import { DateField, TimeField, type DateTimeFieldProps } from './DateTimeField';
 import { Field } from './Field';
 import { RadioGroup, type RadioGroupProps } from './RadioGroup';
-import { Select, type SelectProps } from './Select';
 import { TextField, type TextFieldProps } from './TextField';
 
 interface Binding<Values extends FieldValues, Name extends FieldPath<Values>, Output> {
@@ -18,7 +17,7 @@ interface Binding<Values extends FieldValues, Name extends FieldPath<Values>, Ou
   name: Name;
 }
 
-type Bound<
+export type Bound<
   Props,
   Values extends FieldValues,
   Output,
@@ -63,15 +62,6 @@ export function FormTimeField<Values extends FieldValues, Output>({
 }: Bound<DateTimeFieldProps, Values, Output>) {
   const { value, onChange, onBlur, error } = useFormField({ control, name });
   return <TimeField {...props} {...{ onChange, onBlur, error }} value={value ?? ''} />;
-}
-
-export function FormSelect<Values extends FieldValues, Name extends FieldPath<Values>, Output>({
-  control,
-  name,
-  ...props
-}: Bound<SelectProps<FieldPathValue<Values, Name>>, Values, Output, Name>) {
-  const { ref, value, onChange, error } = useFormField({ control, name });
-  return <Select {...props} {...{ ref, value, onChange, error }} />;
 }
 
 export function FormRadioGroup<Values extends FieldValues, Name extends FieldPath<Values>, Output>({

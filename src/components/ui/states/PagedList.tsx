@@ -23,6 +23,8 @@ interface PagedListProps<Item> extends Pick<FlashListProps<Item>, 'getItemType'>
 }
 
 const SKELETON_ROWS = 5;
+/** FlashList's default on phones. Its web default renders twice as many rows off screen. */
+const DRAW_DISTANCE = 250;
 
 export function PagedList<Item extends { id: string }>({
   list,
@@ -65,6 +67,7 @@ export function PagedList<Item extends { id: string }>({
       data={list.items}
       keyExtractor={(item) => item.id}
       getItemType={getItemType}
+      drawDistance={DRAW_DISTANCE}
       renderItem={({ item, index }) => (
         <View style={spaced}>{renderItem(item, list.items[index - 1])}</View>
       )}

@@ -1,0 +1,13 @@
+import { StyleSheet, type TextStyle } from 'react-native';
+
+/**
+ * Builds a style sheet with one entry for each design token. On the web, a sheet's entry is a cached
+ * CSS class, whereas an inline style is compiled again at every render.
+ */
+export function createTokenStyles<Name extends string, Value, Style extends TextStyle>(
+  tokens: Record<Name, Value>,
+  createStyle: (value: Value) => Style,
+): Record<Name, Style> {
+  const entries = Object.entries<Value>(tokens).map(([name, value]) => [name, createStyle(value)]);
+  return StyleSheet.create(Object.fromEntries(entries));
+}
