@@ -25,15 +25,13 @@ export const SIGNED_STYLE = html`<style>
   }
   .items {
     table-layout: fixed;
+    font-size: 8.5pt;
   }
   .items.of5 th:nth-child(2) {
-    width: 29%;
+    width: 28%;
   }
   .items th:nth-child(3) {
-    width: 16%;
-  }
-  .items.of5 th:last-child {
-    width: 33%;
+    width: 19%;
   }
   .items th {
     white-space: normal;

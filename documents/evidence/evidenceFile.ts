@@ -65,7 +65,7 @@ const STYLE = html`<style>
     font-size: 7pt;
   }
   .scans td:nth-child(n + 3) {
-    width: 35%;
+    width: 36%;
   }
   .scans {
     font-size: 8pt;
@@ -152,7 +152,7 @@ function records(sources: EvidenceSources): Html {
   ${
     hasScenes &&
     html`<h2>Home and truck</h2>
-      ${sideBySide((phase) => photoFigures(sources, phase, null))}`
+      ${sideBySide('Home and truck', (phase) => photoFigures(sources, phase, null))}`
   }
   ${plain.length > 0 && scanTable(sources, plain)}`;
 }

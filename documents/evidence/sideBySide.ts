@@ -12,15 +12,11 @@ import { whoAndWhen, type EvidenceSources } from './EvidenceSources';
 
 const WORDS = {
   pickup: {
-    heading: 'At pickup',
     absent: 'Not picked up',
-
     clean: 'No damage noted',
   },
   delivery: {
-    heading: 'At delivery',
     absent: 'Missing',
-
     clean: 'No new damage noted',
   },
 };
@@ -61,11 +57,12 @@ export const photoFigures = (sources: EvidenceSources, phase: Phase, itemId: str
     })}
   </div>`;
 
-export const sideBySide = (end: (phase: Phase) => Html): Html =>
+/** The header row repeats on each page, so `subject` identifies photos that continue there. */
+export const sideBySide = (subject: string, end: (phase: Phase) => Html): Html =>
   html`<table class="ends">
     <thead>
       <tr>
-        ${PHASES.map((phase) => html`<th>${WORDS[phase].heading}</th>`)}
+        ${PHASES.map((phase) => html`<th>${subject} at ${phase}</th>`)}
       </tr>
     </thead>
     <tbody>
@@ -103,6 +100,6 @@ export function itemRecord(sources: EvidenceSources, item: Item, notes: readonly
       <small>${[item.room, item.label].filter(Boolean).join(' · ')}</small>
       ${loss && html`<mark>${LOSSES[loss]}</mark>`}
     </h3>
-    ${sideBySide(end)}
+    ${sideBySide(`Item ${item.number}`, end)}
   </section>`;
 }

@@ -18,11 +18,13 @@ interface Labelled {
 
 const SUFFIX = /,?\s+(jr|sr|ii|iii|iv|md|phd|esq)\.?$/i;
 const FIRM = /\b(llc|inc|ltd|corp|co|company|sons)\.?$/i;
+/** The last word, with any lower-case particles before it, as in "de la Cruz". */
+const SURNAME = /(?:^|\s)((?:(?:da|de|del|den|der|di|la|le|los|van|von)\s+)*\S+)$/;
 
 export function surnameOf(name: string): string {
   if (FIRM.test(name)) return name;
   const [beforeComma = '', afterComma] = name.replace(SUFFIX, '').split(',');
-  return afterComma ? beforeComma : (beforeComma.split(/\s+/).at(-1) ?? '');
+  return afterComma ? beforeComma : (SURNAME.exec(beforeComma)?.[1] ?? '');
 }
 
 const face = (job: Labelled, code: string, headline: string, details: string[]): Face => ({

@@ -81,14 +81,15 @@ export function deliveryReceipt(sources: Sources): Snapshot {
     title: DOCUMENT_TITLES.delivery,
     jobNumber: job.number,
     parts: [
-      shipmentPart(sources),
-      chargesPart(job),
+      // First, so that the signer sees any loss or damage without scrolling.
       section(
         'Goods',
         { label: 'Items delivered', value: `${delivered.length} of ${items.length}` },
         { label: 'Items missing', value: String(missing.length || 'None') },
         { label: 'Items with new damage or a note', value: String(damaged.length || 'None') },
       ),
+      shipmentPart(sources),
+      chargesPart(job),
       itemList('Missing', missing, {
         ...asItLeft,
         'What is known': (item) => atDelivery(item).absentReason ?? 'Not unloaded',

@@ -7,7 +7,7 @@ import type { Part } from './snapshot';
 
 export const CHECKED: Record<ScanMethod, string> = {
   camera: 'Scanned',
-  typed: 'Number typed',
+  typed: 'Keyed in',
   manual: 'By hand',
 };
 
@@ -47,5 +47,9 @@ export const LEGEND: Part = {
     { label: 'Locations', value: spelledOut(LOCATIONS.map((place, index) => [index + 1, place])) },
     { label: 'Packing', value: spelledOut(Object.entries(PACKING)) },
     { label: 'Example', value: 'SC-4,5,6 is a scratched front left leg.' },
+    {
+      label: CHECKED.typed,
+      value: 'The label was read by a handheld scanner, or its number was typed.',
+    },
   ],
 };

@@ -32,6 +32,8 @@ test.each([
   ['Vasquez, Elena', 'Vasquez'],
   ['Martin Hale, Jr.', 'Hale'],
   ['Henry Pike III', 'Pike'],
+  ['Amanda de la Cruz', 'de la Cruz'],
+  ['Thomas Van Nguyen', 'Nguyen'],
   ['王芳', '王芳'],
   ["O'Neil & Sons", "O'Neil & Sons"],
 ])('%s is labelled as %s', (name, surname) => expect(surnameOf(name)).toBe(surname));

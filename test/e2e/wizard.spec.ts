@@ -192,9 +192,13 @@ test('a pickup and its delivery in one offline stretch put a loss and a scratch 
   const receipt = mails
     .flatMap((mail) => mail.attachments)
     .find(({ filename }) => /receipt/i.test(filename));
-  for (const pdf of [receipt.content, await company.service.get(`/jobs/${job.id}/evidence`)]) {
-    const text = await pdfText(pdf);
-    expect(text).toContain('Not found on the truck');
-    expect(text).toMatch(/SC-10|Scratched: top/);
-  }
+  const receiptText = await pdfText(receipt.content);
+  expect(receiptText).toMatch(/Missing \(1\)[^\d]+2 Bed Bedroom Not found on the truck/);
+  expect(receiptText).toMatch(/New damage \(1\)[^\d]+3 Sofa Living room SC-10 Scratched: top/);
+
+  // The evidence file encloses the receipt, so only the pages before its enclosures are checked.
+  const evidenceText = await pdfText(await company.service.get(`/jobs/${job.id}/evidence`));
+  const [itemRecords] = evidenceText.split('Shipment number');
+  expect(itemRecords).toMatch(/No\. 2: Bed .*Missing: Not found on the truck \(Marcus Bell/);
+  expect(itemRecords).toMatch(/No\. 3: Sofa .*No damage noted .*Scratched: top/);
 });

@@ -1,15 +1,11 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  ID_RETENTION_DAYS,
-  ID_SIDES,
-  idImageOf,
-  type IdSide,
-} from '../../../domain/paperwork/idImages';
+import { ID_RETENTION_DAYS, idImageOf, type IdSide } from '../../../domain/paperwork/idImages';
 import { nameOnLicence } from '../../../domain/paperwork/licence';
 import { shortTextSchema } from '../../../domain/values';
 import { useDevice } from '../../context/DeviceProvider';
 import type { Picture } from '../../device/Device';
+import { useLayout } from '../../hooks/useLayout';
 import { useRecordFacts, useRecordPicture } from '../../hooks/useRecordFacts';
 import { useSelfSavingForm } from '../../hooks/useSelfSavingForm';
 import { StillCamera } from '../camera/StillCamera';
@@ -28,6 +24,7 @@ import { ScrollArea } from '../primitives/ScrollArea';
 export function IdStep({ job, phase }: StepProps) {
   const { t } = useTranslation();
   const { pictures } = useDevice();
+  const { isPhone } = useLayout();
   const record = useRecordFacts(job.id, phase);
   const keep = useRecordPicture(job.id, phase);
   const [shooting, setShooting] = useState<IdSide>();
@@ -60,6 +57,15 @@ export function IdStep({ job, phase }: StepProps) {
     setShooting((open) => open && next);
   }
 
+  const renderSlot = (side: IdSide) => (
+    <IdSlot
+      side={side}
+      image={idImageOf(job, side)}
+      onCamera={() => setShooting(side)}
+      onPicture={(picture) => keepSide(side, picture)}
+    />
+  );
+
   return (
     <ScrollArea>
       <SectionCard
@@ -68,26 +74,9 @@ export function IdStep({ job, phase }: StepProps) {
         caption={t('evidence.id.help')}
       >
         <Columns gap="lg">
-          {ID_SIDES.map((side) => (
-            <IdSlot
-              key={side}
-              side={side}
-              image={idImageOf(job, side)}
-              onCamera={() => setShooting(side)}
-              onPicture={(picture) => keepSide(side, picture)}
-            />
-          ))}
+          {renderSlot('front')}
+          {!isPhone && renderSlot('back')}
         </Columns>
-        {offered && offered !== idName && (
-          <Notice
-            icon="barcode-outline"
-            message={t('evidence.id.offer', { name: offered })}
-            action={{
-              label: t('evidence.id.useName'),
-              onPress: () => void form.put('idName', offered),
-            }}
-          />
-        )}
         <SelfSavingField
           form={form}
           name="idName"
@@ -105,6 +94,18 @@ export function IdStep({ job, phase }: StepProps) {
             />
           </Row>
         )}
+        {offered && offered !== idName && (
+          <Notice
+            icon="barcode-outline"
+            message={t('evidence.id.offer', { name: offered })}
+            action={{
+              label: t('evidence.id.useName'),
+              onPress: () => void form.put('idName', offered),
+            }}
+          />
+        )}
+        {/* On a phone the optional back follows the required name, which it would push off screen. */}
+        {isPhone && renderSlot('back')}
       </SectionCard>
       <Row gap="sm" align="start">
         <Icon name="lock-closed-outline" size={16} />

@@ -10,6 +10,7 @@ import { Text } from '../primitives/Text';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { FactStrip } from '../ui/FactStrip';
+import { GroupLabel } from '../ui/GroupLabel';
 import { IconTile } from '../ui/IconTile';
 import { Notice } from '../ui/Notice';
 import { StatusPill } from '../ui/StatusPill';
@@ -56,7 +57,10 @@ export function FinishedState({ onDeliver, ...frame }: FrameProps & { onDeliver:
           </Column>
           <FactStrip facts={facts} />
           {job.needsReview && <Notice tone="warning" message={t('pickup.finished.underReview')} />}
-          <DocumentActions job={job} phase={phase} />
+          <Column gap="sm">
+            <GroupLabel title={t(`evidence.documents.${phase}`)} />
+            <DocumentActions job={job} phase={phase} />
+          </Column>
         </Card>
         <Row wrap gap="sm">
           <Button

@@ -41,6 +41,7 @@ export function WizardHeader({
     return (
       <View style={styles.header}>
         <ScreenHeader
+          singleLine
           title={step ? t(stepTitleKey(phase, step)) : t(`pickup.${phase}.name`)}
           caption={`#${job.number} · ${step ? t(`pickup.${phase}.name`) : job.customerName}`}
           onClose={onClose}
@@ -54,6 +55,7 @@ export function WizardHeader({
   return (
     <View style={styles.header}>
       <ScreenHeader
+        singleLine
         title={t(`pickup.${phase}.title`, { name: job.customerName })}
         caption={`${address} · ${names.truck(assignmentOf(job, phase).truckId)}`}
         badges={

@@ -14,6 +14,8 @@ export interface ScreenHeaderProps extends PropsWithChildren {
   icon?: IconName;
   /** Tags and pills after the title. */
   badges?: ReactNode;
+  /** Truncates `title` and `caption` instead of wrapping them, so that the height is constant. */
+  singleLine?: boolean;
   onBack?: () => void;
   /** For a task that fills the screen. */
   onClose?: () => void;
@@ -25,12 +27,14 @@ export function ScreenHeader({
   caption,
   icon,
   badges,
+  singleLine = false,
   onBack,
   onClose,
   children,
 }: ScreenHeaderProps) {
   const { t } = useTranslation();
   const exit = { variant: 'quiet', iconOnly: true } as const;
+  const lineCount = singleLine ? 1 : 2;
   return (
     <Row gap="md" style={styles.header}>
       {onBack && (
@@ -41,13 +45,13 @@ export function ScreenHeader({
       )}
       {icon && !onBack && !onClose && <IconTile icon={icon} size={40} />}
       <Column fill>
-        <Row wrap style={styles.titles}>
-          <Text variant="title" heading={1} numberOfLines={2}>
+        <Row wrap={!singleLine} style={styles.titles}>
+          <Text variant="title" heading={1} numberOfLines={lineCount}>
             {title}
           </Text>
           {badges}
         </Row>
-        {caption ? <Caption numberOfLines={2}>{caption}</Caption> : null}
+        {caption ? <Caption numberOfLines={lineCount}>{caption}</Caption> : null}
       </Column>
       {children}
     </Row>

@@ -33,7 +33,8 @@ export function calendarFormats(locale: string, t: TFunction, timeZone: string) 
   }
 
   const halfOfDay = (at: string) => t(`common.calendar.${hourOf(at) < 12 ? 'am' : 'pm'}`);
-  const time = (at: string) => `${dial(at)} ${halfOfDay(at)}`;
+  // The no-break space keeps "PM" on the same line as its time.
+  const time = (at: string) => `${dial(at)}\u00a0${halfOfDay(at)}`;
 
   return {
     /** May 13 */

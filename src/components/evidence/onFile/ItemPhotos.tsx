@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { PHASES, type Phase } from '../../../../domain/field/entry';
 import type { Media } from '../../../../domain/field/media';
 import { handlingOf } from '../../../../domain/field/work';
@@ -49,14 +50,18 @@ export function ItemPhotos({ job, item, onOpen }: ItemPhotosProps) {
 
   return (
     <Column gap="sm">
-      <Row gap="sm">
-        {item && <NumberTag value={String(item.number)} />}
-        <Text fill weight="medium" heading={3}>
-          {item?.name ?? t('evidence.photos.general')}
-        </Text>
+      <Row wrap gap="sm" justify="between">
+        <Row gap="sm" style={styles.title}>
+          {item && <NumberTag value={String(item.number)} />}
+          <Text weight="medium" heading={3}>
+            {item?.name ?? t('evidence.photos.general')}
+          </Text>
+        </Row>
         {item && <LossPill item={item} />}
       </Row>
       {PHASES.map(end)}
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ title: { flexShrink: 1 } });

@@ -36,6 +36,7 @@ export function ItemRow({ item, phase, onCondition, onCamera }: ItemRowProps) {
             <Pill tone="success" icon="image-outline" label={String(photoIds.length)} />
           )
         }
+        chevron={false}
         onPress={() => onCondition(item)}
         style={styles.item}
       />

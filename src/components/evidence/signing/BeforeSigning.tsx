@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isAccountedFor } from '../../../../domain/field/handling';
 import { workOf } from '../../../../domain/field/work';
+import { standingSignatures } from '../../../../domain/paperwork/signedDocument';
 import type { Unsettled } from '../../../../domain/paperwork/toSign';
 import { useFormat } from '../../../context/FormatProvider';
 import type { StepProps } from '../../pickup/StepProps';
@@ -20,8 +21,11 @@ export function BeforeSigning({
 }: StepProps & { unsettled: Unsettled[] }) {
   const { t } = useTranslation();
   const format = useFormat();
-  // It stays once chosen, so that a slip of the finger can be put right.
-  const [asksValuation] = useState(unsettled.includes('valuation'));
+  const lacksValuation = unsettled.includes('valuation');
+  const [lackedValuationOnMount] = useState(lacksValuation);
+  // The choice stays editable until the first signature, which a mistaken tap on it would void.
+  const showsValuation =
+    lacksValuation || (lackedValuationOnMount && standingSignatures(job, phase).length === 0);
   const open = workOf(job, phase).items.filter((item) => !isAccountedFor(item));
 
   return (
@@ -44,7 +48,7 @@ export function BeforeSigning({
           action={{ label: t('evidence.signing.toHours'), onPress: () => goTo('paperwork') }}
         />
       )}
-      {(asksValuation || unsettled.includes('valuation')) && (
+      {showsValuation && (
         <SectionCard icon="shield-checkmark-outline" title={t('evidence.signing.chooseValuation')}>
           <ValuationChoice job={job} />
         </SectionCard>

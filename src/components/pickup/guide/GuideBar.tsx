@@ -38,6 +38,8 @@ export function GuideBar({ hidden, onShowLine, ...guided }: GuideBarProps) {
         room: line.room,
       })
     : t(`pickup.tasks.${task.kind}.next`, { count: task.items.length });
+  // A wrapping item name would resize the camera between scans.
+  const tabletLineCount = line ? 1 : 2;
 
   return (
     <>
@@ -52,7 +54,7 @@ export function GuideBar({ hidden, onShowLine, ...guided }: GuideBarProps) {
           <Text
             variant={isCompact ? 'caption' : 'subtitle'}
             weight={isCompact ? 'bold' : undefined}
-            numberOfLines={isCompact ? 3 : 2}
+            numberOfLines={isCompact ? 3 : tabletLineCount}
           >
             {title}
           </Text>
@@ -81,7 +83,7 @@ export function GuideBar({ hidden, onShowLine, ...guided }: GuideBarProps) {
   );
 }
 
-const useStyles = themedStyles(({ colors }) => ({
+const useStyles = themedStyles(({ colors, shadows }) => ({
   bar: {
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
@@ -93,6 +95,7 @@ const useStyles = themedStyles(({ colors }) => ({
     marginBottom: space.lg,
     borderWidth: 1,
     borderRadius: radius.card,
+    boxShadow: shadows.floating,
   },
   pinned: { paddingVertical: space.sm, borderTopWidth: 1 },
   hidden: { display: 'none' },

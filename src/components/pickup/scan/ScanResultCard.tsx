@@ -42,15 +42,15 @@ export function ScanResultCard({ result, ...tools }: ScanTools & { result: ScanR
       gap="sm"
       style={[styles.card, { borderColor: colors[tone] }]}
     >
+      {room ? (
+        <Text variant="figure" align="center" numberOfLines={2} style={isWide && styles.room}>
+          {room}
+        </Text>
+      ) : null}
       <Row gap="md">
         <IconTile round icon={icon} tone={tone} size={40} />
         <Column fill>
-          {room ? (
-            <Text variant="figure" numberOfLines={2} style={isWide && styles.room}>
-              {room}
-            </Text>
-          ) : null}
-          <Text variant="subtitle" color={tone} numberOfLines={2}>
+          <Text variant="subtitle" color={tone} numberOfLines={room ? 1 : 2}>
             {title}
           </Text>
           {detail ? <Caption numberOfLines={2}>{detail}</Caption> : null}

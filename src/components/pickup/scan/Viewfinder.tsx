@@ -48,6 +48,7 @@ export function Viewfinder({ isOn, result, onCode, onType, children }: Viewfinde
   const [isCrowded, setIsCrowded] = useState(false);
   const frame = size && getAimingFrame(size);
   const isTall = !size || size.height >= TALL_MIN_HEIGHT;
+  const fitsHint = !size || size.height >= FRAME_SIDE.min + CONTROLS_HEIGHT;
 
   const preview = (fail: () => void) =>
     frame &&
@@ -62,22 +63,24 @@ export function Viewfinder({ isOn, result, onCode, onType, children }: Viewfinde
           onFailure={fail}
         />
         <AimingFrame frame={frame} result={result} />
-        <View
-          style={[
-            styles.hintRow,
-            isTall ? { top: frame.y + frame.height + space.md } : styles.betweenControls,
-          ]}
-        >
-          <Text
-            variant={isTall ? 'body' : 'caption'}
-            color="onMedia"
-            weight="medium"
-            align="center"
-            style={styles.hint}
+        {(isCrowded || fitsHint) && (
+          <View
+            style={[
+              styles.hintRow,
+              isTall ? { top: frame.y + frame.height + space.md } : styles.betweenControls,
+            ]}
           >
-            {t(isCrowded ? 'pickup.scan.crowded' : 'pickup.scan.aim')}
-          </Text>
-        </View>
+            <Text
+              variant={isTall ? 'body' : 'caption'}
+              color="onMedia"
+              weight="medium"
+              align="center"
+              style={styles.hint}
+            >
+              {t(isCrowded ? 'pickup.scan.crowded' : 'pickup.scan.aim')}
+            </Text>
+          </View>
+        )}
       </>
     );
 
