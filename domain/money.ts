@@ -1,7 +1,7 @@
 /** Exact for any value with two decimal places, which is all that the schemas let in. */
 export const toHundredths = (value: number): number => Math.round(value * 100);
 
-export const toCents = toHundredths;
+export const toCents = (dollars: number): number => toHundredths(dollars);
 export const toDollars = (cents: number): number => cents / 100;
 
 export const divideHalfUp = (dividend: bigint, divisor: bigint): number =>

@@ -14,7 +14,7 @@ import {
 import { isTimeZone } from '../zones';
 
 /** What the paperwork says about the company. Terms and valuation wording are its own. */
-export const carrierDetailsSchema = z.object({
+const carrierDetailsSchema = z.object({
   legalName: shortTextSchema,
   address: text(LIMITS.addressLength),
   phone: shortTextSchema,
@@ -24,7 +24,6 @@ export const carrierDetailsSchema = z.object({
   terms: noteSchema,
   valuationStatement: noteSchema,
 });
-export type CarrierDetails = z.infer<typeof carrierDetailsSchema>;
 
 /** Inline, because documents are printed with no network. */
 export const logoSchema = verbatimText(200_000).regex(

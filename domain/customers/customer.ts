@@ -11,7 +11,7 @@ import {
 } from '../values';
 import { isFullPhone } from './phone';
 
-export const phoneSchema = requiredText(50).refine(isFullPhone, problem('phone'));
+const phoneSchema = requiredText(50).refine(isFullPhone, problem('phone'));
 
 const optionalEmailSchema = z
   .string()

@@ -113,8 +113,7 @@ export type Fact = Unstamped<Entry>;
 export const HOLD_REASONS = ['job_cancelled', 'taken_off'] as const;
 export type HoldReason = (typeof HOLD_REASONS)[number];
 
-export const VERDICTS = ['accepted', 'set_aside'] as const;
-export type Verdict = (typeof VERDICTS)[number];
+const VERDICTS = ['accepted', 'set_aside'] as const;
 
 const filingSchema = z.object({
   userId: z.string(),

@@ -14,7 +14,7 @@ const IS_MET = {
 
 export type Blocker = keyof typeof IS_MET;
 
-export const REQUIREMENTS: Record<Phase, readonly Blocker[]> = {
+const REQUIREMENTS: Record<Phase, readonly Blocker[]> = {
   pickup: ['arrival', 'idFront', 'idName', 'items', 'customerSignature', 'crewSignature'],
   delivery: ['arrival', 'items', 'hours', 'customerSignature', 'crewSignature'],
 };

@@ -101,7 +101,7 @@ export const isEditable = (status: JobStatus, field: keyof JobChanges): boolean 
 
 type Window = Pick<JobFields, 'windowStart' | 'windowEnd'>;
 
-export function windowProblem({ windowStart, windowEnd }: Window): string | null {
+function windowProblem({ windowStart, windowEnd }: Window): string | null {
   if (windowStart === null && windowEnd === null) return null;
   if (windowStart === null || windowEnd === null) return problem('windowIncomplete');
   return windowEnd > windowStart ? null : problem('windowOrder');

@@ -90,7 +90,6 @@ export function tripOf<Job extends Scheduled>(job: Job, phase: Phase): Trip<Job>
   const assignment = assignmentOf(job, phase);
   const split = job.deliveryDate !== null;
   return {
-    ...assignment,
     key: `${job.id}/${phase}`,
     job,
     phase,
@@ -98,6 +97,7 @@ export function tripOf<Job extends Scheduled>(job: Job, phase: Phase): Trip<Job>
     status: phase === 'delivery' ? deliveryStatus(job, assignment) : job.status,
     // The estimate covers loading and unloading alike.
     hours: split ? job.hours / 2 : job.hours,
+    ...assignment,
   };
 }
 

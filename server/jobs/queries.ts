@@ -1,17 +1,13 @@
-import { and, asc, desc, eq, gte, inArray, lte, or, sql, type Column } from 'drizzle-orm';
-import { first, given, keyset, ownRow, type Db } from '../db/drizzle';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { first, ownRow, type Db } from '../db/drizzle';
+import { createColumnPlaceholders } from '../db/prepared';
 import { crewHistory, inventories, jobs, timeline } from '../db/schema/jobs';
 import { customers, estimates } from '../db/schema/sales';
-import { onEitherCrew } from '../schedule/queries';
-import { searchMatches } from '../search/conditions';
-import { summarySelection, wholeJobSelection } from './selections';
-import type { JobFilter, JobStore } from './store';
+import { createJobListQuery } from './listQuery';
+import { wholeJobSelection } from './selections';
+import type { JobStore } from './store';
 
-const dayInRange = (day: Column, { from, to }: JobFilter) =>
-  and(
-    given(from, (start) => gte(day, start)),
-    given(to, (end) => lte(day, end)),
-  );
+const { conflicts: _conflicts, ...UPDATABLE_COLUMNS } = getTableColumns(jobs);
 
 export function jobQueries(db: Db): JobStore {
   const wholeJob = db
@@ -23,46 +19,37 @@ export function jobQueries(db: Db): JobStore {
     .where(ownRow(jobs, sql.placeholder('companyId'), sql.placeholder('id')))
     .prepare('whole_job');
 
+  const updateJob = db
+    .update(jobs)
+    .set(createColumnPlaceholders(UPDATABLE_COLUMNS))
+    .where(eq(jobs.id, sql.placeholder('id')))
+    .prepare('update_job');
+
+  const findCrewHistory = db
+    .select()
+    .from(crewHistory)
+    .where(
+      and(
+        eq(crewHistory.jobId, sql.placeholder('jobId')),
+        eq(crewHistory.userId, sql.placeholder('userId')),
+      ),
+    )
+    .prepare('find_crew_history');
+
   return {
     async find(companyId, id) {
       const row = await first(wholeJob.execute({ companyId, id }));
       return row && { job: { ...row.job, quote: row.quote }, file: row.file };
     },
 
-    async list(companyId, filter, { after, limit }) {
-      const sortKey = [jobs.date, jobs.number];
-      return db
-        .select(summarySelection)
-        .from(jobs)
-        .innerJoin(customers, eq(customers.id, jobs.customerId))
-        .where(
-          and(
-            eq(jobs.companyId, companyId),
-            given(filter.status, (status) => eq(jobs.status, status)),
-            or(
-              dayInRange(jobs.date, filter),
-              given(filter.crewId, () => dayInRange(jobs.deliveryDate, filter)),
-            ),
-            given(filter.customerId, (id) => eq(jobs.customerId, id)),
-            given(filter.crewId, onEitherCrew),
-            given(filter.ids, (ids) => inArray(jobs.id, ids)),
-            await searchMatches(db, companyId, jobs.customerId, filter.search),
-            keyset(sortKey, filter.from ? '>' : '<', after),
-          ),
-        )
-        .orderBy(...sortKey.map(filter.from ? asc : desc))
-        .limit(limit);
-    },
+    list: createJobListQuery(db),
 
     async add(job) {
       await db.insert(jobs).values(job);
     },
 
     async update(job) {
-      await db
-        .update(jobs)
-        .set({ ...job, conflicts: undefined })
-        .where(eq(jobs.id, job.id));
+      await updateJob.execute(job);
     },
 
     async setConflicts(id, conflicts) {
@@ -95,8 +82,7 @@ export function jobQueries(db: Db): JobStore {
     },
 
     async wasEverOnCrew(jobId, userId) {
-      const onCrew = and(eq(crewHistory.jobId, jobId), eq(crewHistory.userId, userId));
-      return (await db.$count(crewHistory, onCrew)) > 0;
+      return (await findCrewHistory.execute({ jobId, userId })).length > 0;
     },
   };
 }

@@ -1,7 +1,10 @@
-import { getTableColumns, sql } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
 import type { FiledEntry } from '../../domain/field/entry';
 import type { Media } from '../../domain/field/media';
+import type { JobSummary } from '../../domain/jobs/job';
 import type { TimelineEvent } from '../../domain/jobs/timeline';
+import type { Db } from '../db/drizzle';
+import { formatInstant, selectAsJson } from '../db/jsonRows';
 import { entries, media } from '../db/schema/field';
 import { inventories, jobs, timeline } from '../db/schema/jobs';
 import { customers, estimates } from '../db/schema/sales';
@@ -17,11 +20,20 @@ const {
   ...listed
 } = getTableColumns(jobs);
 
-export const summarySelection = {
+const summarySelection = {
   ...listed,
   customerName: customers.name,
   customerPhone: customers.phone,
 };
+
+export const selectSummaries = (db: Db) =>
+  db
+    .select({ summary: selectAsJson(summarySelection).as('summary') })
+    .from(jobs)
+    .innerJoin(customers, eq(customers.id, jobs.customerId));
+
+export const unwrapSummaries = async (rows: Promise<{ summary: JobSummary }[]>) =>
+  (await rows).map((row) => row.summary);
 
 /** One statement, so that all parts of a job are read from the same moment. */
 export const wholeJobSelection = {
@@ -64,7 +76,7 @@ export const wholeJobSelection = {
         'storageKey', ${media.storageKey},
         'itemId', ${media.itemId},
         'uploaded', true,
-        'createdAt', to_char(${media.createdAt} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
+        'createdAt', ${formatInstant(media.createdAt)},
         'takenBy', ${media.takenBy}
       ) order by ${media.createdAt}, ${media.id}), '[]')
       from ${media} where ${media.jobId} = ${jobs.id})`,

@@ -1,15 +1,17 @@
-import { and, arrayContains, between, eq, inArray, or, sql } from 'drizzle-orm';
+import { and, arrayContains, between, eq, inArray, or, sql, type Placeholder } from 'drizzle-orm';
 import { JOB_STATUSES, jobAllows } from '../../domain/jobs/states';
 import type { Db } from '../db/drizzle';
+import { selectAsJson } from '../db/jsonRows';
 import { jobs } from '../db/schema/jobs';
-import { customers } from '../db/schema/sales';
-import { summarySelection } from '../jobs/selections';
+import { selectSummaries, unwrapSummaries } from '../jobs/selections';
 import type { ScheduleStore } from './store';
 
 const OPEN = JOB_STATUSES.filter((status) => jobAllows(status, 'planDelivery'));
 
-export const onEitherCrew = (userId: string) =>
-  or(arrayContains(jobs.crewIds, [userId]), arrayContains(jobs.deliveryCrewIds, [userId]));
+export function isOnEitherCrew(userId: string | Placeholder) {
+  const userIds = sql`array[${userId}::uuid]`;
+  return or(arrayContains(jobs.crewIds, userIds), arrayContains(jobs.deliveryCrewIds, userIds));
+}
 
 const [from, to] = [sql.placeholder('from'), sql.placeholder('to')];
 const inRange = and(
@@ -17,25 +19,50 @@ const inRange = and(
   or(between(jobs.date, from, to), between(jobs.deliveryDate, from, to)),
 );
 
+const SLOT_COLUMNS = {
+  id: jobs.id,
+  number: jobs.number,
+  status: jobs.status,
+  hours: jobs.hours,
+  conflicts: jobs.conflicts,
+  date: jobs.date,
+  windowStart: jobs.windowStart,
+  windowEnd: jobs.windowEnd,
+  truckId: jobs.truckId,
+  crewIds: jobs.crewIds,
+  leadId: jobs.leadId,
+  deliveryDate: jobs.deliveryDate,
+  deliveryWindowStart: jobs.deliveryWindowStart,
+  deliveryWindowEnd: jobs.deliveryWindowEnd,
+  deliveryTruckId: jobs.deliveryTruckId,
+  deliveryCrewIds: jobs.deliveryCrewIds,
+  deliveryLeadId: jobs.deliveryLeadId,
+  deliveryArrivedAt: jobs.deliveryArrivedAt,
+};
+
 export function scheduleQueries(db: Db): ScheduleStore {
-  const summaries = () =>
-    db
-      .select(summarySelection)
-      .from(jobs)
-      .innerJoin(customers, eq(customers.id, jobs.customerId))
-      .orderBy(jobs.date, jobs.number);
-  const jobsInRange = summaries().where(inRange).prepare('schedule_jobs');
-  const slotsInRange = db.select().from(jobs).where(inRange).prepare('schedule_slots');
+  const selectByDate = () => selectSummaries(db).orderBy(jobs.date, jobs.number);
+  const jobsInRange = selectByDate().where(inRange).prepare('schedule_jobs');
+  const slotsInRange = db
+    .select({ slot: selectAsJson(SLOT_COLUMNS) })
+    .from(jobs)
+    .where(inRange)
+    .prepare('schedule_slots');
 
   return {
-    jobs: (companyId, range) => jobsInRange.execute({ companyId, ...range }),
-    slots: (companyId, range) => slotsInRange.execute({ companyId, ...range }),
+    jobs: (companyId, range) => unwrapSummaries(jobsInRange.execute({ companyId, ...range })),
+    async slots(companyId, range) {
+      const rows = await slotsInRange.execute({ companyId, ...range });
+      return rows.map((row) => row.slot);
+    },
     openJobsWith: (companyId, id) =>
-      summaries().where(
-        and(
-          eq(jobs.companyId, companyId),
-          inArray(jobs.status, OPEN),
-          or(eq(jobs.truckId, id), eq(jobs.deliveryTruckId, id), onEitherCrew(id)),
+      unwrapSummaries(
+        selectByDate().where(
+          and(
+            eq(jobs.companyId, companyId),
+            inArray(jobs.status, OPEN),
+            or(eq(jobs.truckId, id), eq(jobs.deliveryTruckId, id), isOnEitherCrew(id)),
+          ),
         ),
       ),
   };

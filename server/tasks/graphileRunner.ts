@@ -11,7 +11,7 @@ import {
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import { z } from 'zod';
-import { freeOrphans, signIn } from './orphans';
+import { acquireWorkerLock, freeOrphans } from './orphans';
 import type { TaskHandlers, TaskRunner } from './TaskRunner';
 
 const LONGEST_WAIT_S = 5 * 60;
@@ -50,11 +50,10 @@ function startWorkers(pgPool: Pool, { queued, hourly }: TaskHandlers, log: Logge
     ([name, handle]) => [name, untilDone(name, handle, log)] as const,
   );
   const events: WorkerEvents = new EventEmitter();
-  // A failure here is a broken connection, and the queue then listens anew.
-  events.on(
-    'pool:listen:success',
-    ({ client, workerPool }) => void Promise.allSettled([signIn(client, workerPool.id)]),
-  );
+  events.on('pool:listen:success', ({ client, workerPool }) => {
+    // Runs after the queue's own LISTEN. It only fails on a broken connection, which is reopened.
+    client.once('drain', () => void Promise.allSettled([acquireWorkerLock(client, workerPool.id)]));
+  });
   return run({
     pgPool,
     events,

@@ -3,8 +3,8 @@ import type { Pool, PoolClient } from 'pg';
 // Left alone, the queue keeps a killed process's tasks locked for four hours. So each process holds
 // a lock in its workers' name, which PostgreSQL frees the moment that the process is gone.
 
-export const signIn = (client: PoolClient, workersId: string) =>
-  client.query('select pg_advisory_lock(hashtextextended($1, 0))', [workersId]);
+export const acquireWorkerLock = (client: PoolClient, workerPoolId: string) =>
+  client.query('select pg_advisory_lock(hashtextextended($1, 0))', [workerPoolId]);
 
 export const freeOrphans = (pool: Pool) =>
   pool.query(`

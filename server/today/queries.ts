@@ -5,7 +5,7 @@ import { MOST_OF_A_KIND } from '../../domain/today/looseEnds';
 import type { Db } from '../db/drizzle';
 import { hasConflicts, jobs } from '../db/schema/jobs';
 import { customers, estimates } from '../db/schema/sales';
-import { summarySelection } from '../jobs/selections';
+import { selectSummaries, unwrapSummaries } from '../jobs/selections';
 import type { LooseEndStore } from './store';
 
 const [companyId, today] = [sql.placeholder('companyId'), sql.placeholder('today')];
@@ -30,12 +30,7 @@ export function looseEndQueries(db: Db): LooseEndStore {
     leftAs('assigned'),
     leftAs('picked_up', sql`${lastDay} <= ${sql.placeholder('dueBy')}`),
   );
-  const looseJobs = db
-    .select(summarySelection)
-    .from(jobs)
-    .innerJoin(customers, eq(customers.id, jobs.customerId))
-    .where(inArray(jobs.id, ids))
-    .prepare('loose_jobs');
+  const looseJobs = selectSummaries(db).where(inArray(jobs.id, ids)).prepare('loose_jobs');
 
   const { id, moveDate, total, sentAt, createdBy } = estimates;
   const unanswered = db
@@ -55,7 +50,7 @@ export function looseEndQueries(db: Db): LooseEndStore {
     .prepare('unanswered_estimates');
 
   return {
-    jobs: (companyId, days) => looseJobs.execute({ companyId, ...days }),
+    jobs: (companyId, days) => unwrapSummaries(looseJobs.execute({ companyId, ...days })),
     estimates: (companyId, sentBefore, repId) =>
       unanswered.execute({ companyId, sentBefore, repId }),
   };

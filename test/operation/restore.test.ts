@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { cpSync, mkdtempSync, rmSync } from 'node:fs';
+import { cpSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import sharp from 'sharp';
@@ -13,17 +13,19 @@ import { PASSWORD } from '../support/company';
 import { scratchDatabase } from '../support/scratchDatabase';
 import { backUpSignedJob } from './backup';
 
-async function restore(folder) {
+const BACKUP_FIXTURES = 'test/fixtures/backups';
+
+async function restoreBackup(directory) {
   const database = await scratchDatabase();
   execFileSync('pg_restore', [
     '--no-owner',
     '--dbname',
     database.url,
-    join(folder, 'ladewell.dump'),
+    join(directory, 'ladewell.dump'),
   ]);
   const server = await startBuiltServer({}, database);
   onTestFinished(server.stop);
-  cpSync(join(folder, 'media'), server.settings.MEDIA_DIR, { recursive: true });
+  cpSync(join(directory, 'media'), server.settings.MEDIA_DIR, { recursive: true });
 
   const email = execFileSync(
     'psql',
@@ -61,8 +63,12 @@ async function expectSignedJob(admin) {
 }
 
 test('a backup restores onto a new server, where the signed job opens', async () => {
-  const folder = mkdtempSync(join(tmpdir(), 'ladewell-backup-'));
-  onTestFinished(() => rmSync(folder, { recursive: true }));
-  await backUpSignedJob(folder);
-  await expectSignedJob(await restore(folder));
+  const directory = mkdtempSync(join(tmpdir(), 'ladewell-backup-'));
+  onTestFinished(() => rmSync(directory, { recursive: true }));
+  await backUpSignedJob(directory);
+  await expectSignedJob(await restoreBackup(directory));
+});
+
+test.each(readdirSync(BACKUP_FIXTURES))('a backup from version %s still opens', async (version) => {
+  await expectSignedJob(await restoreBackup(join(BACKUP_FIXTURES, version)));
 });

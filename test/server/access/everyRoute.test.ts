@@ -1,7 +1,7 @@
 import { describe } from 'vitest';
 import { accessTests } from './access';
 import { badRequestTests } from './badRequests';
-import { sceneOnPostgres } from './scene';
+import { sceneOnPostgres } from './sceneOnPostgres';
 import { sideDoorTests } from './sideDoors';
 
 const scene = sceneOnPostgres();

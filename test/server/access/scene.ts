@@ -1,21 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { Client } from 'pg';
-import { afterAll, beforeAll } from 'vitest';
 import { openSession } from '../../../server/auth/sessions';
-import { taskHandlers } from '../../../server/tasks/handlers';
 import { clientFor } from '../../support/client';
 import { newCompany } from '../../support/company';
 import { newAddress } from '../../support/mail';
 import { tabletFor } from '../../support/tablet';
-import { serverOn } from '../onBothStores';
 
 const USES_UP = ['POST /auth/logout', 'POST /me/password', 'POST /companies'];
 
-/** Work in the background would change the database while a test watches it. */
-const idleTasks = { start: async () => undefined, stop: async () => undefined };
-
-async function setScene(server) {
-  const company = await newCompany(server);
+/** Adds the records that requests.ts refers to. `waitForPdf` resolves once a job's PDF is stored. */
+export async function createScene(server, company, waitForPdf) {
   const rival = await newCompany(server);
   const { stores } = server;
   const { passwordHash } = await stores.users.findLogin(company.admin.email);
@@ -60,7 +53,7 @@ async function setScene(server) {
     .finish()
     .send();
   await tablet.uploadAll();
-  await taskHandlers(server.parts).queued.printDocuments(`${company.id}/${tablet.job.id}`);
+  await waitForPdf(tablet.job.id);
   const job = await company.admin.get(`/jobs/${tablet.job.id}`);
   await company.assignedJob({ truckId: truck.id }, ownFields);
 
@@ -75,31 +68,6 @@ async function setScene(server) {
         ? castOf(await newCompany(server), await newCompany(server))
         : callers,
   };
-}
-
-/** Two companies on PostgreSQL, one of them at work. Filled in before the first test runs. */
-export function sceneOnPostgres() {
-  const server = serverOn('postgres', { tasks: idleTasks });
-  const scene = {};
-  let database;
-
-  beforeAll(async () => {
-    database = new Client(server.databaseUrl);
-    await database.connect();
-    const { rows } = await database.query(
-      "select tablename from pg_tables where schemaname = 'public' and tablename <> 'rate_limits'",
-    );
-    // Any write gives a row a new xmin or takes one away.
-    const digests = rows.map(
-      ({ tablename }) =>
-        `(select count(*) || ' ' || sum(xmin::text::bigint) from "${tablename}") as "${tablename}"`,
-    );
-    const stored = async () =>
-      (await database.query({ name: 'stored', text: `select ${digests}` })).rows[0];
-    Object.assign(scene, await setScene(server), { stored });
-  });
-  afterAll(() => database.end());
-  return scene;
 }
 
 export async function documentedRoutes({ url }) {
