@@ -17,12 +17,20 @@ const PURPOSES = {
   },
 };
 
+/** The reader's language is not known before they have an account, so each mail ends in Spanish. */
+const SPANISH_INSTRUCTIONS = {
+  signup: 'Para confirmar su correo, abra el enlace de arriba o escriba el código en la app. Vence en 30 minutos.',
+  reset: 'Para cambiar su contraseña, abra el enlace de arriba o escriba el código en la app. Vence en 30 minutos.',
+  invite: 'Para unirse a su equipo, abra el enlace de arriba o escriba el código en la app. Vence en 7 días.',
+};
+
 const alreadyRegistered = (publicUrl: string): Letter => ({
   fromName: 'Ladewell',
   subject: 'You already have a Ladewell account',
   text: [
     'Someone, perhaps you, tried to create an account with this address. It has one already, and nothing was changed.',
     `Sign in, or choose "Forgot password?", here:\n${publicUrl}/app/sign-in`,
+    'En español: este correo ya tiene una cuenta y no se cambió nada. Inicie sesión o recupere su contraseña en el enlace de arriba.',
   ].join('\n\n'),
 });
 
@@ -55,6 +63,7 @@ export async function codeLetter(parts: Parts, mail: Mail): Promise<Letter | nul
       `${subject(fromName)} by opening this link:\n${publicUrl}/app/${screen}?${filledIn}`,
       `Or enter the code in the Ladewell app. If it asks for a server, yours is ${publicUrl}`,
       `The code works once, for ${formatDuration(life)}. If you did not expect it, ignore this message.`,
+      `En español: su código es ${code}. ${SPANISH_INSTRUCTIONS[purpose]} Si no lo esperaba, ignore este mensaje.`,
     ].join('\n\n'),
   };
 }

@@ -17,7 +17,7 @@ export const estimates: Translation['estimates'] = {
     noMatches: 'Ningún estimado coincide',
     showAll: 'Ver todos los estimados',
   },
-  tiles: { open: 'Por cerrar', booked: 'Reservado este mes', winRate: 'Cierre en {{days}} días' },
+  tiles: { open: 'Por cerrar', booked: 'Ventas del mes', winRate: 'Cierre, {{days}} días' },
   actions: {
     saveDraft: 'Guardar',
     saveChanges: 'Guardar cambios',

@@ -95,7 +95,7 @@ export const pickup: Translation['pickup'] = {
     first: 'Primero registre su llegada',
     firstWhy: 'Toque “Ya llegamos” abajo para abrir este paso.',
     done: 'Llegada: {{time}}',
-    otherDay: 'Está planeado para otro día: {{date}}',
+    otherDay: 'Fecha planeada: {{date}}',
     otherDayCheck: 'Confirme que abrió el trabajo correcto.',
     plan: 'El plan',
     anyTime: 'A cualquier hora',
@@ -213,7 +213,7 @@ export const pickup: Translation['pickup'] = {
   },
   review: {
     of: 'de {{total}}',
-    withPhotos: 'Artículos con foto',
+    withPhotos: 'Con foto',
     newDamage: 'Daños nuevos',
     blockers: 'Antes de terminar',
     required_one: '{{count}} obligatorio',

@@ -86,8 +86,8 @@ export const problems: Translation['problems'] = {
     'Un archivo para importar puede pesar {{max}} MB como máximo. Divídalo e importe cada parte.',
   importTooManyRows:
     'Se pueden importar {{max}} filas como máximo. Divida el archivo e importe cada parte.',
-  importNoNameColumn: 'No se encontró una columna de nombres. Elija una o titúlela “Name”.',
-  importNoPhoneColumn: 'No se encontró una columna de teléfonos. Elija una o titúlela “Phone”.',
+  importNoNameColumn: 'No se encontró una columna de nombres. Elija una o titúlela “Nombre”.',
+  importNoPhoneColumn: 'No se encontró una columna de teléfonos. Elija una o titúlela “Teléfono”.',
   importOtherSheet:
     'La hoja “{{name}}” también tiene nombres y teléfonos. Elíjala para importarlos.',
   importNoName: 'Falta el nombre.',

@@ -3,7 +3,7 @@ import type { Translation } from '../Translation';
 export const reports: Translation['reports'] = {
   period: 'Período',
   periods: {
-    twelveWeeks: 'Últimas 12 semanas',
+    twelveWeeks: '12 semanas',
     thisMonth: 'Este mes',
     lastMonth: 'Mes pasado',
     thisYear: 'Este año',

@@ -52,10 +52,10 @@ export function* fieldsOf(given, value, schemas, path = 'body', put = (other) =>
   const schema = resolve(given, value, schemas);
   yield { path, put, wrong: wrongFor(schema), odd: oddFor(schema, value) };
   if (Array.isArray(value)) {
-    // Items of one kind are checked alike, so one of each will do.
+    // Items of one kind are checked alike, so one of each is sent, alone.
     for (const at of new Map(value.map((item, index) => [item?.type, index])).values())
       yield* fieldsOf(schema.items, value[at], schemas, `${path}.${at}`, (other) =>
-        put(value.with(at, other)),
+        put([other]),
       );
   } else if (value) {
     for (const [name, inner] of Object.entries(schema.properties ?? {}))

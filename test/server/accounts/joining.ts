@@ -106,6 +106,13 @@ export function joiningTests(server) {
     expect((await visitor.signIn(email, accented.normalize('NFC'))).status).toBe(200);
   });
 
+  test('an invitation also gives its code in Spanish', async () => {
+    const { admin } = await newCompany(server);
+    const email = newAddress();
+    await admin.post('/users/invite', { email, role: 'crew' });
+    expect((await takeMail(server.mail, email)).text).toMatch(/Your code is (\d{6})[^]*su código es \1\./);
+  });
+
   test("an invitation comes in the company's name, and can be sent again or withdrawn", async () => {
     const { admin, id } = await newCompany(server);
     const [email, unwanted] = [newAddress(), newAddress()];

@@ -1,4 +1,5 @@
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { Client } from 'pg';
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { createServer } from '../../../server/createServer';
 import { openPostgres } from '../../../server/db/postgres';
 import { listen } from '../../../server/http/listen';
@@ -115,6 +116,23 @@ test('nobody can flood a mailbox, and trying leaves its owner able to ask', asyn
   expect(howMany(await times(7, () => admin.send('POST', '/users/invite', invitation)), 429)).toBe(
     2,
   );
+});
+
+test('the database holds no password, token or mailed code in plain text', async () => {
+  const { sales } = await newCompany(direct);
+  const code = await visitorOf(direct).resetCode(sales.email);
+  const database = new Client(direct.databaseUrl);
+  await database.connect();
+  onTestFinished(() => database.end());
+
+  const { rows } = await database.query("select database_to_xml(true, false, '')::text as dump");
+  const [{ dump }] = rows;
+  expect(dump).toContain(sales.email);
+  expect(dump).toContain('$argon2id$');
+  expect(dump).not.toContain(PASSWORD);
+  expect(dump).not.toContain(sales.token);
+  // The lookbehind skips the microseconds of a timestamp, which are also six digits.
+  expect(dump).not.toMatch(new RegExp(`(?<![\\w.])${code}\\b`));
 });
 
 test.each([

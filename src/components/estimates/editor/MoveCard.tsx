@@ -41,7 +41,7 @@ export const MoveCard = memo(function MoveCard({ control }: { control: EstimateC
     <Card role="region" aria-label={t('estimates.move.title')}>
       <Columns stacked={isCramped}>
         <CustomerPicker {...{ ref, value, onChange, error }} />
-        <Columns stacked={false} shares={[4, 3]}>
+        <Columns stacked={false} shares={[8, 7]}>
           <FormDateField
             control={control}
             name="moveDate"

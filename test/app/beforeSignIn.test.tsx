@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import axios from 'axios';
+import { AuthPage } from '../../src/components/auth/AuthPage';
 import { ServerGate } from '../../src/components/auth/ServerGate';
 import { AppProviders } from '../../src/context/AppProviders';
 import { createNativeDevice } from '../../src/device/native/createNativeDevice';
@@ -46,4 +47,14 @@ test('a phone asks once for its server, typed or scanned, and keeps only a safe 
   screen.unmount();
   launch();
   await screen.findByText('Server: moves.example.com');
+});
+
+test('a phone switches to Spanish before anyone signs in', async () => {
+  render(
+    <AppProviders device={createNativeDevice()}>
+      <AuthPage />
+    </AppProviders>,
+  );
+  fireEvent.press(await screen.findByRole('button', { name: 'Español' }));
+  expect(await screen.findByText('Del primer estimado a la última caja.')).toBeOnTheScreen();
 });
