@@ -19,9 +19,12 @@ const PURPOSES = {
 
 /** The reader's language is not known before they have an account, so each mail ends in Spanish. */
 const SPANISH_INSTRUCTIONS = {
-  signup: 'Para confirmar su correo, abra el enlace de arriba o escriba el código en la app. Vence en 30 minutos.',
-  reset: 'Para cambiar su contraseña, abra el enlace de arriba o escriba el código en la app. Vence en 30 minutos.',
-  invite: 'Para unirse a su equipo, abra el enlace de arriba o escriba el código en la app. Vence en 7 días.',
+  signup:
+    'Para confirmar su correo, abra el enlace de arriba o escriba el código en la app. Vence en 30 minutos.',
+  reset:
+    'Para cambiar su contraseña, abra el enlace de arriba o escriba el código en la app. Vence en 30 minutos.',
+  invite:
+    'Para unirse a su equipo, abra el enlace de arriba o escriba el código en la app. Vence en 7 días.',
 };
 
 const alreadyRegistered = (publicUrl: string): Letter => ({

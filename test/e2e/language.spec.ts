@@ -2,7 +2,10 @@ import { formsOn } from './support/account';
 import { expect, test } from './support/fixtures';
 import { goOffline, screenOf } from './support/pages';
 
-test('a person switches to Spanish, and the app starts in it with no signal', async ({ company, openAs }) => {
+test('a person switches to Spanish, and the app starts in it with no signal', async ({
+  company,
+  openAs,
+}) => {
   const page = await openAs(company.crew, 'settings/profile');
   await page.getByRole('radio', { name: 'Español' }).click();
   await formsOn(page).openTab('Mis trabajos');
@@ -15,7 +18,9 @@ test('a person switches to Spanish, and the app starts in it with no signal', as
   await expect(page.locator('html')).toHaveAttribute('lang', 'es');
 });
 
-test("Sign In starts in the device's language, and its switch outlasts a restart", async ({ openAs }) => {
+test("Sign In starts in the device's language, and its switch outlasts a restart", async ({
+  openAs,
+}) => {
   const page = await openAs(null, '', { locale: 'es-MX' });
   const forms = formsOn(page);
   await expect(forms.button('Iniciar sesión')).toBeVisible();

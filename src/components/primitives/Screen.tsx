@@ -26,7 +26,9 @@ export function Screen({ header, footer, scroll = true, width, children }: Scree
           {children}
         </ScrollArea>
       ) : (
-        <Column fill>{children}</Column>
+        <Column fill style={width && [styles.centered, { maxWidth: widths[width] }]}>
+          {children}
+        </Column>
       )}
       {footer && (
         <View style={styles.footer}>
@@ -39,6 +41,7 @@ export function Screen({ header, footer, scroll = true, width, children }: Scree
 
 const useStyles = themedStyles(({ colors }) => ({
   bar: { width: '100%', alignSelf: 'center', gap: space.md, paddingHorizontal: space.lg },
+  centered: { width: '100%', alignSelf: 'center' },
   header: { paddingTop: space.lg, paddingBottom: space.sm },
   underHeader: { paddingTop: space.xs },
   footer: {

@@ -3,7 +3,7 @@ import type { Translation } from '../Translation';
 export const exporting: Translation['exporting'] = {
   csv: 'Exportar a CSV',
   csvOf: 'Exportar {{name}} a CSV',
-  title: 'Sus datos',
+  title: 'Exportar datos',
   caption: 'Descargue todo',
   archive: {
     title: 'Todo en un archivo zip',

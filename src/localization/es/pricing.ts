@@ -24,7 +24,7 @@ export const pricing: Translation['pricing'] = {
     example: 'Una casa de {{volume}} llevaría {{crew}} por {{hours}}.',
   },
   cubeSheet: {
-    title: 'Tabla de cubicaje',
+    title: 'Cubicaje',
     caption: 'Artículos y su volumen, por cuarto',
     addRoom: 'Agregar cuarto',
     editRoom: 'Editar cuarto',

@@ -25,7 +25,7 @@ export const settings: Translation['settings'] = {
     devices: 'Sesiones abiertas',
     devicesHint: 'La sesión se cierra sola si el dispositivo no se usa en 30 días.',
     noDevices: 'No hay sesiones abiertas.',
-    unknownDevice: 'Dispositivo desconocido',
+    unknownDevice: 'Desconocido',
     thisDevice: 'Este dispositivo',
     used: 'Último uso: {{last}} · inicio: {{since}}',
     signOutDevice: 'Cerrar sesión en {{device}}',
@@ -158,7 +158,7 @@ export const settings: Translation['settings'] = {
     title: 'Actividad',
     caption: 'Quién cambió o abrió qué',
     show: 'Mostrar',
-    topics: { all: 'Todo', team: 'Equipo', rates: 'Tarifas', ids: 'ID de clientes' },
+    topics: { all: 'Todo', team: 'Equipo', rates: 'Tarifas', ids: 'ID' },
     empty: {
       title: 'Aún no hay actividad',
       message:

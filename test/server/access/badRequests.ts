@@ -57,7 +57,8 @@ function listBoundaryCases({ route, body }) {
   );
 }
 
-const isClearRefusal = ({ status, body }) => status >= 400 && status < 500 && Boolean(body.error?.message);
+const isClearRefusal = ({ status, body }) =>
+  status >= 400 && status < 500 && Boolean(body.error?.message);
 
 const ROWS = EXPECTED.filter(({ name }) => !/:(stale|identity|thumbnail)/.test(name));
 
@@ -69,35 +70,40 @@ export function badRequestTests(scene) {
     return callers[Object.keys(row.statusFor).find((name) => row.statusFor[name] < 300) ?? 'admin'];
   }
 
-  test.each(ROWS)('$name refuses bad input and stores none of it', async (row) => {
-    const caller = await findAllowedCaller(row);
-    let good = await sampleFor(row, scene, caller);
-    let before = await scene.stored();
-    const faults = [];
+  test.each(ROWS)(
+    '$name refuses bad input and stores none of it',
+    async (row) => {
+      const caller = await findAllowedCaller(row);
+      let good = await sampleFor(row, scene, caller);
+      let before = await scene.stored();
+      const faults = [];
 
-    for (const { what, request, mayPass } of spoiled(good)) {
-      const reply = await sendAs(caller, request);
-      const isAccepted = mayPass && reply.status < 300;
-      if (!isAccepted && !isClearRefusal(reply)) faults.push(`${reply.status} for ${what.slice(0, 120)}`);
-      if (isAccepted && good.file) before = await scene.stored();
-    }
-    expect(faults).toEqual([]);
-    expect(await scene.stored()).toEqual(before);
-
-    let cases = listBoundaryCases(good);
-    for (const index of cases.keys()) {
-      const { path, put, value } = cases[index];
-      const reply = await sendAs(caller, { ...good, body: asJson(put(value)) });
-      if (reply.status < 300) {
-        // An accepted write uses up the sample's ids and version.
-        good = await sampleFor(row, scene, caller);
-        cases = listBoundaryCases(good);
-        before = await scene.stored();
-      } else {
-        const description = `${reply.status} for ${path}=${JSON.stringify(value)}`;
-        expect(isClearRefusal(reply), description).toBe(true);
-        expect(await scene.stored(), description).toEqual(before);
+      for (const { what, request, mayPass } of spoiled(good)) {
+        const reply = await sendAs(caller, request);
+        const isAccepted = mayPass && reply.status < 300;
+        if (!isAccepted && !isClearRefusal(reply))
+          faults.push(`${reply.status} for ${what.slice(0, 120)}`);
+        if (isAccepted && good.file) before = await scene.stored();
       }
-    }
-  }, ROUTE_TIMEOUT_MS);
+      expect(faults).toEqual([]);
+      expect(await scene.stored()).toEqual(before);
+
+      let cases = listBoundaryCases(good);
+      for (const index of cases.keys()) {
+        const { path, put, value } = cases[index];
+        const reply = await sendAs(caller, { ...good, body: asJson(put(value)) });
+        if (reply.status < 300) {
+          // An accepted write uses up the sample's ids and version.
+          good = await sampleFor(row, scene, caller);
+          cases = listBoundaryCases(good);
+          before = await scene.stored();
+        } else {
+          const description = `${reply.status} for ${path}=${JSON.stringify(value)}`;
+          expect(isClearRefusal(reply), description).toBe(true);
+          expect(await scene.stored(), description).toEqual(before);
+        }
+      }
+    },
+    ROUTE_TIMEOUT_MS,
+  );
 }

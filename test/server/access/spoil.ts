@@ -54,9 +54,7 @@ export function* fieldsOf(given, value, schemas, path = 'body', put = (other) =>
   if (Array.isArray(value)) {
     // Items of one kind are checked alike, so one of each is sent, alone.
     for (const at of new Map(value.map((item, index) => [item?.type, index])).values())
-      yield* fieldsOf(schema.items, value[at], schemas, `${path}.${at}`, (other) =>
-        put([other]),
-      );
+      yield* fieldsOf(schema.items, value[at], schemas, `${path}.${at}`, (other) => put([other]));
   } else if (value) {
     for (const [name, inner] of Object.entries(schema.properties ?? {}))
       yield* fieldsOf(inner, value[name], schemas, `${path}.${name}`, (other) =>

@@ -110,7 +110,9 @@ export function joiningTests(server) {
     const { admin } = await newCompany(server);
     const email = newAddress();
     await admin.post('/users/invite', { email, role: 'crew' });
-    expect((await takeMail(server.mail, email)).text).toMatch(/Your code is (\d{6})[^]*su código es \1\./);
+    expect((await takeMail(server.mail, email)).text).toMatch(
+      /Your code is (\d{6})[^]*su código es \1\./,
+    );
   });
 
   test("an invitation comes in the company's name, and can be sent again or withdrawn", async () => {

@@ -21,6 +21,7 @@ export function LogSection() {
   return (
     <Screen
       scroll={false}
+      width="reading"
       header={
         <>
           <SectionHeader title={t('settings.log.title')} />
