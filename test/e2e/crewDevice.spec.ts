@@ -67,8 +67,9 @@ test('the office sees how many uploads have arrived', async ({ world, openAs }) 
   await world.time.until(() => tablet.unsent.length === 1);
 
   const page = await openAs(world.service, `jobs/${job.id}`, NO_SERVICE_WORKER);
+  await press(page, '1 upload pending');
 
-  await expect(screenOf(page)).toContainText('3 of 4 have arrived');
+  await expect(page.getByText('3 of 4 have arrived')).toBeVisible();
 });
 
 for (const { button, status } of [
