@@ -1,13 +1,16 @@
 import { useSyncExternalStore } from 'react';
-import { Dimensions } from 'react-native';
+import { Dimensions, type ScaledSize } from 'react-native';
 import { breakpoints } from '../constants/tokens';
 
 const PHONE = { size: 'phone', isPhone: true, isWide: false } as const;
 const TABLET = { size: 'tablet', isPhone: false, isWide: false } as const;
 const WIDE = { size: 'wide', isPhone: false, isWide: true } as const;
 
-function currentLayout() {
-  const { width } = Dimensions.get('window');
+/** The width that layout decisions use: a large font scale narrows it, as a browser's zoom does. */
+export const getLayoutWidth = ({ width, fontScale }: ScaledSize) => width / Math.max(1, fontScale);
+
+function getLayout() {
+  const width = getLayoutWidth(Dimensions.get('window'));
   if (width >= breakpoints.wide) return WIDE;
   return width >= breakpoints.tablet ? TABLET : PHONE;
 }
@@ -18,4 +21,4 @@ function onResize(listener: () => void) {
 }
 
 /** Renders again only when the window crosses a breakpoint. */
-export const useLayout = () => useSyncExternalStore(onResize, currentLayout);
+export const useLayout = () => useSyncExternalStore(onResize, getLayout);

@@ -8,6 +8,16 @@ import { clientFor } from './client';
 export const PASSWORD = 'pianos go on the truck first';
 const passwordHash = hashSync(PASSWORD);
 
+/** A signed-in user with a verified address and no company yet. */
+export async function createNewcomer({ url, stores }) {
+  const id = randomUUID();
+  const email = `newcomer.${id.slice(0, 8)}@example.com`;
+  const user = { id, companyId: null, email, name: 'Noor Haddad', role: null, active: true };
+  await stores.users.add({ ...user, passwordHash });
+  const { token } = await openSession(stores, user, new Date());
+  return { ...user, ...clientFor(url, token) };
+}
+
 /**
  * A company of its own for one test, with a signed-in client for each role. Its people are written
  * straight to the store, since joining by mail has its own tests; all else goes through the API.

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, type ScrollView } from 'react-native';
 import { breakpoints, space, widths } from '../../constants/tokens';
 import { themedStyles } from '../../hooks/themedStyles';
-import { useLayout } from '../../hooks/useLayout';
+import { getLayoutWidth, useLayout } from '../../hooks/useLayout';
 import { Column, Row } from '../primitives/Flex';
 import { Screen } from '../primitives/Screen';
 import { ScrollArea } from '../primitives/ScrollArea';
@@ -24,7 +24,7 @@ interface EstimateFrameProps extends PropsWithChildren {
 
 /** Whether what stands beside the rail and the price is too narrow for two columns. */
 export function useIsCramped(): boolean {
-  const { width } = useWindowDimensions();
+  const width = getLayoutWidth(useWindowDimensions());
   const { isWide } = useLayout();
   return width - (isWide ? widths.rail + PANEL_WIDTH : 0) < breakpoints.tablet;
 }

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import type { JobSummary } from '../../../domain/jobs/job';
 import { useFormat } from '../../context/FormatProvider';
 import { Column, Row } from '../primitives/Flex';
-import { Icon } from '../primitives/Icon';
 import { Caption, Text } from '../primitives/Text';
 import { Card } from '../ui/Card';
 import { NumberTag } from '../ui/NumberTag';
 import { Pill } from '../ui/Pill';
+import { RouteLine } from '../ui/RouteLine';
 import { StatusPill } from '../ui/StatusPill';
 
 /** The top line of every card of a job. */
@@ -56,11 +56,7 @@ export function JobCard({
             </Caption>
           ) : null}
         </Row>
-        <Row gap="xs">
-          <Caption numberOfLines={1}>{job.origin}</Caption>
-          <Icon name="arrow-forward" size={13} />
-          <Caption numberOfLines={1}>{job.dest}</Caption>
-        </Row>
+        <RouteLine origin={job.origin} destination={job.dest} />
       </Column>
       {(job.needsReview || clashes) && (
         <Row wrap gap="sm">

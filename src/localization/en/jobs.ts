@@ -188,6 +188,7 @@ export const jobs = {
     earlier_other: 'Show {{count}} earlier events',
     booked: 'Booked from estimate',
     assigned: 'Assignment changed',
+    window: 'Arrival window changed',
     assignedTo: 'Assigned to {{truck}}',
     unassigned: 'Taken off its truck',
     arrived: 'Crew arrived',

@@ -193,6 +193,7 @@ export const jobs: Translation['jobs'] = {
     earlier_other: 'Ver {{count}} eventos anteriores',
     booked: 'Reservado desde un estimado',
     assigned: 'Cambió la asignación',
+    window: 'Cambió el horario de llegada',
     assignedTo: 'Asignado a {{truck}}',
     unassigned: 'Se quitó de su camión',
     arrived: 'Llegó la cuadrilla',

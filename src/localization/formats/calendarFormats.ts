@@ -24,6 +24,7 @@ export function calendarFormats(locale: string, t: TFunction, timeZone: string) 
     const [bare, withYear] = [dateIn(options), dateIn({ ...options, year: 'numeric' })];
     return (date: string) => (yearOf(date) === yearOf(today()) ? bare(date) : withYear(date));
   }
+  const formatDateWithYear = dateIn({ ...monthAndDay, year: 'numeric' });
   const shortDate = withYearUnlessCurrent(monthAndDay);
   const date = withYearUnlessCurrent({ weekday: 'short', ...monthAndDay });
 
@@ -51,9 +52,11 @@ export function calendarFormats(locale: string, t: TFunction, timeZone: string) 
     day: (day: string) => nearbyName(day) ?? date(day),
     /** Today · Thu, May 13 */
     dayAndDate: (day: string) => [nearbyName(day), date(day)].filter(Boolean).join(' · '),
-    /** May 13 – May 15 */
-    dateRange: (from: string, to: string) =>
-      from === to ? shortDate(from) : `${shortDate(from)} – ${shortDate(to)}`,
+    /** May 13 – May 15, or Dec 28, 2026 – Jan 3, 2027 */
+    dateRange(from: string, to: string) {
+      const formatDate = yearOf(from) === yearOf(to) ? shortDate : formatDateWithYear;
+      return from === to ? formatDate(from) : `${formatDate(from)} – ${formatDate(to)}`;
+    },
     /** 8:00 AM */
     time,
     /** 8:06 AM, whatever the day */

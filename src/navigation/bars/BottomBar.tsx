@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Row } from '../../components/primitives/Flex';
 import { Icon } from '../../components/primitives/Icon';
 import { Text } from '../../components/primitives/Text';
@@ -13,23 +13,26 @@ import { useLayout } from '../../hooks/useLayout';
 import type { TabItem } from './TabItem';
 
 const MOST_ON_A_PHONE = 5;
+const NARROWEST_TAB = 84;
 
 export function BottomBar({ items, bottomInset }: { items: TabItem[]; bottomInset: number }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { isPhone } = useLayout();
+  const { width } = useWindowDimensions();
   const menu = useDisclosure();
   if (useIsKeyboardOpen()) return null;
 
-  const overflows = isPhone && items.length > MOST_ON_A_PHONE;
-  const tucked = items.slice(MOST_ON_A_PHONE - 1);
+  const most = isPhone ? MOST_ON_A_PHONE : Math.floor(width / NARROWEST_TAB);
+  const overflows = items.length > most;
+  const tucked = items.slice(most - 1);
   const more: TabItem = {
     title: t('navigation.more'),
     icon: 'ellipsis-horizontal',
     selected: tucked.some((item) => item.selected),
     onPress: menu.open,
   };
-  const shown = overflows ? [...items.slice(0, MOST_ON_A_PHONE - 1), more] : items;
+  const shown = overflows ? [...items.slice(0, most - 1), more] : items;
 
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: bottomInset }]}>

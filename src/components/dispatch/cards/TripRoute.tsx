@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Trip } from '../../../../domain/schedule/trips';
-import { Row } from '../../primitives/Flex';
-import { Icon } from '../../primitives/Icon';
 import { Caption } from '../../primitives/Text';
+import { RouteLine } from '../../ui/RouteLine';
 
 /** Both addresses, or the one that a pickup or a delivery on its own goes to. */
 export function TripRoute({ trip: { job, split, phase } }: { trip: Trip }) {
@@ -15,10 +14,6 @@ export function TripRoute({ trip: { job, split, phase } }: { trip: Trip }) {
       {` · ${phase === 'pickup' ? job.origin : job.dest}`}
     </Caption>
   ) : (
-    <Row gap="xs">
-      <Caption numberOfLines={1}>{job.origin}</Caption>
-      <Icon name="arrow-forward" size={13} />
-      <Caption numberOfLines={1}>{job.dest}</Caption>
-    </Row>
+    <RouteLine origin={job.origin} destination={job.dest} />
   );
 }

@@ -4,13 +4,16 @@ import { groupBy } from '../../../../domain/groupBy';
 import type { Job } from '../../../../domain/jobs/job';
 import { useFormat } from '../../../context/FormatProvider';
 import { useNames } from '../../../hooks/useNames';
+import { useConditionWords } from '../../evidence/condition/useConditionWords';
 import { Column, Row } from '../../primitives/Flex';
 import { Icon } from '../../primitives/Icon';
 import { Caption, Text } from '../../primitives/Text';
 import { Avatar } from '../../ui/Avatar';
 import { Inset } from '../../ui/Inset';
 
-const NAMES_SHOWN = 3;
+/** More than a few of these are only counted. */
+const ROUTINE_TYPES: readonly FiledEntry['type'][] = ['scanned', 'unscanned', 'photo'];
+const MAX_ROUTINE_DESCRIPTIONS = 3;
 
 const itemIdOf = (entry: FiledEntry) => ('itemId' in entry ? entry.itemId : null);
 
@@ -24,18 +27,26 @@ export function CrewWork({ job, entries }: { job: Job; entries: readonly FiledEn
   const format = useFormat();
   const names = useNames();
   const itemNames = new Map([...job.items, ...job.removedItems].map(({ id, name }) => [id, name]));
-  const subjectOf = (entry: FiledEntry) =>
-    ('name' in entry ? entry.name : itemNames.get(itemIdOf(entry) ?? '')) || [];
+  const conditionWords = useConditionWords();
+
+  /** Whom or what an entry is about, and what the crew said of it. */
+  function describeEntry(entry: FiledEntry): string {
+    const subject = 'name' in entry ? entry.name : itemNames.get(itemIdOf(entry) ?? '');
+    const reason = 'reason' in entry && entry.reason;
+    const condition = 'condition' in entry && conditionWords.lines(entry.condition).join('; ');
+    return [subject, reason, condition].filter(Boolean).join(' · ');
+  }
 
   function line([type, alike]: [FiledEntry['type'], FiledEntry[]]) {
-    const subjects = [...new Set(alike.flatMap(subjectOf))];
+    const descriptions = [...new Set(alike.map(describeEntry))].filter(Boolean);
+    const isRoutine = ROUTINE_TYPES.includes(type) && descriptions.length > MAX_ROUTINE_DESCRIPTIONS;
     return (
       <Row key={type} gap="sm" align="start">
         <Icon name="checkmark" color="success" />
-        <Text fill>
-          {t(`jobs.review.did.${type}`, { count: countOf(alike) })}
-          {subjects.length > 0 && <Caption>{` · ${format.list(subjects, NAMES_SHOWN)}`}</Caption>}
-        </Text>
+        <Column fill>
+          <Text>{t(`jobs.review.did.${type}`, { count: countOf(alike) })}</Text>
+          {!isRoutine && descriptions.map((text) => <Caption key={text}>{text}</Caption>)}
+        </Column>
       </Row>
     );
   }

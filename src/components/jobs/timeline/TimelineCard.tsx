@@ -10,7 +10,8 @@ const EVENTS_AT_FIRST = 6;
 export function TimelineCard({ job }: { job: Job }) {
   const { t } = useTranslation();
   const earlier = useDisclosure();
-  const events = [...job.timeline].reverse();
+  // Notes have a card of their own.
+  const events = job.timeline.filter(({ type }) => type !== 'noted').reverse();
   const shown = earlier.isOpen ? events : events.slice(0, EVENTS_AT_FIRST);
 
   return (

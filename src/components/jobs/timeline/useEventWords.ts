@@ -24,6 +24,7 @@ export function useEventWords() {
 
   function assignmentTitle(changes: readonly FieldChange[]) {
     const truck = changes.find(({ field }) => field === 'truckId');
+    if (changes.every(({ field }) => field.startsWith('window'))) return t('jobs.timeline.window');
     if (!truck) return t('jobs.timeline.assigned');
     if (typeof truck.to !== 'string') return t('jobs.timeline.unassigned');
     return t('jobs.timeline.assignedTo', { truck: names.truck(truck.to) });
@@ -48,6 +49,8 @@ export function useEventWords() {
       case 'cancelled':
       case 'delivered':
         return { title: t(`jobs.timeline.${event.type}`), details: [event.reason].filter(Boolean) };
+      case 'noted':
+        return { title: t('jobs.timeline.noted'), details: [event.text] };
       case 'reviewed':
         return { title: t(`jobs.timeline.reviewed.${event.decision}`), details: [] };
       default:

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { Line } from '../../../../domain/field/lines';
 import { space } from '../../../constants/tokens';
 import { Button } from '../../ui/Button';
@@ -20,6 +20,7 @@ interface LineSheetProps extends ScanTools, PropsWithChildren {
 export function LineSheet({ line, onClose, children, ...tools }: LineSheetProps) {
   const { phase, scanner, onErrand } = tools;
   const { t } = useTranslation();
+  const rowHeight = CHECK_ROW_HEIGHT * Math.max(1, useWindowDimensions().fontScale);
   const { name, room, items, scanned, left } = line;
   // Those still to do come first, and no row moves under a finger.
   const [leading] = useState(() => new Set(left.map(({ id }) => id)));
@@ -59,10 +60,7 @@ export function LineSheet({ line, onClose, children, ...tools }: LineSheetProps)
         )
       }
     >
-      <Inset
-        padding={undefined}
-        style={[styles.list, { height: rows.length * CHECK_ROW_HEIGHT + 2 }]}
-      >
+      <Inset padding={undefined} style={[styles.list, { height: rows.length * rowHeight + 2 }]}>
         <FlashList
           data={rows}
           keyExtractor={({ id }) => id}

@@ -20,6 +20,12 @@ interface SheetPanelProps extends PropsWithChildren, SheetSize {
 }
 
 const GRIP_HEIGHT = 22;
+/**
+ * The gap above a full-height sheet, as a share of the available height. It must vary with that
+ * height: on rotation BottomSheet starts moving for the new container, then ignores the correction
+ * for the new content height if the target offset equals the current one.
+ */
+const TOP_GAP_RATIO = 0.03;
 const ENTERING = { duration: motion.enterMs };
 
 function Grip() {
@@ -54,7 +60,8 @@ export function SheetPanel({
   }, [isLeaving]);
 
   const lift = isPhone ? 0 : homeBar + space.xl;
-  const maxHeight = room - insets.top - space.xl - GRIP_HEIGHT - lift;
+  const topGap = Math.round(room * TOP_GAP_RATIO);
+  const maxHeight = room - insets.top - topGap - GRIP_HEIGHT - lift;
   const sideGap = Math.max(space.xl, (window.width - (wide ? widths.reading : widths.form)) / 2);
 
   return (

@@ -5,6 +5,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { space, type Space } from '../../../constants/tokens';
 import { useTheme } from '../../../context/ThemeProvider';
 import type { ListResult } from '../../../hooks/results';
+import { Column } from '../../primitives/Flex';
 import { ErrorState } from './ErrorState';
 import { CardBones, Skeleton } from './Skeleton';
 
@@ -71,7 +72,15 @@ export function PagedList<Item extends { id: string }>({
       renderItem={({ item, index }) => (
         <View style={spaced}>{renderItem(item, list.items[index - 1])}</View>
       )}
-      ListHeaderComponent={header && <View style={spaced}>{header}</View>}
+      // The empty view makes a gap only under a header that draws something.
+      ListHeaderComponent={
+        header && (
+          <Column gap={gap}>
+            {header}
+            <View />
+          </Column>
+        )
+      }
       ListEmptyComponent={<View style={styles.withoutRows}>{withoutRows()}</View>}
       ListFooterComponent={
         list.loadingMore ? (
