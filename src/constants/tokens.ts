@@ -19,6 +19,6 @@ export const widths = {
   reading: 760,
 } as const;
 
-export const breakpoints = { tablet: 600, wide: 900 } as const;
+export const breakpoints = { phone: 300, tablet: 600, wide: 900 } as const;
 
 export const motion = { pressScale: 0.97, pressMs: 90, enterMs: 250, leaveMs: 150 } as const;

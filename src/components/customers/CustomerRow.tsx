@@ -22,8 +22,8 @@ export function CustomerRow({ customer, selected, onPress }: CustomerRowProps) {
           <Text variant="subtitle" numberOfLines={2}>
             {customer.name}
           </Text>
-          <Row gap="sm" justify="between">
-            <Caption fill tabular numberOfLines={1}>
+          <Row wrap gap="xs" justify="between">
+            <Caption tabular numberOfLines={1}>
               {customer.phone}
             </Caption>
             <Caption tabular {...(customer.jobCount > 0 && { color: 'text', weight: 'medium' })}>

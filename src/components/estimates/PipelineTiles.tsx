@@ -13,7 +13,7 @@ export function PipelineTiles() {
     typeof figure === 'number' ? inWords(figure) : '—';
 
   return (
-    <Row gap="sm">
+    <Row wrap gap="sm">
       <FigureTile
         icon="hourglass-outline"
         tone="info"

@@ -13,7 +13,7 @@ export function DayFigures({ trips }: { trips: readonly Trip[] }) {
   const toCome = standing.filter(isToCome).length;
   const done = standing.filter(isDone).length;
   return (
-    <Row gap="md">
+    <Row wrap gap="md">
       <FigureTile
         icon="hourglass-outline"
         tone="info"

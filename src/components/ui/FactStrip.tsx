@@ -15,12 +15,13 @@ interface FactStripProps {
 /** Labelled values side by side, two to a line on a phone. */
 export function FactStrip({ facts, unbroken }: FactStripProps) {
   const styles = useStyles();
-  const { isPhone } = useLayout();
+  const { isPhone, isNarrow } = useLayout();
+  const hasTwoColumns = isPhone && !isNarrow && !unbroken;
   return (
     <Inset padding={undefined}>
       <Row wrap align="stretch" style={styles.cells}>
         {facts.map(({ label, value }) => (
-          <View key={label} accessible style={[styles.cell, isPhone && !unbroken && styles.half]}>
+          <View key={label} accessible style={[styles.cell, hasTwoColumns && styles.half]}>
             <Caption>{label}</Caption>
             <Text weight="bold" tabular>
               {value}

@@ -15,11 +15,16 @@ interface FigureTileProps extends Pick<FigureProps, 'value' | 'unit'> {
   onPress?: () => void;
 }
 
-/** Shares a row with its siblings. On a phone it drops its icon, so that three still fit. */
+/** Shares a wrapping row with its siblings. On a phone it drops its icon, so that three still fit. */
 export function FigureTile({ icon, label, tone, onPress, ...figure }: FigureTileProps) {
-  const { isPhone } = useLayout();
+  const { isPhone, isNarrow } = useLayout();
   return (
-    <Card accessible padding={isPhone ? 'md' : 'lg'} onPress={onPress} style={styles.tile}>
+    <Card
+      accessible
+      padding={isPhone ? 'md' : 'lg'}
+      onPress={onPress}
+      style={[styles.tile, isNarrow && styles.fullWidth]}
+    >
       {!isPhone && <IconTile icon={icon} tone={tone} size={40} />}
       <Column fill justify="between" style={styles.words}>
         <Caption>{label}</Caption>
@@ -31,5 +36,6 @@ export function FigureTile({ icon, label, tone, onPress, ...figure }: FigureTile
 
 const styles = StyleSheet.create({
   tile: { flex: 1, alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center' },
+  fullWidth: { minWidth: '100%' },
   words: { alignSelf: 'stretch' },
 });

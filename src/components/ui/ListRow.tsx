@@ -3,7 +3,8 @@ import { View, type AccessibilityProps, type ViewProps } from 'react-native';
 import type { ColorRole } from '../../constants/palette';
 import { heights, space } from '../../constants/tokens';
 import { themedStyles } from '../../hooks/themedStyles';
-import { Column } from '../primitives/Flex';
+import { useLayout } from '../../hooks/useLayout';
+import { Column, Row } from '../primitives/Flex';
 import { Icon, type IconName } from '../primitives/Icon';
 import { Caption, Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
@@ -39,6 +40,7 @@ export function ListRow({
   ...props
 }: ListRowProps) {
   const styles = useStyles();
+  const { isNarrow } = useLayout();
   const look = [styles.row, selected && styles.selected, disabled && styles.disabled, style];
   const content = (
     <>
@@ -47,8 +49,13 @@ export function ListRow({
       <Column fill>
         <Text weight="medium">{title}</Text>
         {caption ? <Caption color={captionColor}>{caption}</Caption> : null}
+        {isNarrow && trailing ? (
+          <Row wrap gap="sm">
+            {trailing}
+          </Row>
+        ) : null}
       </Column>
-      {trailing}
+      {!isNarrow && trailing}
       {chevron && <Icon name="chevron-forward" size={18} />}
     </>
   );

@@ -4,6 +4,7 @@ import type { Tone } from '../../constants/palette';
 import { toneIcons } from '../../constants/statusLooks';
 import { radius, space } from '../../constants/tokens';
 import { useTheme } from '../../context/ThemeProvider';
+import { useLayout } from '../../hooks/useLayout';
 import { Column, Row } from '../primitives/Flex';
 import { Icon, type IconName } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
@@ -27,14 +28,16 @@ export function Notice({
   children,
 }: NoticeProps) {
   const { fills } = useTheme();
+  const { isNarrow } = useLayout();
   return (
     <Row
+      wrap={isNarrow}
       role={tone === 'danger' || tone === 'warning' ? 'alert' : 'status'}
       gap="sm"
       padding="md"
       style={[styles.notice, { backgroundColor: fills[tone] }]}
     >
-      <Row fill gap="sm" align="start">
+      <Row fill gap="sm" align="start" style={isNarrow && styles.fullWidth}>
         <Icon name={icon} color={tone} />
         <Column fill gap="xxs">
           {title ? (
@@ -50,12 +53,15 @@ export function Notice({
           {children}
         </Column>
       </Row>
-      {action && <Button variant="link" color={tone} {...action} style={styles.action} />}
+      {action && (
+        <Button variant="link" color={tone} {...action} style={!isNarrow && styles.action} />
+      )}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   notice: { borderRadius: radius.control },
+  fullWidth: { minWidth: '100%' },
   action: { maxWidth: '40%', marginVertical: -space.md },
 });

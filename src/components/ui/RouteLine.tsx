@@ -1,3 +1,4 @@
+import { useLayout } from '../../hooks/useLayout';
 import { Row } from '../primitives/Flex';
 import { Icon } from '../primitives/Icon';
 import { Caption } from '../primitives/Text';
@@ -5,10 +6,13 @@ import { Caption } from '../primitives/Text';
 const getFirstAddressLine = (address: string) => address.split(',')[0];
 
 /** A move on one line of a card, which has room only for the start of each address. */
-export const RouteLine = ({ origin, destination }: { origin: string; destination: string }) => (
-  <Row gap="xs">
-    <Caption numberOfLines={1}>{getFirstAddressLine(origin)}</Caption>
-    <Icon name="arrow-forward" size={13} />
-    <Caption numberOfLines={1}>{getFirstAddressLine(destination)}</Caption>
-  </Row>
-);
+export function RouteLine({ origin, destination }: { origin: string; destination: string }) {
+  const { isNarrow } = useLayout();
+  return (
+    <Row wrap={isNarrow} gap="xs">
+      <Caption numberOfLines={1}>{getFirstAddressLine(origin)}</Caption>
+      <Icon name="arrow-forward" size={13} />
+      <Caption numberOfLines={1}>{getFirstAddressLine(destination)}</Caption>
+    </Row>
+  );
+}

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { heights, space } from '../../constants/tokens';
+import { useLayout } from '../../hooks/useLayout';
 import { Column, Row } from '../primitives/Flex';
 import type { IconName } from '../primitives/Icon';
 import { Caption, Text } from '../primitives/Text';
@@ -33,20 +34,21 @@ export function ScreenHeader({
   children,
 }: ScreenHeaderProps) {
   const { t } = useTranslation();
+  const { isNarrow } = useLayout();
   const exit = { variant: 'quiet', iconOnly: true } as const;
   const lineCount = singleLine ? 1 : 2;
   return (
-    <Row gap="md" style={styles.header}>
+    <Row wrap={isNarrow} gap="md" style={styles.header}>
       {onBack && (
         <Button {...exit} icon="chevron-back" label={t('common.actions.back')} onPress={onBack} />
       )}
       {onClose && (
         <Button {...exit} icon="close" label={t('common.actions.close')} onPress={onClose} />
       )}
-      {icon && !onBack && !onClose && <IconTile icon={icon} size={40} />}
-      <Column fill>
+      {icon && !onBack && !onClose && !isNarrow && <IconTile icon={icon} size={40} />}
+      <Column fill style={isNarrow && styles.narrowTitles}>
         <Row wrap={!singleLine} style={styles.titles}>
-          <Text variant="title" heading={1} numberOfLines={lineCount}>
+          <Text variant="title" heading={1} numberOfLines={lineCount} maxFontSizeMultiplier={1.7}>
             {title}
           </Text>
           {badges}
@@ -60,5 +62,7 @@ export function ScreenHeader({
 
 const styles = StyleSheet.create({
   header: { minHeight: heights.control },
+  // Actions that need more than the rest of the row wrap below the title.
+  narrowTitles: { minWidth: '55%' },
   titles: { columnGap: space.sm, rowGap: space.xxs },
 });

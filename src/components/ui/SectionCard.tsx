@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, type ViewProps } from 'react-native';
 import type { Tone } from '../../constants/palette';
 import { space } from '../../constants/tokens';
+import { useLayout } from '../../hooks/useLayout';
 import { Row } from '../primitives/Flex';
 import type { IconName } from '../primitives/Icon';
 import { Caption, Text } from '../primitives/Text';
@@ -29,10 +30,11 @@ export function SectionHeading({
   action,
   trailing,
 }: SectionHeadingProps) {
+  const { isNarrow } = useLayout();
   return (
-    <Row gap="sm">
+    <Row wrap={isNarrow} gap="sm">
       <IconTile icon={icon} tone={tone} />
-      <Row fill wrap align="baseline" style={styles.titles}>
+      <Row fill wrap align="baseline" style={[styles.titles, isNarrow && styles.narrowTitles]}>
         <Text variant="subtitle" heading={2}>
           {title}
         </Text>
@@ -57,6 +59,7 @@ export function SectionCard({ children, style, ...heading }: SectionCardProps) {
 
 const styles = StyleSheet.create({
   titles: { columnGap: space.md },
+  narrowTitles: { minWidth: '60%' },
   // The link keeps its full target without making the heading taller or leaving the card's edge.
   action: { marginVertical: -space.sm, marginRight: -space.sm },
 });

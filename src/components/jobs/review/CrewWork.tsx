@@ -39,7 +39,8 @@ export function CrewWork({ job, entries }: { job: Job; entries: readonly FiledEn
 
   function line([type, alike]: [FiledEntry['type'], FiledEntry[]]) {
     const descriptions = [...new Set(alike.map(describeEntry))].filter(Boolean);
-    const isRoutine = ROUTINE_TYPES.includes(type) && descriptions.length > MAX_ROUTINE_DESCRIPTIONS;
+    const isRoutine =
+      ROUTINE_TYPES.includes(type) && descriptions.length > MAX_ROUTINE_DESCRIPTIONS;
     return (
       <Row key={type} gap="sm" align="start">
         <Icon name="checkmark" color="success" />

@@ -4,6 +4,7 @@ import { linesOf } from '../../../../domain/field/lines';
 import { radius, space } from '../../../constants/tokens';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { useDisclosure } from '../../../hooks/useDisclosure';
+import { useLayout } from '../../../hooks/useLayout';
 import { Column, Row } from '../../primitives/Flex';
 import { Caption, Text } from '../../primitives/Text';
 import { Button } from '../../ui/Button';
@@ -26,6 +27,7 @@ export function GuideBar({ hidden, onShowLine, ...guided }: GuideBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { isCompact } = useWizardLayout();
+  const { isNarrow } = useLayout();
   const words = useTaskWords(guided);
   const absence = useDisclosure();
   const task = nextTask(guide, step);
@@ -46,11 +48,12 @@ export function GuideBar({ hidden, onShowLine, ...guided }: GuideBarProps) {
       <Row
         role="region"
         aria-label={t('pickup.guide.title')}
-        gap="md"
+        wrap={isNarrow}
+        gap={isNarrow ? 'xs' : 'md'}
         style={[styles.bar, isCompact ? styles.pinned : styles.card, hidden && styles.hidden]}
       >
         {!isCompact && <IconTile icon="compass-outline" size={48} />}
-        <Column fill gap="xxs">
+        <Column fill gap="xxs" style={isNarrow && styles.fullWidth}>
           <Text
             variant={isCompact ? 'caption' : 'subtitle'}
             weight={isCompact ? 'bold' : undefined}
@@ -72,7 +75,7 @@ export function GuideBar({ hidden, onShowLine, ...guided }: GuideBarProps) {
             onPress={absence.open}
           />
         )}
-        <Column style={styles.next}>
+        <Column style={isNarrow ? styles.fullWidth : styles.next}>
           <NextButton {...guided} task={task} line={line} onShowLine={onShowLine} />
         </Column>
       </Row>
@@ -99,5 +102,6 @@ const useStyles = themedStyles(({ colors, shadows }) => ({
   },
   pinned: { paddingVertical: space.sm, borderTopWidth: 1 },
   hidden: { display: 'none' },
+  fullWidth: { minWidth: '100%' },
   next: { maxWidth: '60%' },
 }));

@@ -75,6 +75,7 @@ export function Viewfinder({ isOn, result, onCode, onType, children }: Viewfinde
               color="onMedia"
               weight="medium"
               align="center"
+              maxFontSizeMultiplier={1.2}
               style={styles.hint}
             >
               {t(isCrowded ? 'pickup.scan.crowded' : 'pickup.scan.aim')}

@@ -23,7 +23,7 @@ export function ReviewStep(guided: GuidedProps) {
 
   return (
     <ScrollArea>
-      <Row gap="md" align="stretch">
+      <Row wrap gap="md" align="stretch">
         <FigureTile
           icon="qr-code-outline"
           label={t(`pickup.${phase}.itemsScanned`)}

@@ -1,4 +1,5 @@
 import { useId } from 'react';
+import { useLayout } from '../../../hooks/useLayout';
 import { Icon, type IconName } from '../../primitives/Icon';
 import { Caption, Text } from '../../primitives/Text';
 import { Touchable, type TouchableProps } from '../../primitives/Touchable';
@@ -27,6 +28,7 @@ export function PickerField({
   ...field
 }: PickerFieldProps) {
   const frame = useFieldBoxStyles();
+  const { isNarrow } = useLayout();
   const noteId = useId();
   return (
     <Field {...field} noteId={noteId}>
@@ -42,7 +44,7 @@ export function PickerField({
         <Text fill numberOfLines={1} color={text ? 'text' : 'supporting'}>
           {text ?? placeholder}
         </Text>
-        {caption ? (
+        {caption && !isNarrow ? (
           <Caption>{caption}</Caption>
         ) : (
           !disabled && <Icon name="chevron-down" size={16} />
