@@ -1,6 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
 import { takeMail } from '../support/mail';
 import { pdfText } from '../support/pdf';
+import { expectAccessible } from './support/accessibility';
 import { editorOn } from './support/estimateEditor';
 import { expect, test } from './support/fixtures';
 import { goOffline, goOnline, screenOf, SIZES } from './support/pages';
@@ -25,8 +25,7 @@ test('a two-bedroom home is quoted, e-mailed and booked in 15 taps', async ({
   await expect(editor.price).toContainText('Suggested: 3 movers, 5.5 h');
   await expect(editor.price).toContainText('Fits Box 16');
   await expect(editor.total).toContainText('$1,020.53');
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
+  await expectAccessible(page);
 
   await editor.tap('Mark sent', 'E-mail and mark sent', 'Accept', 'Accept and book');
   await expect(screenOf(page)).toContainText('Booked as job #1001');
