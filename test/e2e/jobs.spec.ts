@@ -167,9 +167,13 @@ test("Today shows a crew's progress without a reload", async ({ company, openAs 
   const page = await openAs(company.service, 'today');
   await expect(getRegion(page, 'Assigned')).toContainText(`#${job.number}`);
 
-  await tabletFor(company.crew, job).arrive().scan(job.items.slice(0, 2)).send();
-
+  const tablet = tabletFor(company.crew, job);
+  await tablet.arrive().scan(job.items.slice(0, 2)).send();
   await expect(getRegion(page, 'In progress')).toContainText('2 of 3 scanned');
+
+  await tablet.showId().scan(job.items.slice(2)).sign().finish().send();
+  await tablet.atDelivery().arrive().scan(job.items.slice(0, 1)).send();
+  await expect(getRegion(page, 'Picked up')).toContainText('1 of 3 unloaded');
 });
 
 test("a tall sheet's footer stays on screen when the tablet rotates", async ({

@@ -7,6 +7,7 @@ import { statusLooks } from '../../constants/statusLooks';
 import { useFormat } from '../../context/FormatProvider';
 import { useNames } from '../../hooks/useNames';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useTripWords } from '../dispatch/useTripWords';
 import { Column } from '../primitives/Flex';
 import { Caption } from '../primitives/Text';
 import { Button } from '../ui/Button';
@@ -76,13 +77,13 @@ function TripRow({ trip, late }: { trip: Trip; late: boolean }) {
   const format = useFormat();
   const names = useNames();
   const { openTab } = useAppNavigation();
+  const [progressText] = useTripWords().progress(trip);
   const { job } = trip;
   const facts = [
     `#${job.number}`,
     trip.phase === 'delivery' && t('jobs.card.delivery'),
     names.truck(trip.truckId),
-    trip.status === 'in_progress' &&
-      t('today.scanned', { scanned: job.scannedCount, total: job.itemCount }),
+    progressText,
   ];
 
   return (

@@ -5,7 +5,6 @@ export const today = {
   ofTotal: 'of {{total}}',
   jobs: 'Today’s jobs',
   seeJobs: 'See all jobs',
-  scanned: '{{scanned}} of {{total}} scanned',
   lateTag: 'Late',
   needsYou: 'Needs you',
   allWell: { title: 'Nothing needs you', message: 'Whatever does will appear here by itself.' },

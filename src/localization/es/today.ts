@@ -7,7 +7,6 @@ export const today: Translation['today'] = {
   ofTotal: 'de {{total}}',
   jobs: 'Trabajos de hoy',
   seeJobs: 'Ver todos',
-  scanned: '{{scanned}} de {{total}} escaneados',
   lateTag: 'Atrasado',
   needsYou: 'Por atender',
   allWell: { title: 'Nada por atender', message: 'Lo que surja aparecerá aquí automáticamente.' },
