@@ -18,6 +18,7 @@ declare module 'react-native' {
   interface ViewStyle {
     transitionDuration?: string;
     transitionProperty?: string;
+    contentVisibility?: 'hidden';
     visibility?: 'hidden';
   }
 }

@@ -4,6 +4,7 @@ import { listRead, type Listing } from '../sync/reads/listRead';
 import type { Rows, Subject } from '../sync/records';
 import type { ListResult } from './results';
 import { useKeyed } from './useKeyed';
+import { useValueAfterPaint } from './useValueAfterPaint';
 import { useSelection, useWatch, useWorkspace } from './useWorkspace';
 
 export interface ListOptions {
@@ -17,11 +18,16 @@ const NO_ROWS: never[] = [];
 export function useList<S extends Subject, Filter extends { q?: string }>(
   listingOf: (filter: Filter) => Listing<S>,
   filter: Filter,
-  { everyPage = false, enabled = true }: ListOptions = {},
+  { everyPage = false, enabled: isEnabled = true }: ListOptions = {},
 ): ListResult<Rows[S]> {
   const { reads, views } = useWorkspace();
   const q = filter.q?.trim().slice(0, LIMITS.nameLength) || undefined;
-  const read = useKeyed(listRead(listingOf({ ...filter, q }), everyPage));
+  const latestRead = useKeyed(listRead(listingOf({ ...filter, q }), everyPage));
+  const latest = useMemo(() => ({ read: latestRead, enabled: isEnabled }), [latestRead, isEnabled]);
+  // A keystroke in a search field is painted before the rows are filtered for it.
+  const painted = useValueAfterPaint(latest);
+  const isSearchPending = painted.read.query.q !== q;
+  const { read, enabled } = isSearchPending ? painted : latest;
   useWatch(enabled ? read : null);
 
   const view = useMemo(() => views.list(read), [views, read]);
@@ -35,7 +41,7 @@ export function useList<S extends Subject, Filter extends { q?: string }>(
       return {
         rows: found,
         awaited: blank && !failed,
-        provisional: enabled && !stored && !offline,
+        provisional: isSearchPending || (enabled && !stored && !offline),
         failure: blank ? failed : null,
         hasMore: enabled && !offline && Boolean(stored?.nextCursor),
         loadingMore: reads.isFetchingMore(read.key),
@@ -45,7 +51,7 @@ export function useList<S extends Subject, Filter extends { q?: string }>(
 
   // The last rows stay in view while a search that the device cannot answer is on its way.
   const [lastRows, setLastRows] = useState(rows);
-  const items = awaited && q ? lastRows : rows;
+  const items = awaited && read.query.q ? lastRows : rows;
   if (items !== lastRows) setLastRows(items);
 
   const actions = useMemo(

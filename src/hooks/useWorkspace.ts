@@ -1,5 +1,6 @@
 import { useEffect, useSyncExternalStore } from 'react';
 import { useShallow } from 'zustand/react/shallow';
+import { useChangeSignal } from '../context/PausableUpdates';
 import { useSessionContext } from '../context/SessionProvider';
 import type { Read } from '../sync/reads/Reads';
 import type { Workspace } from '../sync/Workspace';
@@ -17,8 +18,9 @@ export function useOptionalSelection<Selection>(
   select: (workspace: Workspace | null) => Selection,
 ): Selection {
   const { workspace } = useSessionContext();
+  const signal = useChangeSignal();
   const stable = useShallow(select);
-  return useSyncExternalStore(workspace?.signal.subscribe ?? never, () => stable(workspace));
+  return useSyncExternalStore(signal?.subscribe ?? never, () => stable(workspace));
 }
 
 /** Renders again only when the selection changes, compared one level deep. */

@@ -1,10 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useNavigationState } from '@react-navigation/native';
-import type { PropsWithChildren } from 'react';
+import { useIsFocused, useNavigationState } from '@react-navigation/native';
+import { useDeferredValue, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Deferred } from '../components/primitives/Deferred';
 import { Pane } from '../components/primitives/Pane';
+import { PausableUpdates } from '../context/PausableUpdates';
 import { useLayout } from '../hooks/useLayout';
 import { useUser } from '../hooks/useSession';
 import { CustomersScreen } from '../screens/customers/CustomersScreen';
@@ -64,12 +65,16 @@ export function RoleTabs() {
 
 function TabScene({ route, tab, children }: PropsWithChildren<{ route: TabRoute; tab?: Tab }>) {
   const isOpen = useNavigationState(({ routes, index }) => routes[index]?.name === route);
+  // Deferred, so that a tab is painted before it catches up on the changes that it missed.
+  const isFocused = useDeferredValue(useIsFocused());
   // A tab keeps its state while another is open. A route within a tab starts afresh each time.
   if (!isOpen && tab?.name !== route) return null;
   return (
     <Pane role="main" hidden={!isOpen}>
       <Scene allowed={tab !== undefined}>
-        <Deferred>{children}</Deferred>
+        <PausableUpdates paused={!isFocused}>
+          <Deferred>{children}</Deferred>
+        </PausableUpdates>
       </Scene>
     </Pane>
   );

@@ -1,8 +1,11 @@
+import { useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Deferred } from '../components/primitives/Deferred';
-import { Column } from '../components/primitives/Flex';
+import { Pane } from '../components/primitives/Pane';
 import { useSession } from '../hooks/useSession';
 import { ForgotScreen } from '../screens/auth/ForgotScreen';
 import { JoinScreen } from '../screens/auth/JoinScreen';
@@ -17,6 +20,7 @@ import type { SignedInApp } from './useSignedInApp';
 
 const { Navigator, Group, Screen } = createNativeStackNavigator<RootParams>();
 
+const IS_WEB = Platform.OS === 'web';
 const DEFERRED_ROUTES: readonly (keyof RootParams)[] = ['Labels', 'Pickup', 'Delivery', 'Sync'];
 
 const renderWizards = (app: SignedInApp, jobId?: string) =>
@@ -43,18 +47,14 @@ export function RootStack({ app }: { app: SignedInApp | undefined }) {
       UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
       screenOptions={({ route: { name } }) => ({
         headerShown: false,
+        // Under a web card, the previous screen gets `display: none`, and Back must lay it out again.
+        presentation: IS_WEB ? 'transparentModal' : 'card',
         ...(name !== 'Tabs' && {
           title: t(`navigation.routes.${name}`),
           contentStyle: { paddingBottom: bottom },
         }),
       })}
-      screenLayout={({ route, children }) => (
-        <Column fill role={route.name === 'Tabs' ? undefined : 'main'}>
-          <Scene>
-            {DEFERRED_ROUTES.includes(route.name) ? <Deferred>{children}</Deferred> : children}
-          </Scene>
-        </Column>
-      )}
+      screenLayout={({ route, children }) => <RootScene route={route.name}>{children}</RootScene>}
     >
       {(!app || status === 'signedOut' || status === 'expired') && (
         <Group>
@@ -85,5 +85,14 @@ export function RootStack({ app }: { app: SignedInApp | undefined }) {
       ) : null}
       <Screen name="NotFound" component={NotFoundScreen} />
     </Navigator>
+  );
+}
+
+function RootScene({ route, children }: PropsWithChildren<{ route: keyof RootParams }>) {
+  const isFocused = useIsFocused();
+  return (
+    <Pane hidden={IS_WEB && !isFocused} role={route === 'Tabs' ? undefined : 'main'}>
+      <Scene>{DEFERRED_ROUTES.includes(route) ? <Deferred>{children}</Deferred> : children}</Scene>
+    </Pane>
   );
 }

@@ -22,6 +22,8 @@ const styles = StyleSheet.create({
     inset: 0,
     opacity: 0,
     visibility: 'hidden',
+    // The browser keeps the pane's layout, and skips style, layout and paint work inside it.
+    contentVisibility: 'hidden',
     pointerEvents: 'none',
   },
 });

@@ -33,7 +33,8 @@ export function calendarFormats(locale: string, t: TFunction, timeZone: string) 
     return nearby && t(`common.calendar.${nearby}`);
   }
 
-  const halfOfDay = (at: string) => t(`common.calendar.${hourOf(at) < 12 ? 'am' : 'pm'}`);
+  const [am, pm] = [t('common.calendar.am'), t('common.calendar.pm')];
+  const halfOfDay = (at: string) => (hourOf(at) < 12 ? am : pm);
   // The no-break space keeps "PM" on the same line as its time.
   const time = (at: string) => `${dial(at)}\u00a0${halfOfDay(at)}`;
 

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Columns } from '../../components/primitives/Columns';
+import { Deferred } from '../../components/primitives/Deferred';
 import { Screen } from '../../components/primitives/Screen';
 import { Caption } from '../../components/primitives/Text';
 import { FirstRunChecklist } from '../../components/settings/FirstRunChecklist';
@@ -29,10 +30,12 @@ export function TodayScreen() {
         <Screen header={header}>
           <FirstRunChecklist />
           {trips.length > 0 && <DayFigures trips={trips} />}
-          <Columns gap="lg">
-            <NeedsYou day={day} />
-            <DayByState trips={trips} now={now} />
-          </Columns>
+          <Deferred>
+            <Columns gap="lg">
+              <NeedsYou day={day} />
+              <DayByState trips={trips} now={now} />
+            </Columns>
+          </Deferred>
         </Screen>
       )}
     </RecordView>

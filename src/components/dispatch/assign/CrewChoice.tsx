@@ -1,12 +1,13 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../../../domain/limits';
 import { crewOfTruck } from '../../../../domain/schedule/drop';
 import { isConflict } from '../../../../domain/schedule/Schedule';
 import { foldText } from '../../../../domain/search';
+import { useStableCallback } from '../../../hooks/useStableCallback';
 import { Column } from '../../primitives/Flex';
 import { Button } from '../../ui/Button';
-import { Checkbox } from '../../ui/fields/ChoiceRow';
+import { Checkbox, type ToggleProps } from '../../ui/fields/ChoiceRow';
 import { SearchField } from '../../ui/fields/SearchField';
 import { Select } from '../../ui/fields/Select';
 import { GroupLabel } from '../../ui/GroupLabel';
@@ -33,10 +34,10 @@ export function CrewChoice({ schedule, trip, onChange }: TripChoiceProps) {
   const leads = people.filter(({ id, signsIn }) => signsIn && crewIds.includes(id));
   const usual = crewOfTruck(schedule, trip);
 
-  function toggle(id: string, joins: boolean) {
+  const toggleMember = useStableCallback((id: string, joins: boolean) => {
     const ids = joins ? [...crewIds, id] : crewIds.filter((other) => other !== id);
     onChange({ crewIds: ids, leadId: schedule.leadAmong(ids, leadId) });
-  }
+  });
 
   return (
     <Column gap="sm">
@@ -68,17 +69,16 @@ export function CrewChoice({ schedule, trip, onChange }: TripChoiceProps) {
             const free = t(`dispatch.assign.${signsIn ? 'free' : 'helperFree'}`);
             const chosen = crewIds.includes(id);
             return (
-              <Checkbox
+              <MemberCheckbox
                 key={id}
+                personId={id}
                 label={name}
                 caption={warning ? words.warning(warning).detail : free}
                 captionColor={warning && (isConflict(warning) ? 'danger' : 'warning')}
-                trailing={
-                  id === leadId && <Pill tone="info" label={t('dispatch.assign.leadTag')} />
-                }
+                tag={id === leadId ? t('dispatch.assign.leadTag') : undefined}
                 value={chosen}
                 disabled={!chosen && crewIds.length >= LIMITS.crew}
-                onChange={(joins) => toggle(id, joins)}
+                onToggle={toggleMember}
               />
             );
           })}
@@ -95,3 +95,24 @@ export function CrewChoice({ schedule, trip, onChange }: TripChoiceProps) {
     </Column>
   );
 }
+
+interface MemberCheckboxProps extends Omit<ToggleProps, 'onChange' | 'trailing'> {
+  personId: string;
+  tag: string | undefined;
+  onToggle: (personId: string, joins: boolean) => void;
+}
+
+const MemberCheckbox = memo(function MemberCheckbox({
+  personId,
+  tag,
+  onToggle,
+  ...props
+}: MemberCheckboxProps) {
+  return (
+    <Checkbox
+      {...props}
+      trailing={tag ? <Pill tone="info" label={tag} /> : null}
+      onChange={(joins) => onToggle(personId, joins)}
+    />
+  );
+});

@@ -1,9 +1,11 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isConflict, type Schedule } from '../../../../domain/schedule/Schedule';
 import type { Assignment, Trip } from '../../../../domain/schedule/trips';
 import { useFormat } from '../../../context/FormatProvider';
+import { useStableCallback } from '../../../hooks/useStableCallback';
 import { Column } from '../../primitives/Flex';
-import { Radio } from '../../ui/fields/ChoiceRow';
+import { Radio, type ToggleProps } from '../../ui/fields/ChoiceRow';
 import { GroupLabel } from '../../ui/GroupLabel';
 import { Notice } from '../../ui/Notice';
 import { RowGroup } from '../../ui/RowGroup';
@@ -20,6 +22,7 @@ export function TruckChoice({ schedule, trip, onChange }: TripChoiceProps) {
   const format = useFormat();
   const words = useTripWords();
   const trucks = schedule.roster.trucks.filter(({ id, active }) => active || id === trip.truckId);
+  const selectTruck = useStableCallback((truckId: string) => onChange({ truckId }));
 
   return (
     <Column gap="sm">
@@ -32,14 +35,15 @@ export function TruckChoice({ schedule, trip, onChange }: TripChoiceProps) {
             const warning = schedule.warningAbout(id, { ...trip, truckId: id, crewIds: [] });
             const free = t('dispatch.assign.truckFree', { capacity: format.cuFt(capacityCuFt) });
             return (
-              <Radio
+              <TruckRadio
                 key={id}
+                truckId={id}
                 icon="bus-outline"
                 label={name}
                 caption={warning ? words.warning(warning).detail : free}
                 captionColor={warning && (isConflict(warning) ? 'danger' : 'warning')}
                 value={id === trip.truckId}
-                onChange={() => onChange({ truckId: id })}
+                onSelect={selectTruck}
               />
             );
           })}
@@ -48,3 +52,12 @@ export function TruckChoice({ schedule, trip, onChange }: TripChoiceProps) {
     </Column>
   );
 }
+
+interface TruckRadioProps extends Omit<ToggleProps, 'onChange'> {
+  truckId: string;
+  onSelect: (truckId: string) => void;
+}
+
+const TruckRadio = memo(function TruckRadio({ truckId, onSelect, ...props }: TruckRadioProps) {
+  return <Radio {...props} onChange={() => onSelect(truckId)} />;
+});

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { startTransition, useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
@@ -62,6 +62,10 @@ export function HourGrid({ days, width, ...board }: HourGridProps) {
     },
   });
 
+  // The cards of the columns in view are painted first, and the rest mount in the background.
+  const [rendersAllCards, setRendersAllCards] = useState(false);
+  useEffect(() => startTransition(() => setRendersAllCards(true)), []);
+
   const [firstOffset] = useState(() => morningOf(days));
   const showFirstTrip = useEffectEvent(() =>
     down.current?.scrollTo({ ...morningOf(days), animated: false }),
@@ -95,16 +99,17 @@ export function HourGrid({ days, width, ...board }: HourGridProps) {
           >
             <HourLines />
             {time && <NowLine time={time} />}
-            {columns.map(({ truck, cards, width: span }) => (
+            {columns.map(({ truck, cards, left, width: span }) => (
               <View
                 key={truck.id}
                 role="group"
                 aria-label={truck.name}
                 style={[styles.column, { width: span }]}
               >
-                {cards.map(({ trip, box }) => (
-                  <GridCard key={trip.key} box={box} {...cardProps(board, trip)} />
-                ))}
+                {(rendersAllCards || left < width) &&
+                  cards.map(({ trip, box }) => (
+                    <GridCard key={trip.key} box={box} {...cardProps(board, trip)} />
+                  ))}
               </View>
             ))}
             <DropPreview columns={columns} schedule={schedule} />

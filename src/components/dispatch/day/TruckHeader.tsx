@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { outcomeOf } from '../../../../domain/schedule/drop';
 import type { Schedule } from '../../../../domain/schedule/Schedule';
@@ -13,7 +14,13 @@ import type { TruckColumn } from './gridLayout';
 
 const STACKED_UNDER = 216;
 
-export function TruckHeader({ column, schedule }: { column: TruckColumn; schedule: Schedule }) {
+export const TruckHeader = memo(function TruckHeader({
+  column,
+  schedule,
+}: {
+  column: TruckColumn;
+  schedule: Schedule;
+}) {
   const styles = useStyles();
   const hoveredLoad = useDragState(({ trip, target }) =>
     trip && target?.kind === 'truck' && target.truckId === column.truck.id
@@ -25,7 +32,7 @@ export function TruckHeader({ column, schedule }: { column: TruckColumn; schedul
       <TruckLoad day={column} hoveredLoad={hoveredLoad} stacked={column.width < STACKED_UNDER} />
     </Column>
   );
-}
+});
 
 interface TruckLoadProps {
   day: TruckDay;

@@ -9,6 +9,7 @@ import { PhotosCard } from '../../evidence/onFile/PhotosCard';
 import { SignaturesCard } from '../../evidence/onFile/SignaturesCard';
 import { StartFieldWorkButton } from '../../pickup/StartFieldWorkButton';
 import { Columns } from '../../primitives/Columns';
+import { Deferred } from '../../primitives/Deferred';
 import { Column } from '../../primitives/Flex';
 import { Screen } from '../../primitives/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
@@ -55,23 +56,25 @@ export function JobDetail({ jobId, offersFieldWork = true, onBack }: JobDetailPr
           <JobHeaderCard job={job} />
           <JobNotices job={job} />
           <JobActions job={job} />
-          <Columns>
-            <Column gap="md">
-              <RouteCard job={job} />
-              {tripsOf(job).map((trip) => (
-                <CrewCard key={trip.key} trip={trip} />
-              ))}
-              <InventoryCard job={job} />
-              <CustomerCard job={job} />
-              <SignaturesCard job={job} />
-            </Column>
-            <Column gap="md">
-              <NotesCard job={job} />
-              <DocumentsCard job={job} />
-              <PhotosCard job={job} />
-              <TimelineCard job={job} />
-            </Column>
-          </Columns>
+          <Deferred>
+            <Columns>
+              <Column gap="md">
+                <RouteCard job={job} />
+                {tripsOf(job).map((trip) => (
+                  <CrewCard key={trip.key} trip={trip} />
+                ))}
+                <InventoryCard job={job} />
+                <CustomerCard job={job} />
+                <SignaturesCard job={job} />
+              </Column>
+              <Column gap="md">
+                <NotesCard job={job} />
+                <DocumentsCard job={job} />
+                <PhotosCard job={job} />
+                <TimelineCard job={job} />
+              </Column>
+            </Columns>
+          </Deferred>
         </Screen>
       )}
     </RecordView>

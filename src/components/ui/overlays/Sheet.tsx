@@ -6,10 +6,11 @@ import {
   type ReactElement,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { motion, radius, space } from '../../../constants/tokens';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { useConfirmDiscard } from '../../../hooks/useConfirmDiscard';
+import { Deferred } from '../../primitives/Deferred';
 import { Row } from '../../primitives/Flex';
 import { ScrollArea } from '../../primitives/ScrollArea';
 import { Button } from '../Button';
@@ -28,6 +29,11 @@ export interface SheetProps
   /** It holds unsaved input, so closing it asks first. */
   dirty?: boolean;
   onClose: () => void;
+}
+
+/** The panel mounts after the dimmed window, too late for the web modal to move the focus into it. */
+function focusOnMount(button: View | null): void {
+  if (Platform.OS === 'web') button?.focus();
 }
 
 /** Open for as long as it is rendered, so each opening starts with fresh state. */
@@ -61,38 +67,41 @@ export function Sheet({
 
   return (
     <Overlay label={title} onDismiss={dismiss}>
-      <SheetPanel
-        {...size}
-        isLeaving={isLeaving}
-        swipeable={!dirty}
-        onSwipedAway={() => setIsLeaving(true)}
-      >
-        <View style={styles.header}>
-          <ScreenHeader title={title} caption={caption} icon={icon}>
-            <Button
-              variant="plain"
-              iconOnly
-              icon="close"
-              label={t('common.actions.close')}
-              onPress={dismiss}
-              style={styles.close}
-            />
-          </ScreenHeader>
-          {header}
-        </View>
-        {scroll ? (
-          <ScrollArea alwaysBounceVertical={false} contentContainerStyle={styles.scrolling}>
-            {children}
-          </ScrollArea>
-        ) : (
-          <View style={styles.fixed}>{children}</View>
-        )}
-        {footer && (
-          <Row wrap gap="sm" style={styles.footer}>
-            {footer}
-          </Row>
-        )}
-      </SheetPanel>
+      <Deferred>
+        <SheetPanel
+          {...size}
+          isLeaving={isLeaving}
+          swipeable={!dirty}
+          onSwipedAway={() => setIsLeaving(true)}
+        >
+          <View style={styles.header}>
+            <ScreenHeader title={title} caption={caption} icon={icon}>
+              <Button
+                ref={focusOnMount}
+                variant="plain"
+                iconOnly
+                icon="close"
+                label={t('common.actions.close')}
+                onPress={dismiss}
+                style={styles.close}
+              />
+            </ScreenHeader>
+            {header}
+          </View>
+          {scroll ? (
+            <ScrollArea alwaysBounceVertical={false} contentContainerStyle={styles.scrolling}>
+              {children}
+            </ScrollArea>
+          ) : (
+            <View style={styles.fixed}>{children}</View>
+          )}
+          {footer && (
+            <Row wrap gap="sm" style={styles.footer}>
+              {footer}
+            </Row>
+          )}
+        </SheetPanel>
+      </Deferred>
     </Overlay>
   );
 }
