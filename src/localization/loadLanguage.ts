@@ -1,5 +1,6 @@
 import type { i18n as I18n } from 'i18next';
 import type { Language } from '../../domain/accounts/user';
+import { loadSpanish } from './loadSpanish';
 
 interface TextTree {
   [key: string]: string | TextTree;
@@ -15,12 +16,8 @@ function addManyForms(texts: TextTree): TextTree {
   return result;
 }
 
-/**
- * English is always loaded. Spanish is part of the native bundles; on the web it is a separate
- * chunk, which the service worker precaches.
- */
+/** English is always loaded, so only Spanish can be missing. */
 export async function loadLanguage(i18n: I18n, language: Language): Promise<void> {
   if (i18n.hasResourceBundle(language, 'translation')) return;
-  const { spanish } = await import('./spanish');
-  i18n.addResourceBundle('es', 'translation', addManyForms(spanish));
+  i18n.addResourceBundle('es', 'translation', addManyForms(await loadSpanish()));
 }
