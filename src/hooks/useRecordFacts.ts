@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Fact, Phase } from '../../domain/field/entry';
 import type { Job } from '../../domain/jobs/job';
@@ -12,24 +13,30 @@ function useOutcome(): (storing: Promise<unknown>) => Promise<boolean> {
   const { t } = useTranslation();
   const format = useFormat();
   const toast = useToast();
-  return (storing) =>
-    storing.then(
-      () => true,
-      (error: unknown) => {
-        toast.show({
-          tone: 'danger',
-          message: t('pickup.notSaved'),
-          detail: format.failure(error),
-        });
-        return false;
-      },
-    );
+  return useCallback(
+    (storing) =>
+      storing.then(
+        () => true,
+        (error: unknown) => {
+          toast.show({
+            tone: 'danger',
+            message: t('pickup.notSaved'),
+            detail: format.failure(error),
+          });
+          return false;
+        },
+      ),
+    [t, format, toast],
+  );
 }
 
 export function useRecordFacts(jobId: string, phase: Phase) {
   const outcomeOf = useOutcome();
   const { record } = useFieldWork(jobId, phase);
-  return (facts: Fact | readonly Fact[]) => outcomeOf(record(facts));
+  return useCallback(
+    (facts: Fact | readonly Fact[]) => outcomeOf(record(facts)),
+    [outcomeOf, record],
+  );
 }
 
 /** `fact` names the picture by its new id. The temporary picture is released either way. */

@@ -22,18 +22,21 @@ export function tabletFor(person, job) {
     phase: 'pickup',
     unsent: [],
 
-    record(fact) {
+    record: (fact) => tablet.recordAll([fact]),
+
+    /** Folds once for all of `facts`, which keeps a job of thousands of items quick to set up. */
+    recordAll(facts) {
       const stamp = {
-        id: randomUUID(),
         phase: tablet.phase,
         deviceId,
-        seq: ++seq,
         at: new Date().toISOString(),
         seenVersion: tablet.job.version,
       };
-      const entry = asUnsent({ ...stamp, ...fact }, person.id);
-      tablet.unsent.push(entry);
-      tablet.job = withEntries(tablet.job, [entry]);
+      const entries = facts.map((fact) =>
+        asUnsent({ ...stamp, id: randomUUID(), seq: ++seq, ...fact }, person.id),
+      );
+      tablet.unsent.push(...entries);
+      tablet.job = withEntries(tablet.job, entries);
       return tablet;
     },
 
@@ -45,8 +48,9 @@ export function tabletFor(person, job) {
         .record({ type: 'id_name', name: job.customerName }),
 
     scan(items = workOf(tablet.job, tablet.phase).items) {
-      for (const { id } of items) tablet.record({ type: 'scanned', itemId: id, method: 'camera' });
-      return tablet;
+      return tablet.recordAll(
+        items.map(({ id }) => ({ type: 'scanned', itemId: id, method: 'camera' })),
+      );
     },
 
     add(name, fields = {}) {

@@ -89,7 +89,7 @@ export function InventoryPanel({
                 style={styles.heading}
               />
             ) : (
-              <LineRow {...tools} line={row} onOpen={() => onShowLine(row.key)} />
+              <LineRow {...tools} line={row} onOpen={onShowLine} />
             )
           }
           ListEmptyComponent={

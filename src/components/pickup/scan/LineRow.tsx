@@ -1,20 +1,29 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import { stateOfLine, type Line } from '../../../../domain/field/lines';
 import { useConfirm } from '../../../context/DialogProvider';
 import { useFormat } from '../../../context/FormatProvider';
+import { sameJson } from '../../../sync/memo';
 import { Text } from '../../primitives/Text';
 import { ListRow } from '../../ui/ListRow';
 import { CheckRow } from './CheckRow';
 import type { ScanTools } from './ErrandSheet';
 
+interface LineRowProps extends ScanTools {
+  line: Line;
+  onOpen: (key: string) => void;
+}
+
+/** Every scan rebuilds all lines, so `line` is compared by value. */
+const arePropsEqual = (
+  { line: previousLine, ...previous }: LineRowProps,
+  { line: nextLine, ...next }: LineRowProps,
+) => shallow(previous, next) && sameJson(previousLine, nextLine);
+
 /** The check ticks the whole line by hand. The rest of the row opens its items. */
-export function LineRow({
-  line,
-  phase,
-  scanner,
-  onOpen,
-}: ScanTools & { line: Line; onOpen: () => void }) {
+export const LineRow = memo(function LineRow({ line, phase, scanner, onOpen }: LineRowProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const confirm = useConfirm();
@@ -55,11 +64,11 @@ export function LineRow({
           </Text>
         }
         chevron={false}
-        onPress={onOpen}
+        onPress={() => onOpen(line.key)}
         style={styles.words}
       />
     </CheckRow>
   );
-}
+}, arePropsEqual);
 
 const styles = StyleSheet.create({ words: { flex: 1, alignSelf: 'stretch', paddingLeft: 0 } });

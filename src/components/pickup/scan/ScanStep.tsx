@@ -30,7 +30,7 @@ export function ScanStep({ lineKey, onShowLine, ...guided }: GuidedProps & Shown
   const { t } = useTranslation();
   const { isCompact, isPhoneLandscape } = useWizardLayout();
   const { KeyboardScanner, keepAwake } = useDevice();
-  const scanner = useScanner(job.id, phase);
+  const { scanner, result } = useScanner(job.id, phase);
   const [errand, setErrand] = useState<Errand | null>(null);
   const [view, setView] = useState<'camera' | 'list'>('camera');
   const isInFront = useIsFocused();
@@ -46,7 +46,7 @@ export function ScanStep({ lineKey, onShowLine, ...guided }: GuidedProps & Shown
 
   const showsCamera = !isCompact || view === 'camera';
   const tools = { phase, scanner, onErrand: setErrand };
-  const result = scanner.result && <ScanResultCard {...tools} result={scanner.result} />;
+  const resultCard = result && <ScanResultCard {...tools} result={result} />;
   const errandSheet = errand && (
     <ErrandSheet {...tools} job={job} errand={errand} onClose={() => setErrand(null)} />
   );
@@ -74,11 +74,11 @@ export function ScanStep({ lineKey, onShowLine, ...guided }: GuidedProps & Shown
           <Viewfinder
             // A phone runs one camera at a time.
             isOn={isInFront && errand?.kind !== 'photo' && errand?.kind !== 'condition'}
-            result={scanner.result}
+            result={result}
             onCode={isListening ? (code) => void scanner.scan(code, 'camera') : undefined}
             onType={() => setErrand({ kind: 'type' })}
           >
-            {!isPhoneLandscape && result}
+            {!isPhoneLandscape && resultCard}
           </Viewfinder>
         )}
         {(!isCompact || view === 'list') && (
@@ -95,12 +95,12 @@ export function ScanStep({ lineKey, onShowLine, ...guided }: GuidedProps & Shown
           <ScrollView keyboardShouldPersistTaps="handled" style={styles.beside}>
             <Column gap="sm">
               {progressRow}
-              {result}
+              {resultCard}
             </Column>
           </ScrollView>
         )}
       </Row>
-      {!showsCamera && !isPhoneLandscape && result}
+      {!showsCamera && !isPhoneLandscape && resultCard}
       {isListening && <KeyboardScanner onCode={(code) => void scanner.scan(code, 'typed')} />}
       {openLine ? (
         <LineSheet {...tools} line={openLine} onClose={() => onShowLine(null)}>
