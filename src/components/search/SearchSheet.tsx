@@ -89,6 +89,7 @@ export function SearchSheet({ onClose }: { onClose: () => void }) {
   return (
     <Sheet
       tall
+      immediate
       scroll={false}
       icon="search-outline"
       title={t('search.title')}

@@ -116,7 +116,7 @@ test('Acceptance check 9: a whole pickup in airplane mode, killed after each act
   await page.getByLabel('Special services').fill('Hoist the sofa');
   await chooseValuation(page);
   await press(page, 'Details are correct');
-  await survivesAKill(stepRow(page, 'Paperwork, Done'));
+  await survivesAKill(stepRow(page, 'Paperwork, Done'), stepRow(page, '(Paperwork|Signatures)'));
 
   await openStep(page, 'Signatures');
   await signAs(page, 'customer');

@@ -1,4 +1,5 @@
 import {
+  useDeferredValue,
   useEffect,
   useEffectEvent,
   useState,
@@ -10,7 +11,6 @@ import { Platform, View } from 'react-native';
 import { motion, radius, space } from '../../../constants/tokens';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { useConfirmDiscard } from '../../../hooks/useConfirmDiscard';
-import { Deferred } from '../../primitives/Deferred';
 import { Row } from '../../primitives/Flex';
 import { ScrollArea } from '../../primitives/ScrollArea';
 import { Button } from '../Button';
@@ -28,10 +28,12 @@ export interface SheetProps
   scroll?: boolean;
   /** It holds unsaved input, so closing it asks first. */
   dirty?: boolean;
+  /** Mounts the panel in the first frame, for a sheet that the user opens and types into at once. */
+  immediate?: boolean;
   onClose: () => void;
 }
 
-/** The panel mounts after the dimmed window, too late for the web modal to move the focus into it. */
+/** A deferred panel mounts too late for the web modal to move the focus into it. */
 function focusOnMount(button: View | null): void {
   if (Platform.OS === 'web') button?.focus();
 }
@@ -45,6 +47,7 @@ export function Sheet({
   footer,
   scroll = true,
   dirty = false,
+  immediate = false,
   onClose,
   children,
   ...size
@@ -53,6 +56,8 @@ export function Sheet({
   const styles = useStyles();
   const confirmDiscard = useConfirmDiscard();
   const [isLeaving, setIsLeaving] = useState(false);
+  // The dimmed window answers the tap, while the panel renders in the background.
+  const showsPanel = useDeferredValue(true, immediate);
 
   async function dismiss() {
     if (!dirty || (await confirmDiscard())) setIsLeaving(true);
@@ -67,7 +72,7 @@ export function Sheet({
 
   return (
     <Overlay label={title} onDismiss={dismiss}>
-      <Deferred>
+      {showsPanel && (
         <SheetPanel
           {...size}
           isLeaving={isLeaving}
@@ -77,7 +82,7 @@ export function Sheet({
           <View style={styles.header}>
             <ScreenHeader title={title} caption={caption} icon={icon}>
               <Button
-                ref={focusOnMount}
+                ref={immediate ? undefined : focusOnMount}
                 variant="plain"
                 iconOnly
                 icon="close"
@@ -101,7 +106,7 @@ export function Sheet({
             </Row>
           )}
         </SheetPanel>
-      </Deferred>
+      )}
     </Overlay>
   );
 }
