@@ -83,7 +83,7 @@ export function RootStack({ app }: { app: SignedInApp | undefined }) {
       {app && status === 'fieldOnly' && fieldJobId ? (
         <Group navigationKey={status}>{renderWizards(app, fieldJobId)}</Group>
       ) : null}
-      <Screen name="NotFound" component={NotFoundScreen} />
+      <Screen name="NotFound" navigationKey={status} component={NotFoundScreen} />
     </Navigator>
   );
 }
