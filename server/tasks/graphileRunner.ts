@@ -60,6 +60,8 @@ function startWorkers(pgPool: Pool, { queued, hourly }: TaskHandlers, log: Logge
     logger: troubleOnly(log),
     concurrency: 3,
     noHandleSignals: true,
+    // Without batching, a database error while a task's result is stored is an unhandled rejection.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     taskList: { ...Object.fromEntries(retried), ...hourly },
     parsedCronItems: parseCronItems(
       Object.keys(hourly).map((task) => ({

@@ -19,7 +19,7 @@ import { FILE_SETTINGS } from './fileSettings';
 import { startRelay } from './relay';
 
 const folder = mkdtempSync(join(tmpdir(), 'ladewell-processes-'));
-const eventually = (check) => vi.waitFor(check, { timeout: 40_000 });
+const waitUntil = (check) => vi.waitFor(check, { timeout: 40_000 });
 const via = (server, person) => clientFor(server.url, person.token);
 let scratch, mail, mailRelay, databaseRelay, settings, direct, company, first, second;
 
@@ -86,7 +86,7 @@ async function halfAnUpload() {
     ({ code }) => code,
   );
   upload.write(body.subarray(0, 1000));
-  await eventually(() => expect(readdirSync(folder).join()).toContain('ladewell-upload-'));
+  await waitUntil(() => expect(readdirSync(folder).join()).toContain('ladewell-upload-'));
   return { job, mediaId, bytes, path, form, status, finish: () => upload.end(body.subarray(1000)) };
 }
 
@@ -101,16 +101,35 @@ test('when PostgreSQL goes away, health says so, and when it is back all works a
   });
 
   databaseRelay.mode = 'pass';
-  for (const { url } of [first, second]) await eventually(() => clientFor(url).get('/health'));
+  for (const { url } of [first, second]) await waitUntil(() => clientFor(url).get('/health'));
   await expectUpdatesToCross();
   await company.admin.post('/users/invite', { email: 'after.restart@example.com', role: 'crew' });
   expect((await takeMail(mail, 'after.restart@example.com')).text).toMatch(/\d{6}/);
 });
 
+test('a task that ends while PostgreSQL is down does not crash its process, and is retried', async () => {
+  mailRelay.mode = 'hold';
+  const smtpConnection = mailRelay.nextConnection();
+  await company.admin.post('/users/invite', { email: 'during.outage@example.com', role: 'crew' });
+  await smtpConnection;
+
+  databaseRelay.mode = 'refuse';
+  databaseRelay.cut();
+  mailRelay.mode = 'pass';
+  mailRelay.cut();
+  await waitUntil(() =>
+    expect([...first.logLines, ...second.logLines].join()).toContain('A task failed'),
+  );
+
+  databaseRelay.mode = 'pass';
+  expect((await takeMail(mail, 'during.outage@example.com')).text).toMatch(/\d{6}/);
+  for (const { url } of [first, second]) await waitUntil(() => clientFor(url).get('/health'));
+});
+
 test('a process that is told to stop first finishes the upload under way', async () => {
   const { mediaId, bytes, status, finish } = await halfAnUpload();
   const stopped = first.stop();
-  await eventually(() => expect(fetch(`${first.url}/health`)).rejects.toThrow());
+  await waitUntil(() => expect(fetch(`${first.url}/health`)).rejects.toThrow());
   finish();
   expect(await status).toBeLessThan(300);
   await stopped;
