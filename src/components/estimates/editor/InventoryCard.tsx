@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CubeItem } from '../../../../domain/cubeSheet/cubeSheet';
 import { searchCubeSheet } from '../../../../domain/cubeSheet/lookUp';
@@ -9,6 +9,7 @@ import { useDevice } from '../../../context/DeviceProvider';
 import { useCubeSheet } from '../../../hooks/useCubeSheet';
 import type { EstimateFormHandle } from '../../../hooks/useEstimateForm';
 import { useEstimateLines } from '../../../hooks/useEstimateLines';
+import { useStableCallback } from '../../../hooks/useStableCallback';
 import { Columns } from '../../primitives/Columns';
 import { Column } from '../../primitives/Flex';
 import { Card } from '../../ui/Card';
@@ -22,31 +23,41 @@ import { RoomLines } from './RoomLines';
 import { RoomPills } from './RoomPills';
 
 const NO_LINES: EstimateLine[] = [];
+const NO_ROOMS: never[] = [];
 
 export const InventoryCard = memo(function InventoryCard({ form }: { form: EstimateFormHandle }) {
   const { t } = useTranslation();
   const device = useDevice();
   const isCramped = useIsCramped();
-  const sheet = useCubeSheet().data?.rooms ?? [];
+  const sheet = useCubeSheet().data?.rooms ?? NO_ROOMS;
   const { lines, actions } = useEstimateLines(form);
   const [chosenRoom, setChosenRoom] = useState(lines[0]?.room);
   const [query, setQuery] = useState('');
   const [editing, setEditing] = useState<LineStart | null>(null);
 
-  const byRoom = linesByRoom(lines);
+  const byRoom = useMemo(() => linesByRoom(lines), [lines]);
   const usualRooms = sheet.filter(({ everyRoom }) => !everyRoom).map(({ name }) => name);
   const room = chosenRoom ?? usualRooms[0] ?? '';
   const rooms = [...new Set([...byRoom.keys(), ...usualRooms, room])];
   const inRoom = byRoom.get(room) ?? NO_LINES;
-  const matches = query.trim() ? searchCubeSheet(sheet, query) : undefined;
+  // A keystroke is painted before the tiles that it finds.
+  const deferredQuery = useDeferredValue(query);
+  const matches = useMemo(
+    () => (deferredQuery.trim() ? searchCubeSheet(sheet, deferredQuery) : undefined),
+    [sheet, deferredQuery],
+  );
 
-  const addOne = ({ name, cuFt }: CubeItem) =>
-    actions.add([{ id: device.newId(), name, room, qty: 1, cuFtEach: cuFt }]);
-  const addOwn = () => setEditing({ id: device.newId(), name: query.trim(), room, qty: 1 });
+  const addOne = useStableCallback(({ name, cuFt }: CubeItem) =>
+    actions.add([{ id: device.newId(), name, room, qty: 1, cuFtEach: cuFt }]),
+  );
+  const addOwn = useStableCallback(() =>
+    setEditing({ id: device.newId(), name: query.trim(), room, qty: 1 }),
+  );
 
   function addBestMatch() {
-    if (!matches) return;
-    if (matches[0]) addOne(matches[0]);
+    if (!query.trim()) return;
+    const [bestMatch] = searchCubeSheet(sheet, query);
+    if (bestMatch) addOne(bestMatch);
     else addOwn();
     setQuery('');
   }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { CubeItem, CubeRoom } from '../../../../domain/cubeSheet/cubeSheet';
@@ -28,7 +28,14 @@ interface ItemTilesProps {
   onAddOwn: () => void;
 }
 
-export function ItemTiles({ sheet, room, matches, lines, onAdd, onAddOwn }: ItemTilesProps) {
+export const ItemTiles = memo(function ItemTiles({
+  sheet,
+  room,
+  matches,
+  lines,
+  onAdd,
+  onAddOwn,
+}: ItemTilesProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const styles = useStyles();
@@ -102,7 +109,7 @@ export function ItemTiles({ sheet, room, matches, lines, onAdd, onAddOwn }: Item
       )}
     </Column>
   );
-}
+});
 
 const useStyles = themedStyles(({ colors, fills }) => ({
   heading: { paddingTop: space.sm + 1 },
