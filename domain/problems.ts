@@ -88,6 +88,8 @@ export const problemTexts = {
   importTooManyRows: 'An import holds at most {{max}} rows. Split the file and import each part.',
   importNoNameColumn: 'No column of names was found. Match one, or head it “Name”.',
   importNoPhoneColumn: 'No column of phone numbers was found. Match one, or head it “Phone”.',
+  importSideBySide:
+    'This file has two lists side by side. Put one under the other, or leave out the columns of one.',
   importOtherSheet: 'The sheet “{{name}}” also holds names and phones. Choose it to import them.',
   importNoName: 'The name is missing.',
   importNoPhone: 'The phone number is missing.',

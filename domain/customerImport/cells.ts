@@ -43,6 +43,7 @@ export const isRoundedNumber = (text: string): boolean => text !== '' && asDigit
 const NUMBER =
   /(\(?\+?\(?\d[\d ()./‐-―−-]{5,}\d)((?:,? ?(?:x|ext\.?:?|extension|#) ?\d{1,6}\b)?)/gi;
 const DATE = /^(?:\d{4}[-/.]\d\d?[-/.]\d\d?|\d\d?[-/.]\d\d?[-/.]\d{4})(?: \d\d?)?$/;
+const FULL_WIDTH = /[\uff01-\uff5e]+/g;
 const LONGEST_PHONE = 15;
 const SHORTEST_PAIR = 14;
 
@@ -61,6 +62,7 @@ export function phonesIn(cell: string): Phone[] {
     oneLine(
       cell
         .slice(0, LONGEST_CONTACT_CELL)
+        .replace(FULL_WIDTH, (characters) => characters.normalize('NFKC'))
         .trim()
         .replace(/[\r\n]+/g, ';'),
     ),
@@ -77,14 +79,18 @@ export function phonesIn(cell: string): Phone[] {
   });
 }
 
+/** Outlook exports an Exchange directory path in place of a coworker's e-mail address. */
+const EXCHANGE_PATH = /^\/o=/;
+
 /** Every address in a cell, or the cell itself if it is no list of addresses, so that it is refused. */
 export function emailsIn(cell: string): string[] {
   const text = oneLine(cell.slice(0, LONGEST_CONTACT_CELL)).toLowerCase();
-  if (text === '' || isPlaceholder(text)) return [];
+  if (text === '' || isPlaceholder(text) || EXCHANGE_PATH.test(text)) return [];
   const addresses = text
     .replace(/[^<>@]*<([^<>]+)>/g, ' $1 ')
     .replace(/\b(?:mailto|e-?mail|home|work|personal|other):|\([a-z ]*\)| (?:or|and|\/) /g, ' ')
     .split(/[\s,;|]+|:::/)
+    .map((address) => address.replace(/\.$/, ''))
     .filter(Boolean);
   return addresses.every((address) => address.includes('@')) ? addresses : [text];
 }

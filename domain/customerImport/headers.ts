@@ -17,16 +17,20 @@ const exactly = (words: string) => new RegExp(`^(?:${words.split(/\s+/).join('|'
 /** Says something about a phone or an address, or holds someone else's. */
 const BESIDE_THE_POINT = anyWordOf(
   `label type id status opt\\w+ed opt consent verified valid bounced? \\w*subscri\\w+ accepts marketing
-  date sent count carrier provider method preference not fax pager telex tty phonetic yomi
-  assistants? managers? emergency rep agent salesperson realtor referr\\w+ by`,
+  date sent count carrier provider domain method prefers? preference not fax pager telex tty phonetic
+  yomi assistants? managers? emergency rep agent sales.?(?:person|man) realtor referr\\w+ by drivers?
+  crew foreman estimator dispatcher branch broker landlord (?:contact|lead|account|deal).owner`,
 );
 const OTHER_NUMBER = anyWordOf(
   `account acct invoice order job ref\\w* zip postal code tax ssn ein balance amount total created
   updated time\\w* customer.n\\w+ client.n\\w+`,
 );
 
+const COUNTRY_CODE = /^(?:(?:phone|mobile) country|dial\w*|calling) code$/;
+
 const BY_WORD: [ColumnRole, RegExp][] = [
-  ['areaCode', /\barea code$|^(?:phone country|dial\w*|calling) code$/],
+  ['areaCode', /\barea code$/],
+  ['areaCode', COUNTRY_CODE],
   ['extension', /^(?:\w+ ){0,2}(?:ext|extn|extension)$/],
   [
     'notes',
@@ -49,17 +53,24 @@ const NAME_PARTS: [ColumnRole, RegExp][] = [
   [
     'name',
     exactly(
-      `(?:full|display|legal|complete)?names? customers? cliente?s? customerjob contact shipper person
+      `(?:full|display|legal|complete)?names? customers? cliente?s? customerjob contact shipper person who
       firstn?a?m?e?(?:and)?last(?:name)? lastn?a?m?e?first(?:name)? name(?:firstlast|lastfirst|andsurname)
-      nameof(?:the)?(?:customer|client|contact|shipper) nombre(?:completo|delcliente)? nom`,
+      nameof(?:the)?(?:customer|client|contact|shipper) nombre(?:completo|delcliente|s?yapellidos?)?
+      apellidos?ynombres? nom`,
     ),
   ],
   [
     'firstName',
-    exactly('first(?:names?)? given(?:names?)? fname forenames? namefirst nombres prenom vorname'),
+    exactly(
+      'first(?:names?)? given(?:names?)? fname forenames? namefirst nombres primernombre prenom vorname',
+    ),
   ],
-  ['middleName', exactly('middle(?:names?|initial)? mi mname additionalname')],
-  ['lastName', exactly('last(?:name)? lname surname familyname namelast apellidos? nachname')],
+  ['middleName', exactly('middle(?:names?|initial)? mi mname additionalname segundonombre')],
+  [
+    'lastName',
+    exactly(`last (?:second)?(?:lastname|surname) lname familyname namelast nachname
+      apellidos? apellido[pm]aterno (?:primer|segundo)apellido`),
+  ],
   ['nameSuffix', exactly('(?:name)?suffix')],
   ['company', exactly('(?:company|organi[sz]ation|org|business)(?:name)? accountname empresa')],
 ];
@@ -85,6 +96,9 @@ const PLACE = exactly(
 
 /** "Home" or "Work" heads a phone in one file and an address in another. */
 export const namesOnlyAPlace = (header: string): boolean => PLACE.test(plainHeader(header));
+
+export const isCountryCodeHeader = (header: string): boolean =>
+  COUNTRY_CODE.test(plainHeader(header));
 
 export const labelsNextColumn = (header: string): boolean =>
   /phone (?:label|type)$/.test(plainHeader(header));

@@ -143,6 +143,21 @@ export function findLayout(rows: readonly Cells[]): Layout {
   };
 }
 
+/** Whether a name header and a phone header both repeat, so that a row may hold two customers. */
+export function hasSideBySideLists(columns: readonly Column[]): boolean {
+  const repeatedRoles = columns
+    .filter(({ header, role, sample }, index) =>
+      columns
+        .slice(0, index)
+        .some(
+          (left) =>
+            left.header === header && left.role === role && sample && left.sample !== sample,
+        ),
+    )
+    .map(({ role }) => role);
+  return repeatedRoles.includes('phone') && repeatedRoles.some((role) => NAME_ROLES.includes(role));
+}
+
 /** What a customer cannot do without, if no column holds it. */
 export function missingColumn(columns: readonly Column[]) {
   if (!columns.some(({ role }) => role === 'phone')) return 'importNoPhoneColumn';

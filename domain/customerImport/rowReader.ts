@@ -12,7 +12,7 @@ import {
   phonesIn,
   unwrapped,
 } from './cells';
-import { labelsNextColumn, roleOfHeader } from './headers';
+import { isCountryCodeHeader, labelsNextColumn, roleOfHeader } from './headers';
 import type { Cells, Column } from './layout';
 import { OWN_ID_HEADER, type ColumnRole } from './report';
 
@@ -23,18 +23,26 @@ export interface Reading extends CustomerFields {
 }
 
 const NATIONAL_DIGITS = 10;
+const DOMESTIC_COUNTRY_CODE = '1';
+
+/** Prepends the codes that a file stores in separate columns, unless `number` includes them. */
+function prependDialingCodes(number: string, areaCode: string, countryCode: string): string {
+  if (number.startsWith('+')) return number;
+  const digits = digitsOf(number);
+  const national = digits.length < NATIONAL_DIGITS ? `${areaCode} ${number}`.trim() : number;
+  if (countryCode === '' || countryCode === DOMESTIC_COUNTRY_CODE) return national;
+  const hasCountryCode = digits.length > NATIONAL_DIGITS && digits.startsWith(countryCode);
+  return hasCountryCode ? `+${number}` : `+${countryCode} ${national}`;
+}
 
 /** Makes the function that reads each row under these columns. */
 export function rowReader(columns: readonly Column[]): (cells: Cells) => Reading {
   const having = (...roles: ColumnRole[]) =>
     roles.flatMap((wanted) => columns.flatMap(({ role }, at) => (role === wanted ? [at] : [])));
   const headerAt = (at: number) => columns[at]?.header ?? '';
-  const [names, companies, emails, areaCodes] = [
-    having('name'),
-    having('company'),
-    having('email'),
-    having('areaCode'),
-  ];
+  const [names, companies, emails] = [having('name'), having('company'), having('email')];
+  const areaCodeIndex = having('areaCode').find((index) => !isCountryCodeHeader(headerAt(index)));
+  const countryCodeIndex = having('areaCode').find((index) => isCountryCodeHeader(headerAt(index)));
   const nameParts = having('firstName', 'middleName', 'lastName', 'nameSuffix');
   const phones = having('phone').map((at) => ({
     at,
@@ -51,25 +59,22 @@ export function rowReader(columns: readonly Column[]): (cells: Cells) => Reading
     const given = (from: number[]) =>
       from.map((at) => oneLine(cells[at] ?? '')).filter((text) => text && !isPlaceholderName(text));
     // A "Name" beside a "Surname" may be the first name or the whole one.
-    const join = (name: string, part: string) =>
-      name.endsWith(` ${part}`) ? name : `${name} ${part}`.trim();
-    return given(names)[0] || given(nameParts).reduce(join, '') || (given(companies)[0] ?? '');
+    const [firstPart = '', ...otherParts] = given(nameParts);
+    const parts = [firstPart, ...otherParts.filter((part) => !firstPart.endsWith(` ${part}`))];
+    return given(names)[0] || parts.join(' ') || (given(companies)[0] ?? '');
   }
 
   function phonesOf(cells: Cells) {
-    const area = areaCodes.map((at) => oneLine(cells[at] ?? '')).join(' ');
+    const readCell = (index?: number) => (index === undefined ? '' : oneLine(cells[index] ?? ''));
+    const areaCode = readCell(areaCodeIndex);
+    const countryCode = digitsOf(readCell(countryCodeIndex));
     return phones.flatMap(({ at, isLabelled, hasExtension }) => {
       const kind = (isLabelled && oneLine(cells[at - 1] ?? '').replace('* ', '')) || headerAt(at);
       const extension = hasExtension && digitsOf(cells[at + 1] ?? '');
       return phonesIn(cells[at] ?? '').map(({ number, label }) => ({
         label: /^(?:or|and)?$/i.test(label) ? kind : label,
-        number: [
-          digitsOf(number).length < NATIONAL_DIGITS && area,
-          number,
-          extension && `x${extension}`,
-        ]
-          .filter(Boolean)
-          .join(' '),
+        number:
+          prependDialingCodes(number, areaCode, countryCode) + (extension ? ` x${extension}` : ''),
       }));
     });
   }

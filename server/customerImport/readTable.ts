@@ -19,13 +19,22 @@ export interface Table extends Sheet, Layout {
 }
 
 const XLSX = 'PK\x03\x04';
-/** An old or password-protected workbook, a PDF, a PNG and a JPEG. */
-const OTHER_FORMATS = ['\xd0\xcf\x11\xe0', '%PDF', '\x89PNG', '\xff\xd8\xff'];
+/** An old or password-protected workbook, a PDF, a PNG, a JPEG, a vCard, XML and HTML. */
+const OTHER_FORMATS = [
+  '\xd0\xcf\x11\xe0',
+  '%PDF',
+  '\x89PNG',
+  '\xff\xd8\xff',
+  'BEGIN:VCARD',
+  '<?xml',
+  '<html',
+];
+const SIGNATURE_BYTES = 16;
 
 async function readSheets(path: string, { encoding }: ImportOptions): Promise<Sheet[]> {
   const bytes = await readFile(path);
-  const start = bytes.toString('latin1', 0, XLSX.length);
-  if (start === XLSX) return readWorkbook(bytes);
+  const start = bytes.toString('latin1', 0, SIGNATURE_BYTES);
+  if (start.startsWith(XLSX)) return readWorkbook(bytes);
   if (OTHER_FORMATS.some((mark) => start.startsWith(mark))) throw new Obstacle('importUnreadable');
   return [{ name: '', rows: await readDelimited(path, encoding) }];
 }

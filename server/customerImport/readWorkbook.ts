@@ -16,13 +16,14 @@ const MOST_MEMORY_MB = 1024;
 
 // The library parses a sheet in one go, which on the server's own thread would hold up every
 // request for seconds. A worker takes JavaScript, whether or not the server has been compiled.
+// `data` is undefined for a chart sheet.
 const WORKER = `
   const { parentPort, workerData } = require('node:worker_threads');
   const library = require(workerData.library);
   const text = (cell) => (cell instanceof Date ? cell.toJSON()?.slice(0, 10) : cell?.toString()) ?? '';
   (library.default ?? library)(Buffer.from(workerData.bytes)).then((sheets) =>
     parentPort.postMessage(
-      sheets.map(({ sheet, data }) => ({ name: sheet, rows: data.map((row) => row.map(text)) })),
+      sheets.map(({ sheet, data = [] }) => ({ name: sheet, rows: data.map((row) => row.map(text)) })),
     ),
   );`;
 

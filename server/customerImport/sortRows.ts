@@ -1,5 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
-import { missingColumn } from '../../domain/customerImport/layout';
+import { hasSideBySideLists, missingColumn } from '../../domain/customerImport/layout';
 import { RowSorter, skippedRow } from '../../domain/customerImport/RowSorter';
 import { LIMITS } from '../../domain/limits';
 import type { View } from '../writes/work';
@@ -22,6 +22,7 @@ export async function sortRows(
 ) {
   const missing = missingColumn(columns);
   if (missing) throw new Obstacle(missing);
+  if (hasSideBySideLists(columns)) throw new Obstacle('importSideBySide');
 
   const sorter = new RowSorter(columns);
   await inTurns(await stores.customers.contacts(user.companyId), (known) => sorter.know(known));

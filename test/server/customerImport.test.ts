@@ -95,6 +95,22 @@ describe('reading a file of customers', () => {
         'Mr.,José,García,312-555-0001,,,(312) 555-0142,jose@example.com,SMTP,José (jose@example.com),Pat Lee',
         ',Ann,O’Neil,,312-555-0002,773-555-0199,,,,,',
       ),
+      'the contact details of staff before those of the customer': lines(
+        'Driver,Driver Phone,Lead Owner Email,Shipper,Shipper Tel,Shipper Email',
+        'Pat Lee,312-555-0001,rep@example.com,José García,(312) 555-0142,jose@example.com',
+        'Pat Lee,312-555-0001,rep@example.com,Ann O’Neil,773-555-0199,',
+      ),
+      'headers that only mention e-mail': lines(
+        'Who,Phone,Email Domain,Do you prefer phone or email?,Email',
+        'José García,(312) 555-0142,example.com,Email,jose@example.com',
+        'Ann O’Neil,773-555-0199,,Phone,',
+      ),
+      'a period after an e-mail address': CLEAN.replace('.com', '.com.'),
+      'an Exchange path as an e-mail address': `${CLEAN}/o=ExchangeLabs/cn=Recipients/cn=ann`,
+      'a workbook with a chart sheet': workbook({
+        Chart: null,
+        List: CLEAN.split('\r\n').map((line) => line.split(',')),
+      }),
       'a workbook behind a cover sheet': workbook({
         Cover: [['Prairie Van Lines', '(312) 555-0100']],
         List: [
@@ -118,6 +134,7 @@ describe('reading a file of customers', () => {
     ['"3,125,550,142"', '3125550142', ''],
     ['="3125550142"', '3125550142', ''],
     ["'+1 312 555 0142", '+1 312 555 0142', ''],
+    ['３１２－５５５－０１４２', '312-555-0142', ''],
     ['+44 20 7946 0958', '+44 20 7946 0958', ''],
     ['312/555-0142 ext. 12', '312/555-0142 ext. 12', ''],
     ['"Fax: 312-555-0111\nPhone: 312-555-0142"', '312-555-0142', 'Fax: 312-555-0111'],
@@ -130,6 +147,24 @@ describe('reading a file of customers', () => {
     expect((await read(`Name,Phone\nAnn Lee,${cell}`)).customers).toEqual([
       person('Ann Lee', phone, null, notes),
     ]);
+  });
+
+  test.each([
+    ['Nombre(s),Apellido paterno,Apellido materno', 'José,García,López'],
+    ['Primer nombre,Segundo nombre,Primer apellido,Segundo apellido', 'Ana,María,Ruiz,Ruiz'],
+  ])('every name part under %j is kept', async (header, cells) => {
+    const { customers } = await read(`${header},Celular\n${cells},3125550142`);
+    expect(customers).toEqual([person(cells.replaceAll(',', ' '), '3125550142')]);
+  });
+
+  test.each([
+    ['+44,7700 900123', '+44 7700 900123'],
+    ['34,612 345 678', '+34 612 345 678'],
+    ['44,447700900123', '+447700900123'],
+    ['1,3125550142', '3125550142'],
+  ])('the country code and phone %j are read as %j', async (cells, expected) => {
+    const { customers } = await read(`Name,Phone Country Code,Phone\nAnn Lee,${cells}`);
+    expect(customers).toEqual([person('Ann Lee', expected)]);
   });
 
   test('names that only look like a total, a blank or a header are customers', async () => {
@@ -202,6 +237,8 @@ describe('reading a file of customers', () => {
     ],
     ['PK\x03\x04 cut short', 'cannot be read'],
     ['%PDF-1.7', 'cannot be read'],
+    ['BEGIN:VCARD\nFN:Ann Lee\nEND:VCARD', 'cannot be read'],
+    ['Name,Phone,,Name,Phone\nAnn Lee,3125550142,,Bo Ray,3125550143', 'two lists side by side'],
   ])('%j is refused with its cause', async (file, cause) => {
     expect(await send(file)).toMatchObject({
       status: 400,

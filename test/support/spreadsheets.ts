@@ -16,14 +16,16 @@ const rowXml = (cells, at) =>
     ? ''
     : `<row r="${at + 1}">${cells.map((value, column) => cellXml(value, column, at + 1)).join('')}</row>`;
 
-/** An xlsx file from `{sheetName: rows}`. Like Excel, it leaves empty cells and rows out. */
+/** An xlsx file from `{sheetName: rows}`. Omits empty cells and rows. `null` rows make a chart sheet. */
 export function workbook(sheets) {
   const each = (xml) => Object.keys(sheets).map(xml).join('');
+  const getSheetType = (name) => (sheets[name] ? 'worksheet' : 'chartsheet');
   const parts = {
     'xl/workbook.xml': `<workbook xmlns="${OFFICE}/spreadsheetml/2006/main" xmlns:r="${OFFICE}/officeDocument/2006/relationships"><sheets>${each((name, n) => `<sheet name="${name}" sheetId="${n + 1}" r:id="rId${n}"/>`)}</sheets></workbook>`,
-    'xl/_rels/workbook.xml.rels': `<Relationships xmlns="${OFFICE}/package/2006/relationships">${each((_, n) => `<Relationship Id="rId${n}" Type="${OFFICE}/officeDocument/2006/relationships/worksheet" Target="worksheets/sheet${n}.xml"/>`)}</Relationships>`,
+    'xl/_rels/workbook.xml.rels': `<Relationships xmlns="${OFFICE}/package/2006/relationships">${each((name, n) => `<Relationship Id="rId${n}" Type="${OFFICE}/officeDocument/2006/relationships/${getSheetType(name)}" Target="${getSheetType(name)}s/sheet${n}.xml"/>`)}</Relationships>`,
   };
   Object.values(sheets).forEach((rows, n) => {
+    if (!rows) return;
     parts[`xl/worksheets/sheet${n}.xml`] =
       `<worksheet xmlns="${OFFICE}/spreadsheetml/2006/main"><sheetData>${rows.map(rowXml).join('')}</sheetData></worksheet>`;
   });

@@ -6,6 +6,7 @@ import {
   type ImportPreview,
 } from '../../../domain/customerImport/report';
 import { space } from '../../constants/tokens';
+import { useLayout } from '../../hooks/useLayout';
 import { Column, Row } from '../primitives/Flex';
 import { Icon } from '../primitives/Icon';
 import { Caption, Text } from '../primitives/Text';
@@ -21,6 +22,7 @@ interface ColumnMatchesProps {
 
 export function ColumnMatches({ columns, chosen, onChange }: ColumnMatchesProps) {
   const { t } = useTranslation();
+  const isPhone = useLayout().size === 'phone';
   const roles = chosen ?? columns.map(({ role }) => role);
   const options = COLUMN_ROLES.map((value) => ({
     value,
@@ -42,10 +44,12 @@ export function ColumnMatches({ columns, chosen, onChange }: ColumnMatchesProps)
                 </Text>
                 <Caption numberOfLines={1}>{sample}</Caption>
               </Column>
-              <Icon
-                name={isUsed ? 'arrow-forward' : 'remove'}
-                color={isUsed ? 'success' : 'supporting'}
-              />
+              {!isPhone && (
+                <Icon
+                  name={isUsed ? 'arrow-forward' : 'remove'}
+                  color={isUsed ? 'success' : 'supporting'}
+                />
+              )}
               <Select
                 hideLabel
                 label={name}
@@ -67,5 +71,5 @@ export function ColumnMatches({ columns, chosen, onChange }: ColumnMatchesProps)
 
 const styles = StyleSheet.create({
   match: { paddingHorizontal: space.md, paddingVertical: space.sm },
-  role: { flex: 1, maxWidth: 260 },
+  role: { flex: 1.4, maxWidth: 260 },
 });

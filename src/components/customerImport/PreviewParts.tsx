@@ -85,6 +85,16 @@ export function PreviewParts({ preview, options, onChange }: PreviewProps) {
         value={part}
         onChange={setPart}
       />
+      {part === 'columns' && problems.length > 0 && (
+        <Notice
+          tone="warning"
+          message={t('customerImport.problemCount', {
+            count: problems.length,
+            number: format.number(problems.length),
+          })}
+          action={{ label: t('customerImport.seeWhy'), onPress: () => setPart('problems') }}
+        />
+      )}
       {part === 'columns' && matches}
       {counts[part] === 0 && (
         <Notice

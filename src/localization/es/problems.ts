@@ -88,6 +88,8 @@ export const problems: Translation['problems'] = {
     'Se pueden importar {{max}} filas como máximo. Divida el archivo e importe cada parte.',
   importNoNameColumn: 'No se encontró una columna de nombres. Elija una o titúlela “Nombre”.',
   importNoPhoneColumn: 'No se encontró una columna de teléfonos. Elija una o titúlela “Teléfono”.',
+  importSideBySide:
+    'Este archivo tiene dos listas, una al lado de la otra. Ponga una debajo de la otra u omita las columnas de una.',
   importOtherSheet:
     'La hoja “{{name}}” también tiene nombres y teléfonos. Elíjala para importarlos.',
   importNoName: 'Falta el nombre.',
