@@ -46,6 +46,7 @@ export interface SearchTerms {
 const NAMED_JOB = /^(?:job[\s#-]*|#\s*)(\d{1,9})(?:-\w{0,8})?$/;
 const PHONE_LIKE = /^[\d\s().+/‐-―-]+$/;
 const COUNTRY_CODE = /^(?:\+1|1(?=[\s(.-]|\d{10}$))/;
+const HONORIFIC = /^(?:(?:mrs?|ms|sra|srta)\.?|[ds]r\.) /;
 const SHORTEST_PART = 3;
 
 export const looksLikePhone = (typed: string): boolean => PHONE_LIKE.test(typed);
@@ -57,7 +58,7 @@ export function searchTerms(q: string | undefined): SearchTerms | undefined {
   if (namedJob) return { jobNumber: Number(namedJob) };
 
   const digits = looksLikePhone(typed) ? digitsOf(typed.replace(COUNTRY_CODE, '')) : '';
-  const words = nameWords(typed);
+  const words = nameWords(typed.replace(HONORIFIC, ''));
   return {
     jobNumber: /^[1-9]\d{0,8}$/.test(typed) ? Number(typed) : undefined,
     customer: {

@@ -41,3 +41,16 @@ export const typedPercent = (rule: z.ZodType<number, number>) =>
     .string()
     .regex(/^[^$]*$/, problem('percentOnly'))
     .pipe(typedNumber(rule));
+
+export const typedCount = (rule: z.ZodType<number, number>) =>
+  z
+    .string()
+    .regex(/^[\d\s.,-]*$/, problem('wholeNumber'))
+    .pipe(typedNumber(rule));
+
+/** Extends `schema` to accept the field's own `unit` after the number, as in "4.5 hrs". */
+export const allowUnit = (unit: RegExp, schema: z.ZodType<number, string>) =>
+  z
+    .string()
+    .transform((text) => text.trim().replace(unit, ''))
+    .pipe(schema);

@@ -11,25 +11,26 @@ const home = (hours: number, crewSize: number, hourlyRate: number, ...goods: Goo
     ),
 });
 
+// Names and volumes match the starter cube sheet, so that the editor's tiles show their counts.
 const BASICS: Goods = {
   'Living room': [
-    ['Sofa, 3 seat', 1, 50],
-    ['Coffee table', 1, 5],
-    ['TV, 55 inch', 1, 10],
+    ['Sofa, 3-seat', 1, 50],
+    ['Coffee table', 1, 8],
+    ['TV, 55 in', 1, 9],
     ['Bookcase', 1, 20],
   ],
   Bedroom: [
-    ['Queen bed', 1, 65],
-    ['Dresser', 1, 30],
-    ['Wardrobe box', 2, 10],
+    ['Bed, queen', 1, 65],
+    ['Dresser, 3-drawer', 1, 20],
+    ['Wardrobe box', 2, 16],
   ],
   Kitchen: [
-    ['Dish box', 2, 10],
+    ['Kitchen chair', 2, 5],
     ['Medium box', 2, 3],
   ],
 };
 const DINING: Goods = {
-  'Dining room': [
+  Dining: [
     ['Dining table', 1, 30],
     ['Dining chair', 4, 5],
     ['Sideboard', 1, 30],
@@ -38,23 +39,23 @@ const DINING: Goods = {
 };
 const SECOND_BEDROOM: Goods = {
   'Bedroom 2': [
-    ['Full bed', 1, 60],
+    ['Bed, full', 1, 60],
     ['Nightstand', 2, 5],
-    ['Desk', 1, 22],
+    ['Writing desk', 1, 22],
     ['Medium box', 10, 3],
   ],
 };
 const HOUSE: Goods = {
   'Bedroom 3': [
-    ['Bunk bed', 1, 70],
-    ['Chest of drawers', 2, 25],
+    ['Bunk beds', 1, 70],
+    ['Tall chest', 2, 25],
     ['Small box', 8, 1.5],
   ],
   Garage: [
-    ['Bicycle', 3, 7],
-    ['Treadmill', 1, 30],
-    ['Tool chest', 1, 15],
-    ['Storage bin', 8, 4],
+    ['Bicycle', 3, 8],
+    ['Treadmill', 1, 35],
+    ['Tool chest', 1, 10],
+    ['Plastic tote', 8, 4],
   ],
   Laundry: [
     ['Washer', 1, 25],

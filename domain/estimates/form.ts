@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Rates } from '../accounts/company';
-import { typedMoney, typedNumber, typedPercent } from '../typedNumber';
+import { allowUnit, typedCount, typedMoney, typedNumber, typedPercent } from '../typedNumber';
 import { idSchema, nameSchema } from '../values';
 import {
   estimateFieldsSchema,
@@ -14,18 +14,25 @@ import { hourlyRateFor, suggestCrewSize, suggestHours } from './suggestions';
 
 const { shape } = estimateFieldsSchema;
 
+const UNITS = {
+  perHour: /(?:\/|per|an|por) ?(?:h|hr|hour|hora)\.?$/i,
+  hours: /(?:h|hrs?|hours?|horas?)\.?$/i,
+  movers: /(?:movers?|men|people|pers|personas?)\.?$/i,
+  pounds: /(?:lbs?|pounds?|libras?)\.?$/i,
+};
+
 export const typedTermsSchema = z.object({
-  hourlyRate: typedMoney(shape.hourlyRate),
-  hours: typedNumber(shape.hours),
-  crewSize: typedNumber(shape.crewSize),
+  hourlyRate: allowUnit(UNITS.perHour, typedMoney(shape.hourlyRate)),
+  hours: allowUnit(UNITS.hours, typedNumber(shape.hours)),
+  crewSize: allowUnit(UNITS.movers, typedCount(shape.crewSize)),
   flatFees: typedMoney(shape.flatFees),
   discountPct: typedPercent(shape.discountPct),
-  lbsPerCuFt: typedNumber(shape.lbsPerCuFt),
+  lbsPerCuFt: allowUnit(UNITS.pounds, typedNumber(shape.lbsPerCuFt)),
 });
 export type TypedTerms = z.input<typeof typedTermsSchema>;
 
 export const typedLineSchema = estimateLineSchema.extend({
-  qty: typedNumber(estimateLineSchema.shape.qty),
+  qty: typedCount(estimateLineSchema.shape.qty),
   cuFtEach: typedNumber(estimateLineSchema.shape.cuFtEach),
 });
 

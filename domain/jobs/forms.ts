@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { estimateLineSchema } from '../estimates/estimate';
 import { LIMITS } from '../limits';
-import { typedNumber } from '../typedNumber';
+import { typedCount, typedNumber } from '../typedNumber';
 import { noteSchema, requiredText } from '../values';
 import { jobFieldsSchema, scheduleProblems, withFields } from './edit';
 import { itemFieldsSchema } from './item';
@@ -43,7 +43,7 @@ export function detailsFormValues(job: Job): DetailsForm {
 
 export const itemFormSchema = itemFieldsSchema.extend({
   cuFt: typedNumber(itemFieldsSchema.shape.cuFt),
-  qty: typedNumber(estimateLineSchema.shape.qty),
+  qty: typedCount(estimateLineSchema.shape.qty),
 });
 
 export const closingFormSchemas = {

@@ -40,8 +40,22 @@ test.each([
   ['tv 55', 'TV, 55 in'],
   ['box', 'Medium box'],
   ["baker's", 'Baker’s rack'],
+  ['couch', 'Sofa, 3-seat'],
+  ['couches', 'Sofa, 3-seat'],
+  ['fridge', 'Refrigerator'],
+  ['mini fridge', 'Mini fridge'],
+  ['bike', 'Bicycle'],
+  ['washing machine', 'Washer'],
+  ['end tables', 'Side table'],
+  ['large boxes', 'Large box'],
+  ['king matress', 'Mattress only, king'],
+  ['colchón queen', 'Mattress only, queen'],
 ])('a search for %j finds %j first', (typed, name) => {
   expect(searchCubeSheet(STARTER_ROOMS, typed)[0].name).toBe(name);
+});
+
+test.each(['cable', 'totem pole'])('a search for the unlisted item %j finds nothing', (query) => {
+  expect(searchCubeSheet(STARTER_ROOMS, query)).toEqual([]);
 });
 
 test('a room is offered the items of its kind, and boxes anywhere', () => {

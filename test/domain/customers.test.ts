@@ -6,7 +6,7 @@ import { findLayout } from '../../domain/customerImport/layout';
 import { RowSorter } from '../../domain/customerImport/RowSorter';
 import { customerFieldsSchema } from '../../domain/customers/customer';
 import { likenessOf } from '../../domain/customers/duplicates';
-import { dialable, phoneKey } from '../../domain/customers/phone';
+import { dialable, formatPhone, phoneKey } from '../../domain/customers/phone';
 import { nearSpellings } from '../../domain/customers/spelling';
 import { PERIODS, weeksOf } from '../../domain/reports/periods';
 import { matchesSearch, searchTerms } from '../../domain/search';
@@ -124,3 +124,19 @@ test('a report’s weeks cover its period once, each from a Monday', () => {
   expect(PERIODS.lastYear('2027-01-01')).toEqual({ from: '2026-01-01', to: '2026-12-31' });
   expect(weeksOf(PERIODS.twelveWeeks('2027-01-10'))).toHaveLength(12);
 });
+
+test.each([
+  ['3125550142', '(312) 555-0142'],
+  ['+13125550142', '(312) 555-0142'],
+  ['312.555.0142 x7', '312.555.0142 x7'],
+  ['+4930123456', '+4930123456'],
+])('the phone %j is displayed as %j', (phone, expected) => {
+  expect(formatPhone(phone)).toBe(expected);
+});
+
+test.each(['Mrs. Vasquez', 'ms vasquez', 'Dr. Vasquez'])(
+  'a search ignores the honorific in %j',
+  (query) => {
+    expect(matchesSearch(searchTerms(query), { name: 'Elena Vasquez' })).toBe(true);
+  },
+);

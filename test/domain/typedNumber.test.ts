@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { typedTermsSchema } from '../../domain/estimates/form';
 import { problemInEnglish } from '../../domain/problems';
 import { typedMoney, typedNumber, typedPercent } from '../../domain/typedNumber';
 import { dollarsSchema } from '../../domain/values';
@@ -66,4 +67,22 @@ test('a decimal comma always gets a question', () => {
 test('dollars are never taken for a percentage, nor a percentage for dollars', () => {
   expect(complaint(typedPercent(dollarsSchema), '$50')).toContain('not dollars');
   expect(complaint(typedMoney(dollarsSchema), '10%')).toContain('not a percentage');
+});
+
+test.each([
+  ['hourlyRate', '$185/hr', 185],
+  ['hourlyRate', '185 per hour ', 185],
+  ['hours', '4.5 hrs', 4.5],
+  ['crewSize', '3 movers', 3],
+  ['lbsPerCuFt', '7lbs', 7],
+])('%s accepts its own unit in %j', (field, text, expected) => {
+  expect(typedTermsSchema.shape[field].parse(text)).toBe(expected);
+});
+
+test.each([
+  ['flatFees', '$50/hr', 'Enter a number'],
+  ['hours', '20 min', 'Enter a number'],
+  ['crewSize', '3 hours', 'Enter a whole number'],
+])('%s rejects another unit in %j', (field, text, expected) => {
+  expect(complaint(typedTermsSchema.shape[field], text)).toContain(expected);
 });

@@ -60,6 +60,23 @@ test('the Jobs list filters by date, status and search', async ({ company, openA
   await expect(page.getByRole('button', { name: /^#\d+ / })).toHaveCount(3);
 });
 
+test('Tab reaches an opened job without passing the rest of the list', async ({
+  company,
+  openAs,
+}) => {
+  const job = await company.bookedJob({ moveDate: shiftDate(company.today, 3) });
+  await company.bookedJob({ moveDate: shiftDate(company.today, 4) });
+  const page = await openAs(company.service, 'jobs');
+  const card = page.getByRole('button', { name: `#${job.number} ` });
+  const callButton = page.getByRole('button', { name: /^Call / });
+
+  await card.press('Enter');
+  await callButton.waitFor();
+  await expect(card).not.toBeFocused();
+  await page.keyboard.press('Tab');
+  await expect(callButton).toBeFocused();
+});
+
 test('a new date warns of a crew conflict and is recorded in the timeline', async ({
   company,
   openAs,

@@ -46,13 +46,13 @@ test('with no signal, a half-typed estimate outlives a kill, and books on reconn
 }) => {
   const page = await openAs(company.sales, 'estimates/new', { viewport: SIZES.phone });
   const editor = editorOn(page);
-  await editor.button(/^Studio/).waitFor();
+  await editor.button('Typical home').waitFor();
   await goOffline(page);
 
   await editor.addCustomer(HANNAH);
   // The suggestion is 2 as well, until the inventory grows.
   await editor.type({ Origin: '1846 W Rosc', 'Crew size': '2', Discount: '1,' });
-  await editor.tap(/^3 bedrooms/, 'Access notes');
+  await editor.tap('Typical home', /^3 bedrooms/, 'Access notes');
   await editor.type({ 'Access at origin': 'Third floor, no elevator' });
   await editor.tap('Back', /^Hannah Lindqvist/);
 
@@ -79,6 +79,14 @@ test('with no signal, a half-typed estimate outlives a kill, and books on reconn
     crewSize: 2,
     originAccess: 'Third floor, no elevator',
   });
+});
+
+test('on a phone, an item search scrolls its matches into view', async ({ company, openAs }) => {
+  const editor = editorOn(await openAs(company.sales, 'estimates/new', { viewport: SIZES.phone }));
+  await editor.button('Typical home').waitFor();
+
+  await editor.search.fill('fridge');
+  await expect(editor.button(/^Add Mini fridge/)).toBeInViewport({ ratio: 1 });
 });
 
 for (const [timezoneId, offset] of [
@@ -129,7 +137,7 @@ test("a declined estimate is quoted again from the keyboard, with the admin's ne
 
   await page.goto(`estimates/${id}`);
   await editor.tap('Decline', 'Price too high', 'Mark declined', 'Duplicate');
-  await page.getByRole('searchbox', { name: 'Search all items' }).fill('harp');
+  await editor.search.fill('harp');
   await page.keyboard.press('Enter');
   await editor.button('Name fees').press('Enter');
   await editor.button('Stairs').press('Enter');

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Customer } from '../../../domain/customers/customer';
+import { formatPhone } from '../../../domain/customers/phone';
 import { can } from '../../../domain/permissions';
 import { wallClock } from '../../../domain/zones';
 import { useFormat } from '../../context/FormatProvider';
@@ -118,7 +119,7 @@ function ContactCard({ customer }: { customer: Customer }) {
       <FactStrip
         unbroken
         facts={[
-          { label: t('customers.form.phone'), value: customer.phone },
+          { label: t('customers.form.phone'), value: formatPhone(customer.phone) },
           {
             label: t('customers.form.email'),
             value: customer.email ?? t('customers.detail.noEmail'),

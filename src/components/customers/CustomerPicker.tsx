@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { fieldsFromSearch, type Customer } from '../../../domain/customers/customer';
+import { formatPhone } from '../../../domain/customers/phone';
 import { useCustomer, useCustomers } from '../../hooks/useCustomers';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useOnceAnswered } from '../../hooks/useOnceAnswered';
@@ -39,7 +40,7 @@ export function CustomerPicker({ value, onChange, ...field }: CustomerPickerProp
         label={t('customers.picker.label')}
         placeholder={t(loading ? 'common.states.loading' : 'customers.picker.placeholder')}
         text={chosen?.name}
-        caption={chosen?.phone}
+        caption={chosen && formatPhone(chosen.phone)}
         onPress={sheet.open}
       />
       {sheet.isOpen && <CustomerChoices chosenId={value} onPick={pick} onClose={sheet.close} />}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Customer } from '../../../domain/customers/customer';
+import { formatPhone } from '../../../domain/customers/phone';
 import { Column, Row } from '../primitives/Flex';
 import { Caption, Text } from '../primitives/Text';
 import { Avatar } from '../ui/Avatar';
@@ -24,7 +25,7 @@ export function CustomerRow({ customer, selected, onPress }: CustomerRowProps) {
           </Text>
           <Row wrap gap="xs" justify="between">
             <Caption tabular numberOfLines={1}>
-              {customer.phone}
+              {formatPhone(customer.phone)}
             </Caption>
             <Caption tabular {...(customer.jobCount > 0 && { color: 'text', weight: 'medium' })}>
               {t('customers.jobCount', { count: customer.jobCount })}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Customer } from '../../../domain/customers/customer';
 import type { Contact } from '../../../domain/customers/duplicates';
+import { formatPhone } from '../../../domain/customers/phone';
 import { useLikelyDuplicates } from '../../hooks/useLikelyDuplicates';
 import { Column, Row } from '../primitives/Flex';
 import { Caption, Text } from '../primitives/Text';
@@ -27,7 +28,7 @@ export function DuplicateWarning({ typed, ownId, onUse }: DuplicateWarningProps)
             <Text weight="medium">{customer.name}</Text>
             <Caption color="warning">
               {t(`customers.duplicate.${likeness}`, {
-                phone: customer.phone,
+                phone: formatPhone(customer.phone),
                 email: customer.email ?? '',
               })}
             </Caption>

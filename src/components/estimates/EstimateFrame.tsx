@@ -1,4 +1,4 @@
-import { useRef, type PropsWithChildren, type ReactElement } from 'react';
+import { useRef, type PropsWithChildren, type ReactElement, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, type ScrollView } from 'react-native';
 import { breakpoints, space, widths } from '../../constants/tokens';
@@ -20,6 +20,8 @@ interface EstimateFrameProps extends PropsWithChildren {
   total: ReactElement;
   /** The main one last. */
   actions: readonly ButtonProps[];
+  /** Receives the scroll view that holds `children`. */
+  scrollRef?: RefObject<ScrollView | null>;
 }
 
 /** Whether what stands beside the rail and the price is too narrow for two columns. */
@@ -36,12 +38,14 @@ export function EstimateFrame({
   priceAction,
   total,
   actions,
+  scrollRef,
   children,
 }: EstimateFrameProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { isWide } = useLayout();
-  const body = useRef<ScrollView>(null);
+  const defaultScrollRef = useRef<ScrollView>(null);
+  const body = scrollRef ?? defaultScrollRef;
   const heading = {
     icon: 'pricetag-outline',
     title: t('estimates.price.title'),

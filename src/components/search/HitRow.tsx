@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { formatPhone } from '../../../domain/customers/phone';
 import { useFormat } from '../../context/FormatProvider';
 import type { Hit } from '../../hooks/useSearchEverywhere';
 import { Caption } from '../primitives/Text';
@@ -21,7 +22,7 @@ export function HitRow({
         {...row}
         leading={<Avatar name={record.name} />}
         title={record.name}
-        caption={record.phone}
+        caption={formatPhone(record.phone)}
         trailing={<Caption>{t('customers.jobCount', { count: record.jobCount })}</Caption>}
       />
     );

@@ -1,6 +1,7 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useOpenQuestion } from '../../context/DialogProvider';
 import { useIsOverlayOpen } from '../../context/OverlayProvider';
+import { useToast } from '../../context/ToastProvider';
 import { useSelection, useWorkspace } from '../../hooks/useWorkspace';
 import { isEdit, type QueuedEdit } from '../../sync/outbox/write';
 import { RefusalSheet } from './RefusalSheet';
@@ -15,6 +16,12 @@ export function RefusalPrompt() {
   // Those from before this launch wait on the Sync screen.
   const [told, setTold] = useState(refused);
   const [shown, show] = useState<QueuedEdit>();
+
+  // The "Saved" toast of the optimistic write would contradict the sheet.
+  const toast = useToast();
+  useEffect(() => {
+    if (shown) toast.dismiss();
+  }, [shown, toast]);
 
   const next = refused.find((edit) => !told.includes(edit));
   if (next && !isBusy && !(shown && refused.includes(shown))) {

@@ -11,6 +11,11 @@ const LOOKS = {
   destination: { icon: 'arrow-down', tone: 'danger' },
 } as const;
 
+const CITY_STATE_ZIP = /, ([^,]+, [A-Z]{2} \d{5}(?:-\d{4})?)$/;
+
+/** Keeps the ZIP code from wrapping onto a line of its own. */
+const breakBeforeCity = (address: string) => address.replace(CITY_STATE_ZIP, ',\n$1');
+
 export const StopMarker = ({ stop }: { stop: Stop }) => (
   <IconTile round size={24} {...LOOKS[stop]} />
 );
@@ -36,7 +41,7 @@ export function RouteStops({ notes, compact, ...addresses }: RouteStopsProps) {
         ) : (
           <RailStop key={stop} {...LOOKS[stop]} last={stop === 'destination'}>
             <Text weight="medium" selectable>
-              {addresses[stop]}
+              {breakBeforeCity(addresses[stop])}
             </Text>
             {notes?.[stop] ? <Caption>{notes[stop]}</Caption> : null}
           </RailStop>

@@ -1,8 +1,9 @@
-import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { Platform, View } from 'react-native';
 import { widths } from '../../constants/tokens';
 import { themedStyles } from '../../hooks/themedStyles';
 import { useLayout } from '../../hooks/useLayout';
-import { Column, Row } from '../primitives/Flex';
+import { Row } from '../primitives/Flex';
 import { Pane } from '../primitives/Pane';
 
 interface SplitViewProps {
@@ -11,25 +12,41 @@ interface SplitViewProps {
   detail: ReactNode;
   /** Fills the second pane until something is selected. */
   invitation: ReactElement;
+  /** A new value moves the keyboard focus to `detail`, so that Tab skips the rows of a long list. */
+  selectedId?: string;
 }
 
 /** Both panes stay mounted in every layout, so turning the device loses nothing in either. */
-export function SplitView({ list, detail: latestDetail, invitation }: SplitViewProps) {
+export function SplitView({ list, detail: latestDetail, invitation, selectedId }: SplitViewProps) {
   const styles = useStyles();
   const { isWide } = useLayout();
   // The list shows the new selection at once, while its detail renders in the background.
   const detail = useDeferredValue(latestDetail);
   const hasDetail = Boolean(detail);
+
+  const detailPane = useRef<View>(null);
+  useEffect(() => {
+    if (Platform.OS !== 'web' || !selectedId) return;
+    // One frame later, because a closing sheet restores the previous focus.
+    const request = requestAnimationFrame(() => detailPane.current?.focus());
+    return () => cancelAnimationFrame(request);
+  }, [selectedId]);
+
   return (
     <Row fill align="stretch">
       <Pane hidden={hasDetail && !isWide} style={isWide ? styles.beside : undefined}>
         {list}
       </Pane>
-      {(hasDetail || isWide) && <Column fill>{hasDetail ? detail : invitation}</Column>}
+      {(hasDetail || isWide) && (
+        <View ref={detailPane} tabIndex={-1} style={styles.detail}>
+          {hasDetail ? detail : invitation}
+        </View>
+      )}
     </Row>
   );
 }
 
 const useStyles = themedStyles(({ colors }) => ({
+  detail: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
   beside: { width: widths.listPane, borderRightWidth: 1, borderColor: colors.hairline },
 }));

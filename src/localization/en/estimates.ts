@@ -40,7 +40,7 @@ export const estimates = {
       'This device is full, so your changes are not being kept. Free some space before you leave.',
     resumed: 'This is the estimate you left unfinished.',
     startAnother: 'Start another',
-    overtaken: 'This was answered before your changes were saved.',
+    overtaken: 'This estimate was accepted or declined before your changes were saved.',
     moveToNew: 'Move them to a new estimate',
   },
   move: {
@@ -84,6 +84,8 @@ export const estimates = {
   },
   presets: {
     title: 'Or start from a typical home',
+    open: 'Typical home',
+    hint: 'Start from one, then correct it room by room.',
     studio: 'Studio',
     bedrooms_one: '{{count}} bedroom',
     bedrooms_other: '{{count}} bedrooms',

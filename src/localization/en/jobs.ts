@@ -115,6 +115,7 @@ export const jobs = {
     reason: 'Reason',
     confirm: 'Cancel job',
     keep: 'Keep job',
+    newDateHint: 'If the customer has a new date, keep the job and change the date under Edit.',
     done: 'Job #{{number}} cancelled',
     onSite: 'The crew is already on site. Call them: without a signal they will not see this.',
     usual: {

@@ -42,7 +42,7 @@ export const estimates: Translation['estimates'] = {
       'Este dispositivo está lleno y sus cambios no se están guardando. Libere espacio antes de salir.',
     resumed: 'Este es el estimado que dejó sin terminar.',
     startAnother: 'Empezar otro',
-    overtaken: 'Este estimado se respondió antes de que se guardaran sus cambios.',
+    overtaken: 'Este estimado se aceptó o rechazó antes de que se guardaran sus cambios.',
     moveToNew: 'Pasarlos a un estimado nuevo',
   },
   move: {
@@ -86,6 +86,8 @@ export const estimates: Translation['estimates'] = {
   },
   presets: {
     title: 'O empiece con una casa típica',
+    open: 'Casa típica',
+    hint: 'Empiece con una y corríjala cuarto por cuarto.',
     studio: 'Estudio',
     bedrooms_one: '{{count}} recámara',
     bedrooms_other: '{{count}} recámaras',

@@ -120,6 +120,7 @@ export const jobs: Translation['jobs'] = {
     reason: 'Motivo',
     confirm: 'Cancelar trabajo',
     keep: 'Conservarlo',
+    newDateHint: 'Si el cliente ya tiene otra fecha, conserve el trabajo y cámbiela en Editar.',
     done: 'Trabajo #{{number}} cancelado',
     onSite: 'La cuadrilla ya está en el lugar. Llámeles: sin señal no verán esto.',
     usual: {

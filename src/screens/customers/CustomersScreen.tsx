@@ -17,6 +17,7 @@ export function CustomersScreen({ route }: TabScreenProps<'Customers'>) {
   );
   return (
     <SplitView
+      selectedId={selectedId}
       list={<CustomerList selectedId={selectedId} onOpen={openCustomer} />}
       detail={selectedId ? <CustomerDetail key={selectedId} customerId={selectedId} /> : null}
       invitation={

@@ -30,7 +30,13 @@ export function EstimatesScreen() {
   const [q, setQ] = useState('');
   const [status, setStatus] = useState<EstimateStatus>();
   const estimates = useEstimates({ q, status });
-  const create = () => openTab('EstimateEditor', { estimateId: NEW_ESTIMATE });
+  // Each new estimate scrolls the list to the top, where its row will be.
+  const [createCount, setCreateCount] = useState(0);
+
+  function createEstimate() {
+    setCreateCount(createCount + 1);
+    openTab('EstimateEditor', { estimateId: NEW_ESTIMATE });
+  }
 
   function showAll() {
     setQ('');
@@ -50,7 +56,9 @@ export function EstimatesScreen() {
         icon="calculator-outline"
         title={t(mayEdit ? 'estimates.list.empty' : 'estimates.list.emptyForReader')}
         message={mayEdit ? t('estimates.list.emptyHint') : undefined}
-        action={mayEdit && { icon: 'add', label: t('estimates.newEstimate'), onPress: create }}
+        action={
+          mayEdit && { icon: 'add', label: t('estimates.newEstimate'), onPress: createEstimate }
+        }
       />
     );
 
@@ -60,12 +68,15 @@ export function EstimatesScreen() {
       header={
         <ScreenHeader icon="calculator-outline" title={t('navigation.routes.Estimates')}>
           <ExportButton source="estimates" filter={{ q, status }} />
-          {mayEdit && <Button icon="add" label={t('common.actions.new')} onPress={create} />}
+          {mayEdit && (
+            <Button icon="add" label={t('common.actions.new')} onPress={createEstimate} />
+          )}
         </ScreenHeader>
       }
     >
       <PagedList
         list={estimates}
+        resetKey={String(createCount)}
         header={
           <>
             <PipelineTiles />

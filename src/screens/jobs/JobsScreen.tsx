@@ -12,6 +12,7 @@ export function JobsScreen({ route }: TabScreenProps<'Jobs'>) {
   const openJob = useCallback((jobId: string) => openTab('Jobs', { jobId }), [openTab]);
   return (
     <SplitView
+      selectedId={selectedId}
       list={<JobList selectedId={selectedId} onOpen={openJob} />}
       detail={
         selectedId && (

@@ -9,6 +9,7 @@ export function editorOn(page) {
     button,
     field,
     date: page.getByLabel('Move date'),
+    search: page.getByRole('searchbox', { name: 'Search all items' }),
     total: page.getByRole('status', { name: 'Total' }),
     price: page.getByRole('region', { name: 'Price' }),
 

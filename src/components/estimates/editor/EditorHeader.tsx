@@ -3,6 +3,7 @@ import type { Estimate } from '../../../../domain/estimates/estimate';
 import { useConfirmDiscard } from '../../../hooks/useConfirmDiscard';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import type { Unsaved } from '../../../hooks/useEstimateForm';
+import { useLayout } from '../../../hooks/useLayout';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { Row } from '../../primitives/Flex';
 import { Icon } from '../../primitives/Icon';
@@ -29,6 +30,7 @@ export function EditorHeader({ estimate, unsaved, ...on }: EditorHeaderProps) {
   const { goBack } = useAppNavigation();
   const confirmDiscard = useConfirmDiscard();
   const isCramped = useIsCramped();
+  const { isPhone, isNarrow } = useLayout();
   const menu = useDisclosure();
   const kept = unsaved === 'kept' ? t('estimates.unsaved.kept') : undefined;
 
@@ -65,8 +67,14 @@ export function EditorHeader({ estimate, unsaved, ...on }: EditorHeaderProps) {
         title={estimate?.customerName ?? t('estimates.newEstimate')}
         caption={isCramped ? kept : undefined}
         badges={
-          estimate ? <EstimateStatusPill estimate={estimate} /> : <StatusPill status="draft" />
+          estimate ? (
+            <EstimateStatusPill estimate={estimate} />
+          ) : (
+            !isPhone && <StatusPill status="draft" />
+          )
         }
+        // A header that grew at the first change would move the item tiles between two taps.
+        singleLine={!isNarrow}
         onBack={() => goBack('Estimates')}
       >
         {kept && !isCramped ? (

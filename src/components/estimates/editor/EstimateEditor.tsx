@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import type { Company } from '../../../../domain/accounts/company';
 import type { Estimate, EstimateFields } from '../../../../domain/estimates/estimate';
 import { priceOf } from '../../../../domain/estimates/price';
@@ -13,6 +14,7 @@ import { useNewEstimate } from '../../../hooks/useEstimateDrafts';
 import { useEstimateForm, type EstimateFormSource } from '../../../hooks/useEstimateForm';
 import { useEditor } from '../../../hooks/useEditor';
 import { estimateEdits } from '../../../sync/edits/estimateEdits';
+import { Column } from '../../primitives/Flex';
 import type { ButtonProps } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { EstimateFrame } from '../EstimateFrame';
@@ -56,6 +58,13 @@ export function EstimateEditor({
   const [step, setStep] = useState<Step | null>(null);
   const { estimate } = source;
   const closeStep = () => setStep(null);
+
+  const scrollRef = useRef<ScrollView>(null);
+  const inventoryOffset = useRef(0);
+  const scrollToInventory = useCallback(
+    () => scrollRef.current?.scrollTo({ y: inventoryOffset.current }),
+    [],
+  );
 
   const ifComplete = (next: (fields: EstimateFields) => void) => () =>
     void form.handleSubmit(
@@ -129,22 +138,31 @@ export function EstimateEditor({
       priceAction={{ label: t('estimates.fees.open'), onPress: fees.open }}
       total={<LiveTotal control={form.control} rates={company} />}
       actions={actions}
+      scrollRef={scrollRef}
     >
-      {estimate && <EstimateStanding estimate={estimate} />}
-      {estimate && changedSinceSent(estimate) && (
-        <Notice
-          message={t('estimates.standing.revised')}
-          action={{ label: t('estimates.actions.sendAgain'), onPress: begin('send') }}
-        />
-      )}
-      {expectsBlank && wasResumed && unsaved !== 'none' && (
-        <Notice
-          message={t('estimates.unsaved.resumed')}
-          action={{ label: t('estimates.unsaved.startAnother'), onPress: () => newEstimate.open() }}
-        />
-      )}
-      <MoveCard control={form.control} />
-      <InventoryCard form={form} />
+      <Column
+        gap="md"
+        onLayout={({ nativeEvent }) => (inventoryOffset.current = nativeEvent.layout.height)}
+      >
+        {estimate && <EstimateStanding estimate={estimate} />}
+        {estimate && changedSinceSent(estimate) && (
+          <Notice
+            message={t('estimates.standing.revised')}
+            action={{ label: t('estimates.actions.sendAgain'), onPress: begin('send') }}
+          />
+        )}
+        {expectsBlank && wasResumed && unsaved !== 'none' && (
+          <Notice
+            message={t('estimates.unsaved.resumed')}
+            action={{
+              label: t('estimates.unsaved.startAnother'),
+              onPress: () => newEstimate.open(),
+            }}
+          />
+        )}
+        <MoveCard control={form.control} />
+      </Column>
+      <InventoryCard form={form} onScrollIntoView={scrollToInventory} />
 
       {fees.isOpen && <FeesSheet form={form} onClose={fees.close} />}
       {step?.name === 'preview' && (

@@ -1,5 +1,6 @@
 import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import type { CubeItem } from '../../../../domain/cubeSheet/cubeSheet';
 import { searchCubeSheet } from '../../../../domain/cubeSheet/lookUp';
 import type { EstimateLine } from '../../../../domain/estimates/estimate';
@@ -7,6 +8,7 @@ import { linesByRoom } from '../../../../domain/estimates/inventory';
 import { countItems } from '../../../../domain/estimates/price';
 import { useDevice } from '../../../context/DeviceProvider';
 import { useCubeSheet } from '../../../hooks/useCubeSheet';
+import { useDisclosure } from '../../../hooks/useDisclosure';
 import type { EstimateFormHandle } from '../../../hooks/useEstimateForm';
 import { useEstimateLines } from '../../../hooks/useEstimateLines';
 import { useStableCallback } from '../../../hooks/useStableCallback';
@@ -18,14 +20,22 @@ import { SectionHeading } from '../../ui/SectionCard';
 import { useIsCramped } from '../EstimateFrame';
 import { ItemTiles } from './ItemTiles';
 import { LineSheet, type LineStart } from './LineSheet';
-import { Presets } from './Presets';
+import { Presets, PresetSheet } from './Presets';
 import { RoomLines } from './RoomLines';
 import { RoomPills } from './RoomPills';
 
 const NO_LINES: EstimateLine[] = [];
 const NO_ROOMS: never[] = [];
 
-export const InventoryCard = memo(function InventoryCard({ form }: { form: EstimateFormHandle }) {
+interface InventoryCardProps {
+  form: EstimateFormHandle;
+  onScrollIntoView: () => void;
+}
+
+export const InventoryCard = memo(function InventoryCard({
+  form,
+  onScrollIntoView,
+}: InventoryCardProps) {
   const { t } = useTranslation();
   const device = useDevice();
   const isCramped = useIsCramped();
@@ -34,6 +44,7 @@ export const InventoryCard = memo(function InventoryCard({ form }: { form: Estim
   const [chosenRoom, setChosenRoom] = useState(lines[0]?.room);
   const [query, setQuery] = useState('');
   const [editing, setEditing] = useState<LineStart | null>(null);
+  const presetSheet = useDisclosure();
 
   const byRoom = useMemo(() => linesByRoom(lines), [lines]);
   const usualRooms = sheet.filter(({ everyRoom }) => !everyRoom).map(({ name }) => name);
@@ -54,6 +65,12 @@ export const InventoryCard = memo(function InventoryCard({ form }: { form: Estim
     setEditing({ id: device.newId(), name: query.trim(), room, qty: 1 }),
   );
 
+  function changeQuery(text: string) {
+    // The matches render below the field, where the keyboard or the price bar would cover them.
+    if (query === '' && (isCramped || Keyboard.isVisible())) onScrollIntoView();
+    setQuery(text);
+  }
+
   function addBestMatch() {
     if (!query.trim()) return;
     const [bestMatch] = searchCubeSheet(sheet, query);
@@ -62,9 +79,7 @@ export const InventoryCard = memo(function InventoryCard({ form }: { form: Estim
     setQuery('');
   }
 
-  const presets = lines.length === 0 && usualRooms.length > 0 && (
-    <Presets sheet={sheet} onPick={actions.add} />
-  );
+  const canUsePreset = lines.length === 0 && usualRooms.length > 0;
   const summary = t('estimates.inventory.itemsInRooms', {
     items: t('estimates.inventory.items', { count: countItems(lines) }),
     count: byRoom.size,
@@ -78,12 +93,16 @@ export const InventoryCard = memo(function InventoryCard({ form }: { form: Estim
             icon="cube-outline"
             title={t('estimates.inventory.title')}
             caption={lines.length > 0 ? summary : undefined}
+            action={
+              canUsePreset &&
+              isCramped && { label: t('estimates.presets.open'), onPress: presetSheet.open }
+            }
           />
         </Column>
         <SearchField
           label={t('estimates.inventory.search')}
           value={query}
-          onChangeText={setQuery}
+          onChangeText={changeQuery}
           enterKeyHint="done"
           blurOnSubmit={false}
           onSubmitEditing={addBestMatch}
@@ -106,7 +125,9 @@ export const InventoryCard = memo(function InventoryCard({ form }: { form: Estim
           onAdd={addOne}
           onAddOwn={addOwn}
         />
-        {presets || (
+        {canUsePreset && !isCramped ? (
+          <Presets sheet={sheet} onPick={actions.add} />
+        ) : (
           <RoomLines
             key={`in ${room}`}
             room={room}
@@ -116,6 +137,9 @@ export const InventoryCard = memo(function InventoryCard({ form }: { form: Estim
           />
         )}
       </Columns>
+      {presetSheet.isOpen && (
+        <PresetSheet sheet={sheet} onPick={actions.add} onClose={presetSheet.close} />
+      )}
       {editing && (
         <LineSheet
           start={editing}

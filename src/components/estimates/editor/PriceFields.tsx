@@ -70,6 +70,7 @@ export function PriceFields({ form: { control, setValue }, rates, onNameFees }: 
             <TermField {...term('flatFees')} prefix="$" />
           ) : (
             <PickerField
+              hideChevron
               label={t('estimates.price.flatFees')}
               text={format.money(sumOfFees(typed.fees))}
               placeholder={suggested.flatFees}
@@ -82,7 +83,6 @@ export function PriceFields({ form: { control, setValue }, rates, onNameFees }: 
           <TermField {...term('lbsPerCuFt')} suffix={t('common.units.lbs')} />
         </Columns>
         <FormSelect
-          hideLabel
           control={control}
           name="binding"
           label={t('estimates.price.kind')}

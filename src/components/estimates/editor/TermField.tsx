@@ -34,7 +34,7 @@ export const TermField = memo(function TermField({
       onBlur={() => {
         setIsFocused(false);
         // The box shows the unit already.
-        const bare = value.replace(props.prefix ?? props.suffix ?? '', '').trim();
+        const bare = value.replace(/^[\s$]+|\D+$/g, '');
         if (bare !== value && typedTermsSchema.shape[name].safeParse(value).success) onChange(bare);
         onBlur();
       }}

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { formatPhone } from '../../../../domain/customers/phone';
 import type { Job } from '../../../../domain/jobs/job';
 import { can } from '../../../../domain/permissions';
 import { useFormat } from '../../../context/FormatProvider';
@@ -32,7 +33,7 @@ export function CustomerCard({ job }: { job: Job }) {
         <ListRow
           icon="person-circle-outline"
           title={customer?.name ?? job.customerName}
-          caption={customer?.notes || (customer?.phone ?? job.customerPhone)}
+          caption={customer?.notes || formatPhone(customer?.phone ?? job.customerPhone)}
           onPress={() => openTab('Customers', { customerId: job.customerId })}
         />
         {can(user, 'readEstimates') && (

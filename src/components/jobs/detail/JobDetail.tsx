@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { canRunNow } from '../../../../domain/field/stage';
 import { tripsOf } from '../../../../domain/schedule/trips';
@@ -34,7 +35,9 @@ interface JobDetailProps {
 
 export function JobDetail({ jobId, offersFieldWork = true, onBack }: JobDetailProps) {
   const { t } = useTranslation();
-  const { isWide } = useLayout();
+  const { isWide, isPhone } = useLayout();
+  // Set once: moving NotesCard on rotation would remount it and discard a note being typed.
+  const [areNotesFirst] = useState(isPhone);
   const user = useUser();
   const record = useJob(jobId);
   const title = record.data
@@ -60,6 +63,7 @@ export function JobDetail({ jobId, offersFieldWork = true, onBack }: JobDetailPr
             <Columns>
               <Column gap="md">
                 <RouteCard job={job} />
+                {areNotesFirst && <NotesCard job={job} />}
                 {tripsOf(job).map((trip) => (
                   <CrewCard key={trip.key} trip={trip} />
                 ))}
@@ -68,7 +72,7 @@ export function JobDetail({ jobId, offersFieldWork = true, onBack }: JobDetailPr
                 <SignaturesCard job={job} />
               </Column>
               <Column gap="md">
-                <NotesCard job={job} />
+                {!areNotesFirst && <NotesCard job={job} />}
                 <DocumentsCard job={job} />
                 <PhotosCard job={job} />
                 <TimelineCard job={job} />

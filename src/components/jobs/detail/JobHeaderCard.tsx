@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { formatPhone } from '../../../../domain/customers/phone';
 import type { Job } from '../../../../domain/jobs/job';
 import { statusLooks } from '../../../constants/statusLooks';
 import { space } from '../../../constants/tokens';
@@ -38,7 +39,7 @@ export function JobHeaderCard({ job }: { job: Job }) {
           <PendingUploadsLink job={job} />
         </Row>
         <Caption selectable>
-          {[job.customerPhone, job.customerEmail].filter(Boolean).join(' · ')}
+          {[formatPhone(job.customerPhone), job.customerEmail].filter(Boolean).join(' · ')}
         </Caption>
       </Column>
       <FactStrip

@@ -5,7 +5,7 @@ import { statusLooks } from '../../../constants/statusLooks';
 import { useServerForm } from '../../../hooks/useServerForm';
 import { jobEdits } from '../../../sync/edits/jobEdits';
 import { Row } from '../../primitives/Flex';
-import { Text } from '../../primitives/Text';
+import { Caption, Text } from '../../primitives/Text';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 import { FormTextField } from '../../ui/fields/FormFields';
@@ -47,6 +47,7 @@ export function CloseJobSheet({ job, action, onClose }: CloseJobSheetProps) {
     >
       <Text>{t(`jobs.${action}.message`)}</Text>
       {isCrewOnSite && <Notice tone="warning" message={t(`jobs.${action}.onSite`)} />}
+      {cancels && !isCrewOnSite && <Caption>{t('jobs.cancel.newDateHint')}</Caption>}
       {cancels && (
         <Row wrap gap="sm">
           {USUAL_REASONS.map((key) => t(`jobs.cancel.usual.${key}`)).map((reason) => (

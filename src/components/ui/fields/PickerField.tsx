@@ -12,6 +12,8 @@ export interface PickerFieldProps extends FieldProps, Pick<TouchableProps, 'ref'
   /** Small text at the right, in place of the arrow. */
   caption?: string;
   icon?: IconName;
+  /** Leaves the full width to `text`, in a field too narrow for both. */
+  hideChevron?: boolean;
   disabled?: boolean;
   onPress: () => void;
 }
@@ -23,6 +25,7 @@ export function PickerField({
   placeholder,
   caption,
   icon,
+  hideChevron,
   disabled,
   onPress,
   ...field
@@ -47,7 +50,7 @@ export function PickerField({
         {caption && !isNarrow ? (
           <Caption>{caption}</Caption>
         ) : (
-          !disabled && <Icon name="chevron-down" size={16} />
+          !disabled && !hideChevron && <Icon name="chevron-down" size={16} />
         )}
       </Touchable>
     </Field>
