@@ -22,7 +22,7 @@ const withoutPhoto = (items: readonly WorkItem[]) =>
 const needsProof = ({ condition }: WorkItem) => hasDamage(condition) || condition?.highValue;
 
 /** Order, case, accents, titles, middle names and initials make no difference. */
-export function namesAgree(one: string, other: string): boolean {
+function namesAgree(one: string, other: string): boolean {
   const [first = [], second = []] = [one, other].map((name) =>
     nameWords(name).filter((word) => !/^(mrs?|ms|miss|dr|jr|sr|and)$/.test(word)),
   );

@@ -3,7 +3,7 @@ import { signAs } from './evidence';
 
 export const press = (scope, name) => scope.getByRole('button', { name, exact: true }).click();
 
-export const steps = (page) => page.getByRole('region', { name: 'Steps' });
+const steps = (page) => page.getByRole('region', { name: 'Steps' });
 export const guide = (page) => page.getByRole('region', { name: 'Guide' });
 export const inventory = (page) => page.getByRole('region', { name: 'Inventory' });
 export const lastScan = (page) => page.getByRole('status', { name: 'Last scan' });
