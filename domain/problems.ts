@@ -31,6 +31,7 @@ export const problemTexts = {
   serverAddress: 'Enter an address, such as moves.example.com.',
   httpsOnly: 'Outside your own network, the address must start with https://.',
   timeZone: 'Choose a time zone, such as America/Chicago.',
+  usdotNumber: 'Enter up to 8 digits, such as 1234567.',
 
   phone: 'Enter a full phone number, such as (312) 555-0142.',
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { isFullPhone } from '../customers/phone';
 import { crewRatesSchema, paceSchema, STARTING_PACE } from '../estimates/rates';
 import { LIMITS } from '../limits';
 import { problem } from '../problems';
@@ -68,7 +69,22 @@ export const newCompanySchema = z.object({
 });
 export type NewCompany = z.infer<typeof newCompanySchema>;
 
+const companyPhoneSchema = shortTextSchema.refine(
+  (phone) => phone === '' || isFullPhone(phone),
+  problem('phone'),
+);
+
+/** A typed "USDOT" prefix is dropped, because documents print their own. */
+const usdotNumberSchema = shortTextSchema
+  .overwrite((typed) => typed.replace(/^(?:(?:U\.?S\.?\s*)?DOT)?\s*(?:#|No\.?|:)?\s*(?=\d)/i, ''))
+  .regex(/^\d{0,8}$/, problem('usdotNumber'));
+
 export const companyChangesSchema = newCompanySchema
-  .extend({ ...carrierDetailsSchema.shape, logo: logoSchema.nullable() })
+  .extend({
+    ...carrierDetailsSchema.shape,
+    phone: companyPhoneSchema,
+    usdotNumber: usdotNumberSchema,
+    logo: logoSchema.nullable(),
+  })
   .partial();
 export type CompanyChanges = z.infer<typeof companyChangesSchema>;

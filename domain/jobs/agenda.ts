@@ -7,8 +7,12 @@ export interface Agenda {
 }
 
 /** Its crew has nothing left to do. A pickup with a separate delivery ends once it is loaded. */
-export const isDone = ({ status, split }: Trip): boolean =>
+export const isDone = ({ status, split }: Pick<Trip, 'status' | 'split'>): boolean =>
   !jobAllows(status, split ? 'assign' : 'planDelivery');
+
+/** The job's stored conflicts for this trip. A trip finished offline has none, even before it syncs. */
+export const listOpenConflicts = (trip: Trip) =>
+  isDone(trip) ? [] : trip.job.conflicts.filter(({ phase }) => phase === trip.phase);
 
 /** A crew member's trips. Today also holds what is left open from earlier days. */
 export function agendaOf(trips: readonly Trip[], today: string): Agenda {

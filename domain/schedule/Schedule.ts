@@ -68,11 +68,11 @@ export class Schedule {
   /** The most that the trip's truck carries at one time while this job is aboard. */
   loadWith(trip: Trip): number {
     const span = busySpan(trip, this.roster.timeZone);
-    if (!span || trip.truckId === null) return trip.job.totalCuFt;
+    if (!span || trip.truckId === null || trip.status === 'delivered') return trip.job.totalCuFt;
     const own = this.aboard({ ...span, trip });
     const others = this.diary
       .bookingsOf(trip.truckId)
-      .filter((other) => other.trip.job.id !== trip.job.id)
+      .filter(({ trip: { job } }) => job.id !== trip.job.id && job.status !== 'delivered')
       .map((other) => this.aboard(other))
       .filter((other) => overlap(own, other));
     const loadAt = (minute: number) => {

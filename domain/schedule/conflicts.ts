@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { PHASES } from '../field/entry';
+import { isDone } from '../jobs/agenda';
 import { clockAtMinute, minuteAt } from '../zones';
 import type { Scheduled, Trip } from './trips';
 
@@ -67,12 +68,17 @@ export class Diary<Job extends Scheduled> {
     return this.bookings.get(id) ?? [];
   }
 
+  /** A finished trip releases its truck and crew, even before its estimated end. */
+  getOpenBookings(id: string): Booking<Job>[] {
+    return this.bookingsOf(id).filter(({ trip }) => !isDone(trip));
+  }
+
   /** The trip may be a changed copy of one in the diary, which it then stands in for. */
   conflictsOf(trip: Trip<Scheduled>): Conflict[] {
     const span = busySpan(trip, this.timeZone);
-    if (!span) return [];
+    if (!span || isDone(trip)) return [];
     return wantedBy(trip).flatMap((wanted) =>
-      this.bookingsOf(wanted.id)
+      this.getOpenBookings(wanted.id)
         .filter((other) => other.trip.key !== trip.key && overlap(span, other))
         .map((other) => ({
           ...wanted,

@@ -1,4 +1,5 @@
 import { MINUTES_PER_DAY, toMinutes, toTime } from '../calendar';
+import type { WallClock } from '../zones';
 import type { Trip } from './trips';
 
 /** In minutes from midnight: the hours that a plan fills and that capacity is counted in. */
@@ -6,6 +7,13 @@ export const WORKING_DAY = { start: 8 * 60, end: 18 * 60 };
 
 /** Windows that are proposed or dropped start on the half hour. */
 export const STEP_MINUTES = 30;
+
+export const roundUpToStep = (minute: number): number =>
+  Math.ceil(minute / STEP_MINUTES) * STEP_MINUTES;
+
+/** The first minute of `date` at which a new window may start. */
+export const getEarliestStart = (date: string, now: WallClock): number =>
+  Math.max(WORKING_DAY.start, date === now.date ? roundUpToStep(toMinutes(now.time)) : 0);
 
 const USUAL_WINDOW_MINUTES = 120;
 

@@ -1,7 +1,8 @@
 import { shiftDate } from '../calendar';
-import { isDone } from '../jobs/agenda';
+import { listOpenConflicts } from '../jobs/agenda';
 import { can, ROLES, type Role } from '../permissions';
-import { isLate, isUnassigned, type Trip } from '../schedule/trips';
+import { covers, type TimeOff } from '../schedule/timeOff';
+import { isLate, isToCome, isUnassigned, type Trip } from '../schedule/trips';
 import type { WallClock } from '../zones';
 import { undeliveredSince } from './looseEnds';
 
@@ -11,7 +12,7 @@ export const DAYS_AHEAD = 3;
 interface Concern {
   /** Whose job it is to put it right. */
   roles: readonly Role[];
-  applies(trip: Trip, now: WallClock): boolean;
+  applies(trip: Trip, now: WallClock, timeOff: readonly TimeOff[]): boolean;
 }
 
 /** The most pressing first. */
@@ -26,10 +27,12 @@ const CONCERNS = {
   },
   conflict: {
     roles: ROLES.filter((role) => can({ role }, 'assignJobs')),
-    applies: (trip, now) =>
-      trip.date >= now.date &&
-      !isDone(trip) &&
-      trip.job.conflicts.some(({ phase }) => phase === trip.phase),
+    applies: (trip, now) => trip.date >= now.date && listOpenConflicts(trip).length > 0,
+  },
+  dayOff: {
+    roles: ROLES.filter((role) => can({ role }, 'assignJobs')),
+    applies: (trip, now, timeOff) =>
+      trip.date >= now.date && isToCome(trip) && listAbsentCrew(trip, timeOff).length > 0,
   },
   unassigned: {
     roles: ROLES.filter((role) => can({ role }, 'assignJobs')),
@@ -46,10 +49,23 @@ function isUndelivered({ job, date, phase, split }: Trip, now: WallClock): boole
   return delivers && job.status === 'picked_up' && date <= undeliveredSince(now.date);
 }
 
+/** The ids of the trip's crew members who have its date off. */
+export function listAbsentCrew({ crewIds, date }: Trip, timeOff: readonly TimeOff[]): string[] {
+  return crewIds.filter((id) => timeOff.some((days) => days.userId === id && covers(days, date)));
+}
+
 /** The trips that need someone in this role now, by what is wrong with them. */
-export function concernsOf(role: Role, trips: readonly Trip[], now: WallClock) {
+export function concernsOf(
+  role: Role,
+  trips: readonly Trip[],
+  now: WallClock,
+  timeOff: readonly TimeOff[],
+) {
   return (Object.entries(CONCERNS) as [ConcernKind, Concern][])
     .filter(([, { roles }]) => roles.includes(role))
-    .map(([kind, { applies }]) => ({ kind, trips: trips.filter((trip) => applies(trip, now)) }))
+    .map(([kind, { applies }]) => ({
+      kind,
+      trips: trips.filter((trip) => applies(trip, now, timeOff)),
+    }))
     .filter((concern) => concern.trips.length > 0);
 }

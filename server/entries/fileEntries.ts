@@ -6,6 +6,7 @@ import { canReadJob, canWorkPhase } from '../../domain/permissions';
 import { followUpDocuments } from '../documents/followUp';
 import { notAllowed } from '../errors';
 import { assertItemsFit, holdJob, saveJob } from '../jobs/revise';
+import { rescheduling } from '../jobs/schedule';
 import type { Work } from '../writes/work';
 import { milestonesBetween } from './milestones';
 
@@ -15,9 +16,19 @@ export async function fileEntries(
   jobId: string,
   entries: readonly Entry[],
 ): Promise<EntriesReceipt> {
+  // Finishing a trip clears its conflicts. Other entries need not wait for the schedule lock.
+  const job = entries.some(({ type }) => type === 'finished')
+    ? await rescheduling(work, jobId, (before) => appendEntries(work, before, entries))
+    : await appendEntries(work, await holdJob(work, jobId), entries);
+  return {
+    acceptedIds: entries.map(({ id }) => id),
+    job: canReadJob(work.user, job) ? job : undefined,
+  };
+}
+
+async function appendEntries(work: Work, before: Job, entries: readonly Entry[]): Promise<Job> {
   const { stores, user, now } = work;
-  const before = await holdJob(work, jobId);
-  if (!(await stores.jobs.wasEverOnCrew(jobId, user.id))) throw notAllowed();
+  if (!(await stores.jobs.wasEverOnCrew(before.id, user.id))) throw notAllowed();
 
   const filing = {
     userId: user.id,
@@ -33,11 +44,11 @@ export async function fileEntries(
     const grew = everListed(job) > everListed(before);
     if (grew) assertItemsFit(job, 'entries');
     const version = before.version + (grew || job.status !== before.status ? 1 : 0);
-    await stores.entries.append(jobId, fresh);
+    await stores.entries.append(job.id, fresh);
     job = await saveJob(work, { ...job, version }, milestonesBetween(before, job));
     await followUpDocuments(work, before, job);
   }
-  return { acceptedIds: entries.map(({ id }) => id), job: canReadJob(user, job) ? job : undefined };
+  return job;
 }
 
 const everListed = (job: Job) => job.items.length + job.removedItems.length;

@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { shiftDate } from '../../domain/calendar';
+import { isDone } from '../../domain/jobs/agenda';
 import type { Job } from '../../domain/jobs/job';
 import { Diary, REACH_DAYS, type Conflict } from '../../domain/schedule/conflicts';
 import { asAssignment, tripsOf, tripsOfAll } from '../../domain/schedule/trips';
@@ -20,11 +21,14 @@ export async function rescheduling(
   await work.hold('schedule');
   const before = await holdJob(work, id);
   const after = await change(before);
-  if (isDeepStrictEqual(placeOf(before), placeOf(after))) return after;
+  if (isDeepStrictEqual(listOpenAssignments(before), listOpenAssignments(after))) return after;
   return { ...after, conflicts: await recheck(work, before, after) };
 }
 
-const placeOf = (job: Job) => (job.status === 'cancelled' ? [] : tripsOf(job).map(asAssignment));
+const listOpenAssignments = (job: Job) =>
+  tripsOf(job)
+    .filter((trip) => !isDone(trip))
+    .map((trip) => ({ phase: trip.phase, ...asAssignment(trip) }));
 
 /** Stores the job's conflicts on both sides, and gives its own. */
 async function recheck(work: Work, before: Job, after: Job): Promise<Conflict[]> {

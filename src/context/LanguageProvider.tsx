@@ -1,6 +1,7 @@
 import { useEffect, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Language } from '../../domain/accounts/user';
+import { usePendingLanguage } from '../hooks/usePendingLanguage';
 import { useSession } from '../hooks/useSession';
 import { languageFor } from '../localization/languages';
 import { loadLanguage } from '../localization/loadLanguage';
@@ -12,10 +13,11 @@ function useChosenLanguage(): Language {
   const { status, user } = useSession();
   const { preferences } = usePreferences();
   const device = useDevice();
+  const accountLanguage = usePendingLanguage() ?? user?.language;
   const chosen =
     status === 'signedIn'
-      ? (user?.language ?? preferences.language)
-      : (preferences.language ?? user?.language);
+      ? (accountLanguage ?? preferences.language)
+      : (preferences.language ?? accountLanguage);
   return chosen ?? languageFor(device.language());
 }
 

@@ -1,5 +1,4 @@
 import { createContext, use, useEffect, useMemo, useState, type PropsWithChildren } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import type { Tone } from '../constants/palette';
 import { useProvided } from './useProvided';
 
@@ -28,7 +27,6 @@ export function ToastProvider({ children }: PropsWithChildren) {
 
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const needsTime = toast.action || toast.tone === 'danger';
     const timer = setTimeout(toaster.dismiss, needsTime ? READ_AND_ACT_MS : GLANCE_MS);
     return () => clearTimeout(timer);

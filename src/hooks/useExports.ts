@@ -1,4 +1,4 @@
-import type { ReportName } from '../../domain/reports/report';
+import type { Period, ReportName } from '../../domain/reports/report';
 import { useDevice } from '../context/DeviceProvider';
 import { Unreachable } from '../services/errors';
 import { locateArchive, locateCsv } from '../services/exports';
@@ -18,12 +18,15 @@ export function useExports() {
 
   const save = (name: string, type: keyof typeof MIME_TYPES, place: { url: string }) =>
     sharing
-      .shareDownload({ ...place, name: `${name}-${today}.${type}`, mimeType: MIME_TYPES[type] })
+      .shareDownload({ ...place, name: `${name}.${type}`, mimeType: MIME_TYPES[type] })
       .catch(() => Promise.reject(new Unreachable()));
 
   return {
-    saveCsv: async (source: CsvSource, filter: object) =>
-      save(source.replace('/', '-'), 'csv', await csvAt(source, filter)),
-    saveArchive: async () => save('ladewell', 'zip', await archiveAt()),
+    /** The file name carries the filter's period if it has one, and otherwise today's date. */
+    async saveCsv(source: CsvSource, filter: Partial<Period>) {
+      const dates = filter.from && filter.to ? `${filter.from}-to-${filter.to}` : today;
+      return save(`${source.replace('/', '-')}-${dates}`, 'csv', await csvAt(source, filter));
+    },
+    saveArchive: async () => save(`ladewell-${today}`, 'zip', await archiveAt()),
   };
 }

@@ -7,6 +7,7 @@ import { valueRead } from '../sync/reads/values';
 import { useCachedRead } from './useRead';
 import { useSchedule } from './useSchedule';
 import { useUser } from './useSession';
+import { useTimeOff } from './useTimeOff';
 import { useWallClock } from './useToday';
 
 const looseEndsRead = valueRead('looseEnds', ['job', 'estimate'], getLooseEnds);
@@ -17,6 +18,7 @@ export function useOfficeDay() {
   const now = useWallClock();
   const schedule = useSchedule(shiftDate(now.date, -1), shiftDate(now.date, DAYS_AHEAD));
   const { data: looseEnds, refresh } = useCachedRead(looseEndsRead);
+  const timeOff = useTimeOff().data ?? [];
 
   // Things fall overdue as time passes, with no change to announce it.
   const hour = now.time.slice(0, 2);
@@ -38,7 +40,8 @@ export function useOfficeDay() {
     now,
     schedule,
     trips: trips.filter(({ date }) => date === now.date),
-    concerns: concernsOf(role, trips, now),
+    timeOff,
+    concerns: concernsOf(role, trips, now, timeOff),
     unanswered: looseEnds?.estimates ?? [],
     /** Until then it cannot be said that nothing is wrong. */
     isComplete: looseEnds !== undefined,

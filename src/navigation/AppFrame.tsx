@@ -10,11 +10,13 @@ import { useAppSlots } from '../context/AppSlots';
 import { useIsOverlayOpen } from '../context/OverlayProvider';
 import { useTheme } from '../context/ThemeProvider';
 import { themedStyles } from '../hooks/themedStyles';
+import { useLayout } from '../hooks/useLayout';
 import { useSession } from '../hooks/useSession';
 import { OfflineBar } from './bars/OfflineBar';
 import { UpdateBar } from './bars/UpdateBar';
 import { linking } from './linking';
 import { RootStack } from './RootStack';
+import { useIsRouteOpen } from './useIsRouteOpen';
 import { useSignedInApp } from './useSignedInApp';
 
 /** Keeps every screen clear of the system bars and the keyboard. */
@@ -59,12 +61,20 @@ export function AppFrame() {
       </KeyboardAvoidingView>
       {status === 'signedIn' && app && <app.RefusalPrompt />}
       {status === 'signedIn' && app && <app.ReopenInterrupted />}
+      {status === 'signedIn' && app && <app.LanguageSync />}
       <PageFeedback />
     </NavigationContainer>
   );
 }
 
-const PageFeedback = () => (useIsOverlayOpen() ? null : <Feedback />);
+/** A toast moves to the bottom where it would cover the board's toolbar or the Back button of Settings. */
+function PageFeedback() {
+  const { isPhone } = useLayout();
+  const isBoardOpen = useIsRouteOpen('Dispatch');
+  const isSettingsOpen = useIsRouteOpen('Settings');
+  if (useIsOverlayOpen()) return null;
+  return <Feedback toastEdge={isBoardOpen || (isSettingsOpen && isPhone) ? 'bottom' : 'top'} />;
+}
 
 function useNavigationTheme(): Theme {
   const { scheme, colors } = useTheme();

@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused, useNavigationState } from '@react-navigation/native';
-import { useDeferredValue, type PropsWithChildren } from 'react';
+import { useDeferredValue, useEffect, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Deferred } from '../components/primitives/Deferred';
@@ -22,6 +22,7 @@ import { rememberSelections } from './rememberSelections';
 import type { TabParams, TabRoute } from './routes';
 import { Scene } from './Scene';
 import { tabHolds, tabsFor, type Tab } from './tabs';
+import { useAppNavigation } from './useAppNavigation';
 
 const { Navigator, Screen } = createBottomTabNavigator<TabParams>();
 
@@ -67,6 +68,15 @@ function TabScene({ route, tab, children }: PropsWithChildren<{ route: TabRoute;
   const isOpen = useNavigationState(({ routes, index }) => routes[index]?.name === route);
   // Deferred, so that a tab is painted before it catches up on the changes that it missed.
   const isFocused = useDeferredValue(useIsFocused());
+
+  // When a role change revokes the open tab, the new role's first tab replaces it.
+  const { goHome } = useAppNavigation();
+  const [wasAllowed] = useState(tab !== undefined);
+  const isRevoked = wasAllowed && tab === undefined;
+  useEffect(() => {
+    if (isRevoked && isFocused) goHome();
+  }, [isRevoked, isFocused, goHome]);
+
   // A tab keeps its state while another is open. A route within a tab starts afresh each time.
   if (!isOpen && tab?.name !== route) return null;
   return (

@@ -1,10 +1,10 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { useCallback, useSyncExternalStore } from 'react';
 import { useProvided } from '../context/useProvided';
-import type { RootParams } from './routes';
+import type { RootParams, TabRoute } from './routes';
 
 /** For components outside the navigators, where `useNavigationState` is unavailable. */
-export function useIsRouteOpen(name: keyof RootParams): boolean {
+export function useIsRouteOpen(name: keyof RootParams | TabRoute): boolean {
   const root = useProvided(NavigationContainerRefContext, 'NavigationContainer');
   const subscribe = useCallback(
     (listener: () => void) => root.addListener('state', listener),

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { companyChangesSchema } from '../../domain/accounts/company';
 import { loginSchema } from '../../domain/accounts/credentials';
 import { serverAddressSchema } from '../../domain/accounts/server';
 import { emailSchema } from '../../domain/values';
@@ -51,3 +52,17 @@ test('an e-mail address is the same in any case and with stray spaces, a passwor
     }),
   );
 });
+
+test.each(['1234567', 'USDOT 1234567', 'US DOT #1234567', ' dot no. 1234567'])(
+  'the USDOT number "%s" is stored as its digits',
+  (usdotNumber) => {
+    expect(companyChangesSchema.parse({ usdotNumber })).toEqual({ usdotNumber: '1234567' });
+  },
+);
+
+test.each([{ phone: 'abc' }, { phone: '555' }, { usdotNumber: 'MC 123456' }])(
+  'the company detail %o is refused',
+  (changes) => {
+    expect(companyChangesSchema.safeParse(changes).success).toBe(false);
+  },
+);

@@ -2,9 +2,11 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { shiftDate, weekOf } from '../../domain/calendar';
 import { scheduleProblems, withFields } from '../../domain/jobs/edit';
+import { summarizeRoute } from '../../domain/jobs/routeSummary';
 import { dayTotals } from '../../domain/schedule/dayTotals';
 import { droppedStart, outcomeOf } from '../../domain/schedule/drop';
 import { planDay } from '../../domain/schedule/plan/planDay';
+import { rankCrewCandidates, withSomeWindow } from '../../domain/schedule/suggestions';
 import { fieldsFor, isLate, isUnassigned, tripOf } from '../../domain/schedule/trips';
 import { truckDays } from '../../domain/schedule/truckDays';
 import { DAY, EVE, jobOn, scheduleOf, unplannedDay, windowOf } from '../support/days';
@@ -175,6 +177,43 @@ describe('the board', () => {
     ]);
   });
 
+  test('a job delivered early releases its truck, its crew and its load', () => {
+    const delivered = {
+      ...jobOn(2, { ...crewed, ...from(8), totalCuFt: 900 }),
+      status: 'delivered',
+    };
+    expect(warningsOn({ jobs: [jobOn(1, { ...crewed, ...from(10) }), delivered] })).toEqual([]);
+  });
+
+  test.each([
+    [EVE, '08:00'],
+    [{ date: DAY, time: '06:15' }, '08:00'],
+    [{ date: DAY, time: '13:10' }, '13:30'],
+    [{ date: DAY, time: '23:45' }, '23:30'],
+  ])('at %o, a job with no window is offered one from %s', (now, expectedStart) => {
+    expect(withSomeWindow(jobOn(1), 'pickup', now).windowStart).toBe(expectedStart);
+  });
+
+  test('candidates rank as the current crew, free crew, free admins, then busy people', () => {
+    const jobs = [
+      jobOn(1, { ...from(8), crewIds: ['p3'] }),
+      jobOn(2, { ...from(8), crewIds: ['p0'] }),
+    ];
+    const ranks = rankCrewCandidates(scheduleOf({ jobs, adminIds: ['p1'] }), pickupOf(jobs[0]));
+    expect(Object.fromEntries(ranks)).toEqual({ p3: 0, p2: 1, p1: 2, p0: 3 });
+  });
+
+  test.each([
+    ['810 Hinman Ave, Apt 2, Evanston, IL 60202', 'Chicago', 'Evanston'],
+    ['1021 S Elmwood Ave, Oak Park IL 60304', 'Chicago', 'Oak Park'],
+    ['342 Jenifer St, Madison, WI, USA', 'Chicago', 'Madison'],
+    ['1469 W 18th Pl, chicago, il', 'N Sawyer Ave', 'W 18th Pl'],
+    ['5th Street Storage, Unit B', 'N Sawyer Ave', '5th Street Storage'],
+  ])('a move from Chicago to "%s" reads %s to %s', (dest, origin, destination) => {
+    const job = { origin: '2606 N Sawyer Ave, Chicago, IL 60647', dest };
+    expect(summarizeRoute(job)).toEqual({ origin, destination });
+  });
+
   test('a trip is late once its window has closed with nobody there', () => {
     const late = (time, status) =>
       isLate(pickupOf({ ...jobOn(1, from(8)), status }), { date: DAY, time });
@@ -259,6 +298,21 @@ describe('a plan', () => {
         expect(planDay(scheduleOf(day), DAY, EVE).proposals).toHaveLength(mostThatFit(day));
       }),
     );
+  });
+
+  const planCrews = (jobs) =>
+    planDay(scheduleOf({ jobs, adminIds: ['p0'] }), DAY, EVE).proposals.map(
+      ({ assignment }) => assignment.crewIds,
+    );
+
+  test('leaves an admin out when the crew can do every job', () => {
+    const crews = planCrews([jobOn(1), jobOn(2)]);
+    expect(crews).toHaveLength(2);
+    expect(crews.flat()).not.toContain('p0');
+  });
+
+  test('includes an admin when a job would otherwise be left out', () => {
+    expect(planCrews([jobOn(1, from(8)), jobOn(2, from(8))]).flat()).toContain('p0');
   });
 
   test('says why each job is left out', () => {

@@ -12,9 +12,12 @@ const job = (number, status, days, fields = {}) => ({
   status,
 });
 const numbers = (trips) => trips.map((trip) => trip.job.number);
-const concerns = (role, jobs) =>
+const concerns = (role, jobs, timeOff = []) =>
   Object.fromEntries(
-    concernsOf(role, tripsOfAll(jobs), NOON).map(({ kind, trips }) => [kind, numbers(trips)]),
+    concernsOf(role, tripsOfAll(jobs), NOON, timeOff).map(({ kind, trips }) => [
+      kind,
+      numbers(trips),
+    ]),
   );
 
 const clash = { conflicts: [{ phase: 'pickup' }] };
@@ -42,6 +45,17 @@ test('each concern starts at its boundary and not before', () => {
     unassigned: [12, 6],
     undelivered: [13, 10],
   });
+});
+
+test("a job that has not started is raised when it falls on a crew member's day off", () => {
+  const crew = { crewIds: ['p0', 'p1'] };
+  const jobs = [
+    job(1, 'in_progress', 0, crew),
+    job(2, 'assigned', 1, crew),
+    job(3, 'assigned', 2, crew),
+  ];
+  const timeOff = [{ userId: 'p1', from: DAY, to: day(1) }];
+  expect(concerns('dispatch', jobs, timeOff)).toEqual({ dayOff: [2] });
 });
 
 test('a role is shown only what it can put right', () => {

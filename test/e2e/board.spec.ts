@@ -58,7 +58,6 @@ test('a mouse drags jobs about, every move can be undone, and a second dispatche
   await button(page, 'Undo the last move').click();
   await savedJob(company, job).toMatchObject(onFirstTruck);
 
-  await button(page, 'Dismiss').click();
   await page.getByRole('radio', { name: 'Week' }).click();
   await mouse.drag(
     await centreOf(cardOf(columnOf(page, /^Wed/), job)),

@@ -1,6 +1,6 @@
 import { formsOn } from './support/account';
 import { expect, test } from './support/fixtures';
-import { goOffline, screenOf } from './support/pages';
+import { goOffline, goOnline, screenOf } from './support/pages';
 
 test('a person switches to Spanish, and the app starts in it with no signal', async ({
   company,
@@ -16,6 +16,21 @@ test('a person switches to Spanish, and the app starts in it with no signal', as
   await expect(screenOf(page)).toContainText('No hay trabajos hoy');
   await expect(page).toHaveTitle('Mis trabajos · Ladewell');
   await expect(page.locator('html')).toHaveAttribute('lang', 'es');
+});
+
+test('a language chosen offline survives a restart and reaches the account on reconnection', async ({
+  company,
+  openAs,
+}) => {
+  const page = await openAs(company.crew, 'settings/profile');
+  await goOffline(page);
+  await page.getByRole('radio', { name: 'Español' }).click();
+  await expect(screenOf(page)).toContainText('Apariencia');
+  await page.reload();
+  await expect(screenOf(page)).toContainText('Apariencia');
+
+  await goOnline(page);
+  await expect.poll(() => company.crew.get('/me')).toMatchObject({ language: 'es' });
 });
 
 test("Sign In starts in the device's language, and its switch outlasts a restart", async ({

@@ -63,6 +63,16 @@ test("half-typed details outlive a reload and a failed save, and undo nobody els
   });
 });
 
+test("a role change that revokes the open tab opens the new role's first tab", async ({
+  company,
+  openAs,
+}) => {
+  const page = await openAs(company.crew, 'my-jobs');
+  await expect(screenOf(page)).toContainText('No jobs today');
+  await company.admin.patch(`/users/${company.crew.id}`, { role: 'dispatch' });
+  await expect(screenOf(page)).toContainText('Needs you');
+});
+
 test("the app's page allows only its own scripts and cannot be framed", async ({ server }) => {
   const { headers } = await fetch(`${server.url}/app/sign-in`);
   expect(headers.get('Content-Security-Policy').split('; ')).toEqual(

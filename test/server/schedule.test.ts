@@ -55,6 +55,20 @@ onBothStores('the schedule', (server) => {
     expect((await dispatch.get(`/jobs/${other.id}`)).conflicts).toEqual([]);
   });
 
+  test.each([
+    ['the crew', ({ crew }, job) => tabletFor(crew, job).prepareDelivery().finish().send()],
+    ['the office', ({ admin }, { id, version }) => admin.post(`/jobs/${id}/deliver`, { version })],
+  ])('a job that %s delivers leaves no conflict on either side', async (_, deliverJob) => {
+    const company = await newCompany(server);
+    const [first, other] = [await company.assignedJob(), await company.assignedJob()];
+    const { job: loaded } = await tabletFor(company.crew, first).prepare().finish().send();
+    expect(loaded.conflicts).toMatchObject([{ jobId: other.id }]);
+
+    await deliverJob(company, loaded);
+    expect((await company.dispatch.get(`/jobs/${first.id}`)).conflicts).toEqual([]);
+    expect((await company.dispatch.get(`/jobs/${other.id}`)).conflicts).toEqual([]);
+  });
+
   test('only dispatch plans a delivery, with its own company, and never before the pickup', async () => {
     const [{ dispatch, service, today, assignedJob }, theirs] = [
       await newCompany(server),

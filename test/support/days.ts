@@ -28,12 +28,18 @@ export const scheduleOf = ({
   jobs,
   capacities = [1000, 1000],
   signers = [true, true, true, true],
+  adminIds = [],
   timeOff = [],
   timeZone = 'America/Chicago',
 }) =>
   new Schedule(jobs, {
     trucks: capacities.map((capacityCuFt, n) => ({ id: `t${n}`, capacityCuFt, active: true })),
-    team: signers.map((signsIn, n) => ({ id: `p${n}`, role: 'crew', active: true, signsIn })),
+    team: signers.map((signsIn, n) => ({
+      id: `p${n}`,
+      role: adminIds.includes(`p${n}`) ? 'admin' : 'crew',
+      active: true,
+      signsIn,
+    })),
     timeOff,
     timeZone,
   });

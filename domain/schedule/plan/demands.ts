@@ -1,10 +1,17 @@
 import type { Truck } from '../../accounts/truck';
-import { toMinutes } from '../../calendar';
 import type { WallClock } from '../../zones';
 import { busySpan, type Span } from '../conflicts';
 import type { Schedule } from '../Schedule';
 import { isLate, isUnassigned, tripOf, type Assignment, type Trip } from '../trips';
-import { busyMinutes, startMinute, STEP_MINUTES, windowFrom, WORKING_DAY } from '../workingDay';
+import {
+  busyMinutes,
+  getEarliestStart,
+  roundUpToStep,
+  startMinute,
+  STEP_MINUTES,
+  windowFrom,
+  WORKING_DAY,
+} from '../workingDay';
 
 export type Slot = Pick<Assignment, 'windowStart' | 'windowEnd'> & Span;
 
@@ -34,13 +41,11 @@ export function demandsOn(schedule: Schedule, date: string, now: WallClock): Dem
     }));
 }
 
-const onStep = (minute: number) => Math.ceil(minute / STEP_MINUTES) * STEP_MINUTES;
-
 function windowsFor(trip: Trip, now: WallClock): Pick<Slot, 'windowStart' | 'windowEnd'>[] {
   if (isLate(trip, now)) return [];
   if (trip.windowStart) return [trip];
 
-  let first = Math.max(WORKING_DAY.start, trip.date === now.date ? toMinutes(now.time) : 0);
+  let first = getEarliestStart(trip.date, now);
   // A job longer than the working day starts with it.
   let last = Math.max(WORKING_DAY.start, WORKING_DAY.end - busyMinutes(trip));
   const { job, phase } = trip;
@@ -52,7 +57,7 @@ function windowsFor(trip: Trip, now: WallClock): Pick<Slot, 'windowStart' | 'win
   }
 
   const windows = [];
-  for (let start = onStep(first); start <= last; start += STEP_MINUTES) {
+  for (let start = roundUpToStep(first); start <= last; start += STEP_MINUTES) {
     windows.push(windowFrom(start, trip));
   }
   return windows;

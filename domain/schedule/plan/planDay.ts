@@ -24,7 +24,7 @@ export function planDay(schedule: Schedule, date: string, now: WallClock): Plan 
     if (demand.trucks.length === 0) return 'tooBig';
     return schedule.diary.conflictsOf(demand.trip).length > 0 ? 'clash' : undefined;
   };
-  const best = bestAttempt(
+  const best = searchCrewFirst(
     dayOf(schedule, date),
     demands.filter((demand) => !hopeless(demand)),
   );
@@ -45,6 +45,16 @@ export function planDay(schedule: Schedule, date: string, now: WallClock): Plan 
     });
   }
   return plan;
+}
+
+/** An admin with no job that day joins the plan only if that places more trips. */
+function searchCrewFirst(day: Day, demands: readonly Demand[]): Attempt {
+  const people = day.people.filter(({ id, role }) => role !== 'admin' || day.trucksOf.has(id));
+  const withoutAdmins = bestAttempt({ ...day, people }, demands);
+  const isShortOfCrew = [...withoutAdmins.missed.values()].includes('noCrew');
+  if (!isShortOfCrew || people.length === day.people.length) return withoutAdmins;
+  const withAdmins = bestAttempt(day, demands);
+  return withAdmins.placed.size > withoutAdmins.placed.size ? withAdmins : withoutAdmins;
 }
 
 const labour = ({ trip }: Demand) => busyMinutes(trip) * trip.job.crewSize;
@@ -107,7 +117,8 @@ function dayOf(schedule: Schedule, date: string): Day {
     ),
     roster.timeZone,
   );
-  const spansOf = (id: string) => diary.bookingsOf(id).map(({ start, end }) => ({ start, end }));
+  const spansOf = (id: string) =>
+    diary.getOpenBookings(id).map(({ start, end }) => ({ start, end }));
   return {
     people: movers
       .filter(({ id }) => !schedule.isOff(id, date))

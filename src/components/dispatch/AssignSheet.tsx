@@ -19,8 +19,9 @@ import { useFormat } from '../../context/FormatProvider';
 import { useToast } from '../../context/ToastProvider';
 import { useDispatchSchedule } from '../../hooks/useDispatchSchedule';
 import { useMoveJobs } from '../../hooks/useMoveJobs';
-import { useToday } from '../../hooks/useToday';
+import { useWallClock } from '../../hooks/useToday';
 import { sameJson } from '../../sync/memo';
+import { Caption } from '../primitives/Text';
 import { Button } from '../ui/Button';
 import { Switch } from '../ui/fields/ChoiceRow';
 import { FilterPills } from '../ui/FilterPills';
@@ -51,12 +52,12 @@ export function AssignSheet({
 }: AssignSheetProps) {
   const { t } = useTranslation();
   const format = useFormat();
-  const today = useToday();
+  const now = useWallClock();
   const words = useTripWords();
   const moveJobs = useMoveJobs();
   // The job as it was opened, so that someone else's change meanwhile is noticed, not overwritten.
   const [opened] = useState(job);
-  const [offered] = useState(() => withSomeWindow(withFields(job, preset), firstPhase));
+  const [offered] = useState(() => withSomeWindow(withFields(job, preset), firstPhase, now));
   const [draft, setDraft] = useState(offered);
   const [chosenPhase, setPhase] = useState(firstPhase);
 
@@ -77,7 +78,7 @@ export function AssignSheet({
   const change = (changes: Partial<Assignment>) => setDraft(changed(changes));
 
   function setSplit(apart: boolean) {
-    setDraft(withFields(draft, asDeliveryFields(apart ? separateDelivery(draft, today) : null)));
+    setDraft(withFields(draft, asDeliveryFields(apart ? separateDelivery(draft, now.date) : null)));
     setPhase('delivery');
   }
 
@@ -145,6 +146,7 @@ export function AssignSheet({
         </>
       }
     >
+      <Caption selectable>{`${job.origin} → ${job.dest}`}</Caption>
       {isOver(trip) ? (
         <Notice tone="transit" message={t('dispatch.assign.pickedUp')} />
       ) : (

@@ -34,7 +34,7 @@ export function BoardActions({ board, undo }: { board?: BoardProps; undo?: Undo 
       <Button
         iconOnly={!hasRoomForWords}
         variant="quiet"
-        icon="sunny-outline"
+        icon="person-remove-outline"
         label={t('dispatch.daysOff.title')}
         disabled={!board}
         onPress={daysOff.open}

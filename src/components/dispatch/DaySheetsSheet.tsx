@@ -44,7 +44,7 @@ export function DaySheetsSheet({ schedule, date, onClose }: BoardProps & { onClo
           {working.map((day) => (
             <ListRow
               key={day.truck.id}
-              icon="bus-outline"
+              icon="truck-outline"
               title={day.truck.name}
               caption={t('dispatch.week.jobs', { count: day.trips.length })}
               trailing={<Icon name="print-outline" color="accent" />}

@@ -40,7 +40,7 @@ export function JobCard({
   const { t } = useTranslation();
   const format = useFormat();
   const when = showDate ? format.date(job.date) : job.windowStart && format.time(job.windowStart);
-  const clashes = job.conflicts.length > 0;
+  const clashes = job.conflicts.length > 0 && job.status !== 'delivered';
 
   return (
     <Card gap="sm" selected={selected} onPress={onPress}>

@@ -45,7 +45,7 @@ export function TrucksCard({ report: { rows, days }, period }: ReportProps<'truc
   const { t } = useTranslation();
   const format = useFormat();
   return (
-    <ReportCard name="trucks" icon="bus-outline" period={period} isEmpty={rows.length === 0}>
+    <ReportCard name="trucks" icon="truck-outline" period={period} isEmpty={rows.length === 0}>
       <RowGroup>
         {rows.map(({ id, name, daysOut, trips, usePct, loadPct }) => (
           <ShareRow

@@ -52,7 +52,7 @@ const SECTIONS: readonly SettingsSection[] = [
   },
   {
     key: 'trucks',
-    icon: 'bus-outline',
+    icon: 'truck-outline',
     words: (t) => [t('settings.trucks.title'), t('settings.trucks.caption')],
     needs: 'manageCompany',
     Section: TrucksSection,

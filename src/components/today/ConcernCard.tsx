@@ -1,11 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { listOpenConflicts } from '../../../domain/jobs/agenda';
+import type { TimeOff } from '../../../domain/schedule/timeOff';
 import type { Trip } from '../../../domain/schedule/trips';
-import type { ConcernKind } from '../../../domain/today/concerns';
+import { listAbsentCrew, type ConcernKind } from '../../../domain/today/concerns';
 import type { Tone } from '../../constants/palette';
 import { statusLooks } from '../../constants/statusLooks';
 import { space } from '../../constants/tokens';
 import { useFormat } from '../../context/FormatProvider';
+import { useNames } from '../../hooks/useNames';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useClashWords } from '../jobs/ClashNotice';
 import { Row } from '../primitives/Flex';
@@ -19,6 +22,7 @@ const LOOKS: Record<ConcernKind, { icon: IconName; tone: Tone }> = {
   review: { icon: 'flag-outline', tone: 'warning' },
   late: { icon: 'alarm-outline', tone: 'danger' },
   conflict: { icon: 'warning-outline', tone: 'danger' },
+  dayOff: { icon: 'person-remove-outline', tone: 'warning' },
   unassigned: { icon: 'people-outline', tone: 'info' },
   undelivered: statusLooks.picked_up,
 };
@@ -26,21 +30,24 @@ const LOOKS: Record<ConcernKind, { icon: IconName; tone: Tone }> = {
 interface ConcernCardProps {
   kind: ConcernKind;
   trips: readonly Trip[];
+  timeOff: readonly TimeOff[];
   onFix: (fix: Fix) => void;
 }
 
 /** A row opens its job, and the button beside it goes straight to the fix. */
-export function ConcernCard({ kind, trips, onFix }: ConcernCardProps) {
+export function ConcernCard({ kind, trips, timeOff, onFix }: ConcernCardProps) {
   const { t } = useTranslation();
   const format = useFormat();
+  const names = useNames();
   const clashWords = useClashWords();
   const { openTab } = useAppNavigation();
 
-  function troubleWith({ job, phase, date, windowEnd }: Trip) {
+  function describeConcern(trip: Trip) {
+    const { job, windowEnd } = trip;
+    if (kind === 'dayOff') return format.list(listAbsentCrew(trip, timeOff).map(names.person));
     if (kind === 'late' && windowEnd) return t('today.dueBy', { time: format.time(windowEnd) });
     if (kind === 'unassigned') return format.cuFt(job.totalCuFt);
-    const conflicts = job.conflicts.filter((conflict) => conflict.phase === phase);
-    return kind === 'conflict' && clashWords(conflicts).join(' ');
+    return kind === 'conflict' && clashWords(listOpenConflicts(trip)).join(' ');
   }
 
   function row(trip: Trip) {
@@ -49,7 +56,8 @@ export function ConcernCard({ kind, trips, onFix }: ConcernCardProps) {
       `#${job.number}`,
       trip.phase === 'delivery' && t('jobs.card.delivery'),
       format.day(trip.date),
-      troubleWith(trip),
+      describeConcern(trip),
+      kind === 'late' && trip.leadId && names.person(trip.leadId),
     ];
     return (
       <Row key={trip.key}>

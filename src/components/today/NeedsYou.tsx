@@ -15,14 +15,14 @@ import { UnansweredCard } from './UnansweredCard';
 export function NeedsYou({ day }: { day: OfficeDay }) {
   const { t } = useTranslation();
   const [fixing, setFixing] = useState<Fix | null>(null);
-  const { concerns, unanswered, isComplete } = day;
+  const { concerns, timeOff, unanswered, isComplete } = day;
   const isAllWell = useMail().length + concerns.length + unanswered.length === 0;
 
   return (
     <Column gap="md">
       <GroupLabel title={t('today.needsYou')} />
       {concerns.map(({ kind, trips }) => (
-        <ConcernCard key={kind} kind={kind} trips={trips} onFix={setFixing} />
+        <ConcernCard key={kind} kind={kind} trips={trips} timeOff={timeOff} onFix={setFixing} />
       ))}
       {unanswered.length > 0 && <UnansweredCard estimates={unanswered} />}
       <UndeliveredMail />

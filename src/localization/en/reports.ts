@@ -6,7 +6,7 @@ export const reports = {
     lastMonth: 'Last month',
     thisYear: 'This year',
     lastYear: 'Last year',
-    own: 'Own dates',
+    own: 'Custom dates',
   },
   earlierWeek: 'Earlier week',
   laterWeek: 'Later week',

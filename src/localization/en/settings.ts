@@ -70,6 +70,9 @@ export const settings = {
     inviteHint: 'They get a link and a code that work for seven days.',
     sendInvite: 'Send invitation',
     invited: '{{email}} is invited.',
+    stepDownTitle: 'Give up your admin role?',
+    stepDownMessage:
+      'You lose the company’s settings and reports at once. Only another admin can give the role back.',
     deactivate: 'Deactivate',
     deactivateTitle: 'Deactivate {{name}}?',
     deactivateMessage:

@@ -12,6 +12,7 @@ export const today = {
     review: 'Needs review',
     late: 'Late arrivals',
     conflict: 'Conflicts',
+    dayOff: 'Assigned on a day off',
     unassigned: 'Unassigned, next 3 days',
     undelivered: 'Picked up, not delivered',
     unanswered: 'Estimates unanswered',
@@ -19,6 +20,7 @@ export const today = {
   fixes: {
     review: 'Review',
     conflict: 'Reassign',
+    dayOff: 'Reassign',
     unassigned: 'Assign',
     undelivered: 'Mark delivered',
   },

@@ -29,6 +29,7 @@ export const problems: Translation['problems'] = {
   serverAddress: 'Escriba una dirección, como moves.example.com.',
   httpsOnly: 'Fuera de su propia red, la dirección debe empezar con https://.',
   timeZone: 'Elija una zona horaria, como America/Chicago.',
+  usdotNumber: 'Escriba hasta 8 dígitos, como 1234567.',
 
   phone: 'Escriba el teléfono completo, como (312) 555-0142.',
 

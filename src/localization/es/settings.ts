@@ -74,6 +74,9 @@ export const settings: Translation['settings'] = {
     inviteHint: 'Recibirá un enlace y un código válidos por siete días.',
     sendInvite: 'Enviar invitación',
     invited: 'Se invitó a {{email}}.',
+    stepDownTitle: '¿Dejar su rol de administrador?',
+    stepDownMessage:
+      'Perderá de inmediato los ajustes y reportes de la empresa. Solo otro administrador puede devolverle el rol.',
     deactivate: 'Desactivar',
     deactivateTitle: '¿Desactivar a {{name}}?',
     deactivateMessage:

@@ -14,6 +14,7 @@ export const today: Translation['today'] = {
     review: 'Por revisar',
     late: 'Llegadas atrasadas',
     conflict: 'Conflictos',
+    dayOff: 'Asignados en su día libre',
     unassigned: 'Sin asignar, próximos 3 días',
     undelivered: 'Recogidos, sin entregar',
     unanswered: 'Estimados sin respuesta',
@@ -21,6 +22,7 @@ export const today: Translation['today'] = {
   fixes: {
     review: 'Revisar',
     conflict: 'Reasignar',
+    dayOff: 'Reasignar',
     unassigned: 'Asignar',
     undelivered: 'Marcar entregado',
   },

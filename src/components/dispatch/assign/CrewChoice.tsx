@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../../../domain/limits';
 import { crewOfTruck } from '../../../../domain/schedule/drop';
 import { isConflict } from '../../../../domain/schedule/Schedule';
+import { rankCrewCandidates } from '../../../../domain/schedule/suggestions';
 import { foldText } from '../../../../domain/search';
 import { useStableCallback } from '../../../hooks/useStableCallback';
 import { Column } from '../../primitives/Flex';
@@ -24,12 +25,13 @@ export function CrewChoice({ schedule, trip, onChange }: TripChoiceProps) {
   const words = useTripWords();
   const [query, setQuery] = useState('');
   const { crewIds, leadId } = trip;
-  // The crew that it opened with comes first, and no row moves under the finger afterwards.
   const [firstIds] = useState(crewIds);
+  // Ranked once, at mount, so that no row moves while the user is choosing.
+  const [ranks] = useState(() => rankCrewCandidates(schedule, trip));
 
   const people = schedule.roster.team
     .filter((person) => schedule.movers.includes(person) || crewIds.includes(person.id))
-    .sort((a, b) => Number(firstIds.includes(b.id)) - Number(firstIds.includes(a.id)));
+    .sort((a, b) => (ranks.get(a.id) ?? 0) - (ranks.get(b.id) ?? 0));
   const shown = people.filter(({ name }) => foldText(name).includes(foldText(query)));
   const leads = people.filter(({ id, signsIn }) => signsIn && crewIds.includes(id));
   const usual = crewOfTruck(schedule, trip);

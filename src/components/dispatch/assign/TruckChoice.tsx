@@ -38,7 +38,7 @@ export function TruckChoice({ schedule, trip, onChange }: TripChoiceProps) {
               <TruckRadio
                 key={id}
                 truckId={id}
-                icon="bus-outline"
+                icon="truck-outline"
                 label={name}
                 caption={warning ? words.warning(warning).detail : free}
                 captionColor={warning && (isConflict(warning) ? 'danger' : 'warning')}

@@ -35,7 +35,7 @@ export const GridCard = memo(function GridCard({ box, ...card }: TripCardProps &
         variant={narrow ? 'small' : 'caption'}
         color={card.late ? 'danger' : 'text'}
         weight="medium"
-        numberOfLines={1}
+        numberOfLines={box.height < ROOM_FOR_WARNING ? 1 : 2}
       >
         {words.window(trip)}
       </Text>

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { summarizeRoute } from '../../../../domain/jobs/routeSummary';
 import { isToCome } from '../../../../domain/schedule/trips';
 import type { ColorRole } from '../../../constants/palette';
 import { space } from '../../../constants/tokens';
@@ -12,6 +13,8 @@ import { lookOf } from './TripTags';
 import { toneOf, WarningBox } from './WarningBox';
 
 const AVATAR = 28;
+const AVATAR_PITCH = AVATAR + space.xxs;
+const OVERFLOW_COUNT_WIDTH = 20;
 
 /** The most pressing first. Whatever does not fit wraps out of sight whole, rather than being cut. */
 export function CardDetails({
@@ -22,13 +25,14 @@ export function CardDetails({
   narrow,
 }: TripCardProps & { narrow: boolean }) {
   const format = useFormat();
+  const { origin, destination } = summarizeRoute(trip.job);
   const line = (text: string, color: ColorRole) => (
     <Text
       key={text}
       variant={narrow ? 'small' : 'caption'}
       color={color}
       weight={color === 'supporting' ? 'regular' : 'medium'}
-      numberOfLines={1}
+      numberOfLines={2}
       style={styles.line}
     >
       {text}
@@ -46,10 +50,9 @@ export function CardDetails({
       {narrow && line(words.status(trip, late), lookOf(trip, late).tone)}
       {words.progress(trip).map((step) => line(step, 'warning'))}
       {narrow ? (
-        [
-          trip.phase === 'pickup' ? trip.job.origin : trip.job.dest,
-          format.cuFt(trip.job.totalCuFt),
-        ].map((fact) => line(fact, 'supporting'))
+        [format.cuFt(trip.job.totalCuFt), `${origin} → ${destination}`].map((fact) =>
+          line(fact, 'supporting'),
+        )
       ) : (
         <View style={styles.line}>
           <TripRoute trip={trip} />
@@ -64,8 +67,12 @@ export function CardCrew({ trip, warnings, words, width }: TripCardProps & { wid
   const format = useFormat();
   const { crewIds } = trip;
   const hasHandle = isToCome(trip);
-  const places = Math.floor((width - space.lg) / (AVATAR + space.xxs)) - Number(hasHandle);
-  const shown = crewIds.length > places ? crewIds.slice(0, places - 1) : crewIds;
+  const availableWidth = width - space.lg - (hasHandle ? AVATAR_PITCH : 0);
+  const slotCount = Math.floor(availableWidth / AVATAR_PITCH);
+  const shown =
+    crewIds.length > slotCount
+      ? crewIds.slice(0, Math.floor((availableWidth - OVERFLOW_COUNT_WIDTH) / AVATAR_PITCH))
+      : crewIds;
   return (
     <Row gap="xxs" style={[styles.crew, hasHandle && styles.besideHandle]}>
       {shown.map((id) => {
@@ -80,7 +87,7 @@ export function CardCrew({ trip, warnings, words, width }: TripCardProps & { wid
         );
       })}
       {shown !== crewIds && <Caption weight="bold">{`+${crewIds.length - shown.length}`}</Caption>}
-      {places > 3 && places - crewIds.length >= 2 && (
+      {slotCount > 3 && slotCount - crewIds.length >= 2 && (
         <Caption fill align="right" numberOfLines={1}>
           {format.cuFt(trip.job.totalCuFt)}
         </Caption>

@@ -69,6 +69,7 @@ export const ListCard = memo(function ListCard({
 }, sameCard);
 
 const styles = StyleSheet.create({
-  card: { gap: space.sm, padding: space.md, paddingBottom: 10 },
+  // The list clips its cards, so the focus ring is drawn inside.
+  card: { gap: space.sm, padding: space.md, paddingBottom: 10, outlineOffset: -2 },
   besideHandle: { paddingLeft: 26 },
 });

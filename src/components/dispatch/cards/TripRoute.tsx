@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { summarizeRoute } from '../../../../domain/jobs/routeSummary';
 import type { Trip } from '../../../../domain/schedule/trips';
 import { Caption } from '../../primitives/Text';
 import { RouteLine } from '../../ui/RouteLine';
 
-/** Both addresses, or the one that a pickup or a delivery on its own goes to. */
+/** Both ends of the move, or the address that a pickup or a delivery on its own goes to. */
 export function TripRoute({ trip: { job, split, phase } }: { trip: Trip }) {
   const { t } = useTranslation();
   return split ? (
@@ -14,6 +15,6 @@ export function TripRoute({ trip: { job, split, phase } }: { trip: Trip }) {
       {` · ${phase === 'pickup' ? job.origin : job.dest}`}
     </Caption>
   ) : (
-    <RouteLine origin={job.origin} destination={job.dest} />
+    <RouteLine {...summarizeRoute(job)} />
   );
 }

@@ -35,7 +35,7 @@ export function WarningBox({ warnings, words, narrow }: WarningBoxProps) {
         )}
       </Row>
       <Text variant="small" color={tone} numberOfLines={2}>
-        {detail}
+        {narrow && first.kind === 'timeOff' ? words.person(first.id) : detail}
       </Text>
     </View>
   );

@@ -41,7 +41,7 @@ export function DayTotals({ style, ...board }: BoardProps & Pick<FlexProps, 'sty
       </Caption>
       <Row wrap gap="sm">
         <Pill
-          icon="sunny-outline"
+          icon="person-remove-outline"
           label={
             off > 0 ? t('dispatch.totals.off', { count: off }) : t('dispatch.totals.nobodyOff')
           }
@@ -113,7 +113,7 @@ export function NoTrucks() {
   const onPress = () => openTab('Settings', { section: 'trucks' });
   return (
     <EmptyState
-      icon="bus-outline"
+      icon="truck-outline"
       title={t('dispatch.board.noTrucks')}
       message={t('dispatch.board.noTrucksHint')}
       action={

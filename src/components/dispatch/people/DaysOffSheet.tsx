@@ -60,7 +60,7 @@ export function DaysOffSheet({
 
   return (
     <FormSheet
-      icon="sunny-outline"
+      icon="person-remove-outline"
       title={t('dispatch.daysOff.title')}
       caption={t('dispatch.daysOff.caption')}
       form={form}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { dayTotals } from '../../../../domain/schedule/dayTotals';
 import { useFormat } from '../../../context/FormatProvider';
+import { useLayout } from '../../../hooks/useLayout';
 import { Column, Row } from '../../primitives/Flex';
 import { Text } from '../../primitives/Text';
 import { ProgressBar } from '../../ui/ProgressBar';
@@ -15,6 +16,9 @@ export function DayLoad({ schedule, date, now }: Pick<BoardProps, 'schedule' | '
   const format = useFormat();
   const { trips, cuFt, hours, conflicts } = dayTotals(schedule, date);
   const count = trips.length;
+  const { isPhone } = useLayout();
+  // On a phone, empty bars would push the days that have jobs off the screen.
+  const resources = isPhone && count === 0 ? [] : RESOURCES;
 
   return (
     <Column gap="sm" style={styles.grow}>
@@ -36,7 +40,7 @@ export function DayLoad({ schedule, date, now }: Pick<BoardProps, 'schedule' | '
           </Text>
         )}
       </Column>
-      {RESOURCES.map((resource) => {
+      {resources.map((resource) => {
         const { booked, capacity } = hours[resource];
         const over = booked > capacity;
         return (

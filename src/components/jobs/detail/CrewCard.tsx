@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { isDone } from '../../../../domain/jobs/agenda';
+import { isDone, listOpenConflicts } from '../../../../domain/jobs/agenda';
 import { can } from '../../../../domain/permissions';
 import { isToCome, isUnassigned, type Trip } from '../../../../domain/schedule/trips';
 import { useFormat } from '../../../context/FormatProvider';
@@ -25,7 +25,7 @@ export function CrewCard({ trip }: { trip: Trip }) {
   const truck = useTrucks().data?.find(({ id }) => id === trip.truckId);
   const sheet = useDisclosure();
   const mayAssign = can(useUser(), 'assignJobs') && !isDone(trip);
-  const conflicts = job.conflicts.filter((conflict) => conflict.phase === phase);
+  const conflicts = listOpenConflicts(trip);
   const when = [
     format.date(trip.date),
     windowStart && windowEnd && format.window(windowStart, windowEnd),

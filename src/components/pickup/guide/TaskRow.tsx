@@ -24,7 +24,7 @@ const ICONS: Record<Blocker | Advice, IconName> = {
   crewSignature: 'create-outline',
   officeChange: 'business-outline',
   overEstimate: 'pricetag-outline',
-  overCapacity: 'bus-outline',
+  overCapacity: 'truck-outline',
   damageWithoutPhoto: 'bandage-outline',
   highValueWithoutPhoto: 'diamond-outline',
   noPhoto: 'camera-outline',

@@ -43,21 +43,23 @@ export function LogoField({ control }: CompanyCardProps) {
             />
           </Column>
         ) : null}
-        <Button
-          variant="outline"
-          icon="image-outline"
-          label={t('settings.company.chooseLogo')}
-          onPress={choose}
-        />
-        {value ? (
+        <Row gap="sm">
           <Button
-            variant="plain"
-            iconOnly
-            icon="trash-outline"
-            label={t('settings.company.removeLogo')}
-            onPress={() => onChange(null)}
+            variant="outline"
+            icon="image-outline"
+            label={t('settings.company.chooseLogo')}
+            onPress={choose}
           />
-        ) : null}
+          {value ? (
+            <Button
+              variant="plain"
+              iconOnly
+              icon="trash-outline"
+              label={t('settings.company.removeLogo')}
+              onPress={() => onChange(null)}
+            />
+          ) : null}
+        </Row>
       </Row>
     </Field>
   );

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { LANGUAGES } from '../../../../domain/accounts/user';
+import { LANGUAGES, type Language } from '../../../../domain/accounts/user';
 import { THEME_CHOICES, usePreferences } from '../../../context/PreferencesProvider';
-import { useAccount } from '../../../hooks/useAccount';
 import { useAttempt } from '../../../hooks/useAttempt';
+import { useDraft } from '../../../hooks/useDraft';
+import { LANGUAGE_DRAFT_KEY } from '../../../hooks/usePendingLanguage';
 import { LANGUAGE_NAMES, languageFor } from '../../../localization/languages';
 import { RadioGroup } from '../../ui/fields/RadioGroup';
 import { SectionCard } from '../../ui/SectionCard';
@@ -16,7 +17,7 @@ const THEME_ICONS = {
 export function AppearanceCard() {
   const { t, i18n } = useTranslation();
   const { preferences, setPreferences } = usePreferences();
-  const { changeProfile } = useAccount();
+  const languageDraft = useDraft<Language>(LANGUAGE_DRAFT_KEY);
   const { attempt } = useAttempt();
 
   return (
@@ -36,7 +37,7 @@ export function AppearanceCard() {
         hint={t('settings.profile.languageHint')}
         options={LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))}
         value={languageFor(i18n.language)}
-        onChange={(language) => attempt(() => changeProfile({ language }))}
+        onChange={languageDraft.save}
       />
     </SectionCard>
   );

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Teammate } from '../../../../domain/accounts/user';
+import { useInvitations } from '../../../hooks/useAdmin';
 import { useTeam } from '../../../hooks/useCompany';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { AddHelper } from '../../dispatch/people/AddHelper';
@@ -26,6 +27,7 @@ export function TeamSection() {
   const { t } = useTranslation();
   const inviting = useDisclosure();
   const [open, setOpen] = useState<Teammate | null>(null);
+  const hasInvitations = useInvitations().length > 0;
   const title = t('settings.team.title');
 
   return (
@@ -49,14 +51,14 @@ export function TeamSection() {
               onOpen={setOpen}
             />
           ))}
-          {team.length === 1 && (
+          <AddHelper />
+          {team.length === 1 && !hasInvitations && (
             <EmptyState
               icon="people-outline"
               title={t('settings.team.alone.title')}
               message={t('settings.team.alone.message')}
             />
           )}
-          <AddHelper />
           {inviting.isOpen && <InviteSheet onClose={inviting.close} />}
           {open && <TeammateSheet person={open} onClose={() => setOpen(null)} />}
         </SectionPage>

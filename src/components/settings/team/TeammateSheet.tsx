@@ -4,6 +4,7 @@ import { can } from '../../../../domain/permissions';
 import { useConfirm } from '../../../context/DialogProvider';
 import { useChangeTeammate } from '../../../hooks/useAdmin';
 import { useServerForm } from '../../../hooks/useServerForm';
+import { useUser } from '../../../hooks/useSession';
 import { useComingJobsText } from '../../dispatch/people/useComingJobsText';
 import { Field } from '../../ui/fields/Field';
 import { FormRadioGroup, FormTextField } from '../../ui/fields/FormFields';
@@ -17,13 +18,20 @@ const formSchema = profileSchema.extend({ role: roleSchema });
 export function TeammateSheet({ person, onClose }: { person: Teammate; onClose(): void }) {
   const { t } = useTranslation();
   const { id, name, email, role, active, signsIn } = person;
+  const isSelf = useUser().id === id;
   const change = useChangeTeammate();
   const roleField = useRoleField();
   const confirm = useConfirm();
   const comingJobsText = useComingJobsText();
   const form = useServerForm(formSchema, { name, role }, async (edited) => {
-    const message = can(edited, 'joinCrew') ? '' : await comingJobsText(person);
-    const title = t('dispatch.leavesCrews', { name });
+    const isSelfDemotion = isSelf && edited.role !== role;
+    const jobsText = can(edited, 'joinCrew') ? '' : await comingJobsText(person);
+    const title = isSelfDemotion
+      ? t('settings.team.stepDownTitle')
+      : t('dispatch.leavesCrews', { name });
+    const message = isSelfDemotion
+      ? `${t('settings.team.stepDownMessage')}\n\n${jobsText}`.trim()
+      : jobsText;
     if (message && !(await confirm({ title, message, confirmLabel: t('common.actions.save') })))
       return;
     // Mending a name must not hand back a role that another admin has just taken away.

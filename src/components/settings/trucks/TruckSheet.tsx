@@ -44,7 +44,7 @@ export function TruckSheet({ truck, onClose }: { truck?: Truck; onClose(): void 
 
   return (
     <FormSheet
-      icon="bus-outline"
+      icon="truck-outline"
       title={t(truck ? 'settings.trucks.edit' : 'settings.trucks.add')}
       form={editing}
       otherAction={

@@ -22,14 +22,14 @@ export function TrucksSection() {
         <SectionPage title={title} action={trucks.length > 0 && add}>
           {trucks.length === 0 && (
             <EmptyState
-              icon="bus-outline"
+              icon="truck-outline"
               title={t('settings.trucks.empty.title')}
               message={t('settings.trucks.empty.message')}
               action={add}
             />
           )}
           <FleetCard
-            icon="bus-outline"
+            icon="truck-outline"
             title={t('settings.trucks.inService')}
             trucks={trucks.filter(({ active }) => active)}
             onOpen={setOpen}
