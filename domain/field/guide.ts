@@ -72,7 +72,8 @@ function countsOf({ record, items }: FieldWork) {
     scanned,
     absent,
     left: items.length - scanned - absent,
-    photographed: photographed.length,
+    /** Of the items that are not absent. */
+    photographed: photographed.filter((item) => item.absentReason === null).length,
     photos: photographed.reduce((sum, item) => sum + item.photoIds.length, record.photoIds.length),
     signatures: [record.customerSigId, record.crewSigId].filter(Boolean).length,
   };

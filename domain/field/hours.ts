@@ -1,3 +1,5 @@
+import { z } from 'zod';
+import { typedNumber } from '../typedNumber';
 import { decimal } from '../values';
 import type { PhaseRecord } from './phaseRecord';
 
@@ -5,6 +7,17 @@ const MIN_HOURS = 0.5;
 // More than an estimate's 24, since a long move is worked over several days.
 const MAX_HOURS = 200;
 export const workedHoursSchema = decimal(MIN_HOURS, MAX_HOURS);
+
+const HOURS_AND_MINUTES = /^\s*(\d+)\s*[:h]\s*([0-5]\d)\s*(?:m|min)?\s*$/i;
+
+/** Accepts decimal hours ("3.5"), or hours and minutes ("3:30", "3 h 30 min"). */
+export const typedHoursSchema = z
+  .string()
+  .transform((typed) => {
+    const [, hours, minutes] = HOURS_AND_MINUTES.exec(typed) ?? [];
+    return hours === undefined ? typed : (Number(hours) + Number(minutes) / 60).toFixed(2);
+  })
+  .pipe(typedNumber(workedHoursSchema));
 
 const MS_PER_MINUTE = 60_000;
 /** A longer gap between loading and unloading is a night or storage, not a drive. */

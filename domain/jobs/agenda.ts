@@ -1,4 +1,5 @@
 import type { Trip } from '../schedule/trips';
+import { wallClock } from '../zones';
 import { jobAllows } from './states';
 
 export interface Agenda {
@@ -15,10 +16,14 @@ export const listOpenConflicts = (trip: Trip) =>
   isDone(trip) ? [] : trip.job.conflicts.filter(({ phase }) => phase === trip.phase);
 
 /** A crew member's trips. Today also holds what is left open from earlier days. */
-export function agendaOf(trips: readonly Trip[], today: string): Agenda {
+export function agendaOf(trips: readonly Trip[], today: string, timeZone: string): Agenda {
+  function isUnderWay({ status, split, job }: Trip): boolean {
+    if (split || !job.pickedUpAt) return status === 'in_progress';
+    return Boolean(job.deliveryArrivedAt) || wallClock(job.pickedUpAt, timeZone).date === today;
+  }
   function urgency(trip: Trip): number {
     if (isDone(trip)) return 3;
-    if (trip.status === 'in_progress') return 0;
+    if (isUnderWay(trip)) return 0;
     return trip.date === today ? 1 : 2;
   }
   const isLeftOpen = (trip: Trip) => trip.date < today && (!isDone(trip) || trip.job.needsReview);

@@ -6,6 +6,7 @@ import { assignmentOf } from '../schedule/trips';
 import { agreedTotal, chargesFor, formulaInWords } from './charges';
 import { CHECKED, conditionOnPaper, itemList, LEGEND } from './inventory';
 import { printed } from './printed';
+import { getAgreedRoute } from './route';
 import { DOCUMENT_TITLES, signedDocumentOf } from './signedDocument';
 import { passage, section, composeSnapshot, type Snapshot, type Part } from './snapshot';
 import { nameIn, type Sources } from './sources';
@@ -16,15 +17,15 @@ const STATEMENT =
 
 function shipmentPart({ job, company, team, trucks }: Sources): Part {
   const { truckId, leadId, crewIds } = assignmentOf(job, 'delivery');
-  const onLading = job.pickup.formFields;
+  const route = getAgreedRoute(job);
   const stated = (label: string, value: string) => value !== '' && { label, value };
   const at = (instant: string | null) =>
     instant ? printed.timestamp(instant, company.timeZone) : '';
   return section(
     'Shipment',
-    stated('Customer', onLading.customerName ?? job.customerName),
-    stated('From', onLading.origin ?? job.origin),
-    stated('To', onLading.dest ?? job.dest),
+    stated('Customer', job.pickup.formFields.customerName ?? job.customerName),
+    stated('From', route.origin),
+    stated('To', route.dest),
     stated('Arrived for pickup', at(job.pickup.arrivedAt)),
     stated('Loaded', at(job.pickup.finishedAt)),
     stated('Arrived for delivery', at(job.delivery.arrivedAt)),

@@ -43,6 +43,13 @@ export const ladingFormSchema = z.object({
 export type LadingForm = z.infer<typeof ladingFormSchema>;
 export type LadingField = keyof LadingForm;
 
+export const listInvalidFields = (typed: Partial<LadingForm>): LadingField[] =>
+  ladingFormSchema
+    .keyof()
+    .options.filter(
+      (field) => !ladingFormSchema.shape[field].optional().safeParse(typed[field]).success,
+    );
+
 const INTERSTATE_ONLY: readonly LadingField[] = [
   'notify',
   'guaranteedService',

@@ -7,6 +7,7 @@ import { DAYS_BACK } from '../sync/field/OfflineJobs';
 import type { ListResult } from './results';
 import { useJobs } from './useJobs';
 import { useUser } from './useSession';
+import { useTimeZone } from './useTimeZone';
 import { useToday } from './useToday';
 
 export interface MyTrips extends Agenda {
@@ -16,6 +17,10 @@ export interface MyTrips extends Agenda {
 export function useMyTrips(): MyTrips {
   const { id } = useUser();
   const today = useToday();
+  const timeZone = useTimeZone();
   const list = useJobs({ mine: true, from: shiftDate(today, -DAYS_BACK) }, { everyPage: true });
-  return useMemo(() => ({ list, ...agendaOf(tripsFor(id, list.items), today) }), [id, list, today]);
+  return useMemo(
+    () => ({ list, ...agendaOf(tripsFor(id, list.items), today, timeZone) }),
+    [id, list, today, timeZone],
+  );
 }

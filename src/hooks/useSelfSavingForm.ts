@@ -59,6 +59,8 @@ export function useSelfSavingForm({ draftKey, rules, saved, save }: Binding) {
   const onPause = useEffectEvent(store);
   const onGone = useEffectEvent(settle);
   useEffect(() => {
+    // A restored field is marked touched, so that its error clears as soon as it is corrected.
+    for (const [name, text] of typed) setValue(name, text, { shouldTouch: true });
     if (typed.size > 0) void Promise.all([trigger([...typed.keys()]), onPause()]);
     const stop = subscribe({
       formState: { values: true },
@@ -74,7 +76,7 @@ export function useSelfSavingForm({ draftKey, rules, saved, save }: Binding) {
       stop();
       void onGone();
     };
-  }, [draft, subscribe, trigger, typed]);
+  }, [draft, setValue, subscribe, trigger, typed]);
 
   useEffect(() => {
     for (const [name, value] of Object.entries(saved)) {

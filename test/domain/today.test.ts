@@ -74,7 +74,18 @@ test("a crew's day starts with work under way, and keeps what earlier days left 
     job(6, 'picked_up', -1, { deliveryDate: day(2) }),
     job(7, 'assigned', 1),
   ]);
-  const { today, upcoming } = agendaOf(trips, DAY);
+  const { today, upcoming } = agendaOf(trips, DAY, 'UTC');
   expect(numbers(today)).toEqual([5, 4, 3, 2]);
   expect(numbers(upcoming)).toEqual([7, 6]);
+});
+
+test("yesterday's job comes first if it was loaded today or is being unloaded", () => {
+  const loadedYesterday = { pickedUpAt: `${day(-1)}T23:00:00Z` };
+  const trips = tripsOfAll([
+    job(1, 'assigned', 0),
+    job(2, 'picked_up', -1, loadedYesterday),
+    job(3, 'picked_up', -1, { pickedUpAt: `${DAY}T00:10:00Z` }),
+    job(4, 'picked_up', -1, { ...loadedYesterday, deliveryArrivedAt: `${day(-1)}T23:40:00Z` }),
+  ]);
+  expect(numbers(agendaOf(trips, DAY, 'UTC').today)).toEqual([3, 4, 1, 2]);
 });

@@ -1,10 +1,11 @@
 import { createNewcomer } from '../support/company';
+import { fillIn } from '../support/paperwork';
 import { getStepTexts } from '../support/stepTexts';
 import { tabletFor } from '../support/tablet';
 import { createAuditor } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 import { screenOf, SIZES } from './support/pages';
-import { press } from './support/wizard';
+import { openStep, press } from './support/wizard';
 
 /** A portrait tablet at 200% zoom. */
 const ZOOMED = { width: SIZES.tablet.width / 2, height: SIZES.tablet.height / 2 };
@@ -23,8 +24,8 @@ const SETTINGS_SECTIONS = [
 ];
 
 /** Opens the app as `person`, with a function to audit a screen and one to audit a sheet. */
-async function startAudit(openAs, person, viewport = SIZES.wide) {
-  const page = await openAs(person, '', { viewport, reducedMotion: 'reduce' });
+async function startAudit(openAs, person, { path = '', viewport = SIZES.wide } = {}) {
+  const page = await openAs(person, path, { viewport, reducedMotion: 'reduce' });
   await expect(screenOf(page).getByRole('heading').first()).toBeVisible();
   const audit = createAuditor(page);
 
@@ -131,19 +132,47 @@ for (const phase of ['pickup', 'delivery']) {
     const job = (await createJobsUnderWay(company))[phase];
     // Most steps are shared, so the two wizards cover the two layouts.
     const viewport = phase === 'pickup' ? SIZES.wide : ZOOMED;
-    const { auditScreen } = await startAudit(openAs, company.admin, viewport);
+    const { auditScreen } = await startAudit(openAs, company.admin, { viewport });
     for (const [step, expectedText] of getStepTexts(phase)) {
       await auditScreen(`${phase}/${job.id}/${step}`, expectedText);
     }
   });
 }
 
+test('the sheets of Item scan are accessible', async ({ company, openAs }) => {
+  const job = await company.assignedJob();
+  await tabletFor(company.crew, job).arrive().send();
+  const { auditSheet } = await startAudit(openAs, company.crew, { path: `pickup/${job.id}/scan` });
+  await auditSheet('Type a code');
+  await auditSheet('Add items');
+  await auditSheet('Show these 2');
+  await auditSheet('Not picked up');
+  await auditSheet(/^Job timer/);
+});
+
+test('the cameras, the condition sheet and the signature pad are accessible', async ({
+  company,
+  openAs,
+}) => {
+  const job = await company.assignedJob();
+  await fillIn(tabletFor(company.crew, job).arrive().scan(), 'valuation', 'full').send();
+  const { page, auditSheet } = await startAudit(openAs, company.crew, {
+    path: `pickup/${job.id}/id`,
+  });
+  await auditSheet('Photograph the front');
+  await openStep(page, 'Photos');
+  await auditSheet('Photograph item 3, Sofa');
+  await auditSheet(/^Condition of item 3/);
+  await openStep(page, 'Signatures');
+  await auditSheet('Hand to customer');
+});
+
 test('the screens with a narrow layout of their own are accessible at 200% zoom', async ({
   company,
   openAs,
 }) => {
   const { pickup } = await createJobsUnderWay(company);
-  const { auditScreen } = await startAudit(openAs, company.admin, ZOOMED);
+  const { auditScreen } = await startAudit(openAs, company.admin, { viewport: ZOOMED });
   await auditScreen('my-jobs', 'Continue Pickup');
   await auditScreen(`jobs/${pickup.id}`, 'Timeline');
   await auditScreen('estimates/new', 'New estimate');

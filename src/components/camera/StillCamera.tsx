@@ -113,7 +113,7 @@ export function StillCamera({
                   fail();
                 }}
               />
-              {frame && <CardFrame frame={frame} />}
+              {frame && <CardFrame frame={frame} label={room.title} />}
               {isShooting && <View style={styles.blink} />}
             </>
           )}

@@ -88,7 +88,7 @@ export function IdStep({ job, phase }: StepProps) {
         {idName === '' && !offered && (
           <Row>
             <Chip
-              icon="checkmark"
+              icon="arrow-up"
               label={t('evidence.id.sameName', { name: job.customerName })}
               onPress={() => void form.put('idName', job.customerName)}
             />

@@ -17,10 +17,12 @@ import { Columns } from '../primitives/Columns';
 import { ScrollArea } from '../primitives/ScrollArea';
 import { Notice } from '../ui/Notice';
 import { RecordView } from '../ui/states/RecordView';
+import { useUnsavedPaperwork } from './paperwork/useUnsavedPaperwork';
 import { BeforeSigning } from './signing/BeforeSigning';
 import { DocumentRecap } from './signing/DocumentRecap';
 import { HandOver } from './signing/HandOver';
 import { SignerCard } from './signing/SignerCard';
+import { SignerLanguage } from './signing/SignerLanguage';
 
 /** Fixed when the pad opens, so that what is signed is what was read. */
 interface Turn {
@@ -40,6 +42,8 @@ export function SignaturesStep(step: StepProps) {
   const keep = useRecordPicture(job.id, phase);
   const [turn, setTurn] = useState<Turn>();
   const unsettled = unsettledBeforeSigning(job, phase);
+  const unsaved = useUnsavedPaperwork(step);
+  const canSign = unsettled.length + unsaved.invalidFields.length === 0 && !unsaved.hasChangedHours;
   const likelyNames = { customer: job.pickup.idName || job.customerName, crew: user.name };
 
   function openPad(known: Sources, signer: Signer, name: string) {
@@ -67,14 +71,14 @@ export function SignaturesStep(step: StepProps) {
                 message={t('evidence.signing.voidedHelp')}
               />
             )}
-            <BeforeSigning {...step} unsettled={unsettled} />
+            <BeforeSigning {...step} {...unsaved} unsettled={unsettled} />
             <Columns>
               {SIGNERS.map((signer) => (
                 <SignerCard
                   key={signer}
                   {...{ job, phase, signer }}
                   likelyName={likelyNames[signer]}
-                  disabled={unsettled.length > 0}
+                  disabled={!canSign}
                   onOpenPad={(name) => openPad(known, signer, name)}
                 />
               ))}
@@ -85,12 +89,14 @@ export function SignaturesStep(step: StepProps) {
       </RecordView>
       {/* Outside the scrolling view, which on a phone would take the pad's strokes. */}
       {turn && (
-        <HandOver
-          snapshot={turn.snapshot}
-          name={turn.name}
-          onSign={(picture) => sign(turn, picture)}
-          onClose={() => setTurn(undefined)}
-        />
+        <SignerLanguage signer={turn.signer}>
+          <HandOver
+            snapshot={turn.snapshot}
+            name={turn.name}
+            onSign={(picture) => sign(turn, picture)}
+            onClose={() => setTurn(undefined)}
+          />
+        </SignerLanguage>
       )}
     </>
   );

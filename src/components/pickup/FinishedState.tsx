@@ -4,6 +4,7 @@ import { useFormat } from '../../context/FormatProvider';
 import { useGuide } from '../../hooks/useGuide';
 import { useReopenAfterKill } from '../../hooks/useReopenAfterKill';
 import { DocumentActions } from '../evidence/DocumentActions';
+import { ChargeFigures } from '../evidence/paperwork/ChargeFigures';
 import { Column, Row } from '../primitives/Flex';
 import { ScrollArea } from '../primitives/ScrollArea';
 import { Text } from '../primitives/Text';
@@ -56,6 +57,7 @@ export function FinishedState({ onDeliver, ...frame }: FrameProps & { onDeliver:
             <UploadsPill job={job} />
           </Column>
           <FactStrip facts={facts} />
+          {phase === 'delivery' && <ChargeFigures job={job} hours={job.actualHours ?? undefined} />}
           {job.needsReview && <Notice tone="warning" message={t('pickup.finished.underReview')} />}
           <Column gap="sm">
             <GroupLabel title={t(`evidence.documents.${phase}`)} />

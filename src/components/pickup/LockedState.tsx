@@ -1,4 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { useCompany } from '../../hooks/useCompany';
+import { useContact } from '../../hooks/useContact';
 import { Column } from '../primitives/Flex';
 import { ScrollArea } from '../primitives/ScrollArea';
 import { Button } from '../ui/Button';
@@ -17,6 +19,8 @@ function reasonOf({ job, phase, why }: LockedStateProps) {
 /** Says why the wizard cannot be run, in place of its steps. */
 export function LockedState(props: LockedStateProps) {
   const { t } = useTranslation();
+  const officePhone = useCompany().data?.phone;
+  const { call } = useContact();
   const reason = reasonOf(props);
   return (
     <Column fill>
@@ -29,6 +33,13 @@ export function LockedState(props: LockedStateProps) {
           message={t(`pickup.locked.${reason}.message`)}
         >
           <StartFieldWorkButton job={props.job} />
+          {reason === 'cancelled' && officePhone ? (
+            <Button
+              icon="call-outline"
+              label={t('pickup.callOffice')}
+              onPress={() => call(officePhone)}
+            />
+          ) : null}
           <Button variant="outline" label={t('common.actions.back')} onPress={props.onClose} />
         </EmptyState>
       </ScrollArea>

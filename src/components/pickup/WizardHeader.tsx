@@ -1,11 +1,13 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { Phase } from '../../../domain/field/entry';
 import type { Step } from '../../../domain/field/steps';
 import type { Job } from '../../../domain/jobs/job';
+import { getAgreedRoute } from '../../../domain/paperwork/route';
 import { assignmentOf } from '../../../domain/schedule/trips';
 import { space } from '../../constants/tokens';
+import { themedStyles } from '../../hooks/themedStyles';
 import { useContact } from '../../hooks/useContact';
 import { useNames } from '../../hooks/useNames';
 import { Button } from '../ui/Button';
@@ -33,9 +35,10 @@ export function WizardHeader({
 }: PropsWithChildren<FrameProps & { step?: Step }>) {
   const { t } = useTranslation();
   const { isCompact, isWide } = useWizardLayout();
+  const styles = useStyles();
   const names = useNames();
   const { call } = useContact();
-  const address = phase === 'pickup' ? job.origin : job.dest;
+  const address = getAgreedRoute(job)[phase === 'pickup' ? 'origin' : 'dest'];
 
   if (isCompact) {
     return (
@@ -80,4 +83,14 @@ export function WizardHeader({
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingHorizontal: space.lg, paddingTop: space.md } });
+const useStyles = themedStyles(({ colors }) => ({
+  // Overlaps the step's top padding, so that scrolled content stops short of the buttons.
+  header: {
+    zIndex: 1,
+    marginBottom: -space.sm,
+    paddingHorizontal: space.lg,
+    paddingTop: space.md,
+    paddingBottom: space.sm,
+    backgroundColor: colors.page,
+  },
+}));

@@ -60,7 +60,7 @@ export const evidence = {
     stored: 'Stored safely, and no longer on this device',
     show: 'Show it',
     name: 'Name on the ID',
-    sameName: 'It reads {{name}}',
+    sameName: 'Fill in {{name}}',
     offer: 'The barcode reads {{name}}.',
     useName: 'Use this name',
     privacy:
@@ -274,6 +274,9 @@ export const evidence = {
     openHours: 'The hours are not confirmed',
     settleHours: 'They set the charges, so confirm them before anyone signs.',
     toHours: 'Go to hours',
+    invalidFields: 'A change is not in the document yet',
+    correctFields: 'Before anyone signs, correct: {{names}}.',
+    toFields: 'Correct it',
     chooseValuation: 'First, the customer’s choice',
     willVoid: 'This is signed. A change here asks for both signatures again. More photos do not.',
     voided: 'Both must sign again',

@@ -18,6 +18,7 @@ export const pickup = {
   },
   itemNumber: 'Item {{number}}',
   callCustomer: 'Call customer',
+  callOffice: 'Call the office',
   allUploaded: 'All uploaded',
   finish: 'Finish',
   notSaved: 'That was not saved',
@@ -69,7 +70,8 @@ export const pickup = {
   locked: {
     notOnCrew: {
       title: 'You are not on this crew',
-      message: 'Only the assigned crew can run it. Ask dispatch to add you.',
+      message:
+        'Only the assigned crew can run this job. Anything you recorded is kept. If this is a mistake, ask dispatch to add you.',
     },
     noTruck: { title: 'This job has no truck yet', message: 'Ask dispatch to assign one.' },
     pickupFirst: {
@@ -94,6 +96,7 @@ export const pickup = {
     otherDay: 'This is planned for {{date}}',
     otherDayCheck: 'Check that you have opened the right job.',
     plan: 'The plan',
+    loadedAt: 'Loaded',
     anyTime: 'Any time',
     load_one: '{{count}} item',
     load_other: '{{count}} items',
@@ -102,7 +105,6 @@ export const pickup = {
     instructions: 'From the office',
     rooms: 'Rooms',
     noRoom: 'No room given',
-    route: 'Route',
     customer: 'Customer',
   },
   timer: {
@@ -117,7 +119,7 @@ export const pickup = {
     onBreak: 'On break',
     onBreakSince: 'On break since {{time}}',
     startBreak: 'Start a break',
-    endBreak: 'End the break',
+    endBreak: 'Back to work',
   },
   scan: {
     view: 'View',
@@ -165,7 +167,7 @@ export const pickup = {
     typed: 'Keyed in at {{time}}',
     manual: 'By hand at {{time}}',
     tickRest_one: 'Tick by hand',
-    tickRest_other: 'Tick all {{count}}',
+    tickRest_other: 'Tick {{count}} by hand',
     photo: 'Photograph item {{number}}',
     condition: 'Condition of item {{number}}',
     restore: 'Put item {{number}} back on the list',
@@ -204,7 +206,7 @@ export const pickup = {
     inStorage: 'Still in storage',
     reason: 'Reason',
     which: 'Which items?',
-    all: 'All {{count}}',
+    all: 'Select all ({{count}})',
     choose: 'Choose the items',
   },
   review: {

@@ -21,7 +21,7 @@ export const common: Translation['common'] = {
     search: 'Buscar',
     share: 'Compartir',
     sharePdf: 'Compartir PDF',
-    text: 'Texto',
+    text: 'SMS',
     undo: 'Deshacer',
     view: 'Ver',
   },

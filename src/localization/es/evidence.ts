@@ -62,7 +62,7 @@ export const evidence: Translation['evidence'] = {
     stored: 'Guardada de forma segura; ya no está en este dispositivo',
     show: 'Mostrar',
     name: 'Nombre en la ID',
-    sameName: 'Dice {{name}}',
+    sameName: 'Poner {{name}}',
     offer: 'El código de barras dice {{name}}.',
     useName: 'Usar este nombre',
     privacy:
@@ -220,7 +220,7 @@ export const evidence: Translation['evidence'] = {
     nonBinding: 'Estimado no vinculante',
     atRate: '{{hours}} a {{rate}}, con cargos y descuento si los hay',
     revised: 'Corregido antes de cargar. Antes: {{was}}.',
-    total: 'Total a cobrar',
+    total: 'Total de cargos',
     keepsPrice: 'Un estimado vinculante conserva su precio',
     atTheDoor: 'Máximo a cobrar en la entrega',
     restLater: 'Lo que pase de este monto se factura después',
@@ -276,6 +276,9 @@ export const evidence: Translation['evidence'] = {
     openHours: 'Falta confirmar las horas',
     settleHours: 'De ellas dependen los cargos; confírmelas antes de firmar.',
     toHours: 'Ver horas',
+    invalidFields: 'Hay un cambio que aún no está en el documento',
+    correctFields: 'Antes de firmar, corrija: {{names}}.',
+    toFields: 'Corregir',
     chooseValuation: 'Primero, el cliente elige',
     willVoid:
       'Ya está firmado. Si cambia algo aquí, ambos deben firmar de nuevo. Agregar fotos no afecta.',

@@ -19,6 +19,7 @@ export const pickup: Translation['pickup'] = {
   },
   itemNumber: 'Artículo {{number}}',
   callCustomer: 'Llamar al cliente',
+  callOffice: 'Llamar a la oficina',
   allUploaded: 'Todo subido',
   finish: 'Terminar',
   notSaved: 'No se guardó',
@@ -41,7 +42,7 @@ export const pickup: Translation['pickup'] = {
     toFix_other: '{{count}} pendientes',
   },
   needs: {
-    all: 'Falta: {{list}}',
+    all: 'Pendiente: {{list}}',
     arrival: 'su llegada',
     id: 'la ID',
     items_one: '{{count}} artículo',
@@ -70,7 +71,8 @@ export const pickup: Translation['pickup'] = {
   locked: {
     notOnCrew: {
       title: 'Usted no está en esta cuadrilla',
-      message: 'Solo la cuadrilla asignada puede hacerlo. Pida a despacho que le agregue.',
+      message:
+        'Solo la cuadrilla asignada puede hacer este trabajo. Lo que usted registró se conserva. Si es un error, pida a despacho que le agregue.',
     },
     noTruck: {
       title: 'Este trabajo aún no tiene camión',
@@ -98,6 +100,7 @@ export const pickup: Translation['pickup'] = {
     otherDay: 'Fecha planeada: {{date}}',
     otherDayCheck: 'Confirme que abrió el trabajo correcto.',
     plan: 'El plan',
+    loadedAt: 'Cargado',
     anyTime: 'A cualquier hora',
     load_one: '{{count}} artículo',
     load_other: '{{count}} artículos',
@@ -106,7 +109,6 @@ export const pickup: Translation['pickup'] = {
     instructions: 'De la oficina',
     rooms: 'Cuartos',
     noRoom: 'Sin cuarto',
-    route: 'Ruta',
     customer: 'Cliente',
   },
   timer: {
@@ -121,7 +123,7 @@ export const pickup: Translation['pickup'] = {
     onBreak: 'En descanso',
     onBreakSince: 'En descanso desde {{time}}',
     startBreak: 'Iniciar descanso',
-    endBreak: 'Terminar descanso',
+    endBreak: 'Volver al trabajo',
   },
   scan: {
     view: 'Vista',
@@ -159,7 +161,7 @@ export const pickup: Translation['pickup'] = {
     otherJob: 'Es del trabajo #{{number}}',
     unknown: 'Código desconocido',
     unknownCode: 'No es de este trabajo: {{code}}',
-    addAsNew: 'Agregarlo',
+    addAsNew: 'Agregar como nuevo',
     countAnyway: 'Contarlo igual',
     photo: 'Foto',
   },
@@ -208,7 +210,7 @@ export const pickup: Translation['pickup'] = {
     inStorage: 'Sigue en bodega',
     reason: 'Motivo',
     which: '¿Cuáles artículos?',
-    all: 'Los {{count}}',
+    all: 'Elegir todos ({{count}})',
     choose: 'Elija los artículos',
   },
   review: {

@@ -5,6 +5,7 @@ import type { Job } from '../../../domain/jobs/job';
 import { canWorkPhase } from '../../../domain/permissions';
 import { FinishedState } from '../../components/pickup/FinishedState';
 import { LockedState } from '../../components/pickup/LockedState';
+import { NotOnCrewState } from '../../components/pickup/NotOnCrewState';
 import { Wizard } from '../../components/pickup/Wizard';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { RecordView } from '../../components/ui/states/RecordView';
@@ -44,6 +45,7 @@ export function WizardScreen({ route, navigation }: RootScreenProps<'Pickup' | '
   return (
     <RecordView
       record={useJob(jobId)}
+      forbiddenState={<NotOnCrewState onBack={onClose} />}
       waitingHeader={
         <ScreenHeader title={t(`navigation.routes.${route.name}`)} onClose={onClose} />
       }

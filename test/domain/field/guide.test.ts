@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { finishBlockers } from '../../../domain/field/finishRule';
 import { guideFor, nextTask } from '../../../domain/field/guide';
+import { absentFacts } from '../../../domain/field/scanning';
 import { stageOf } from '../../../domain/field/stage';
 import { STEPS_OF } from '../../../domain/field/steps';
 import { storageShortfall } from '../../../domain/field/storage';
@@ -128,4 +129,12 @@ test('a delivery is told of what is missing and of unphotographed new damage, an
 test('storage is low when a photo of each item would not fit', () => {
   expect(storageShortfall({ itemCount: 100 }, 150 * 2 ** 20)).toBeNull();
   expect(storageShortfall({ itemCount: 100 }, 90 * 2 ** 20)).toEqual({ freeMb: 90, neededMb: 150 });
+});
+
+test('an item that was not picked up does not count as photographed', () => {
+  const tablet = tabletOn().arrive();
+  const { items } = workOf(tablet.job, 'pickup');
+  photographEach(tablet, { items });
+  tablet.recordAll(absentFacts(items.slice(0, 1), 'pickup', 'Sold'));
+  expect(guideOf(tablet).counts).toMatchObject({ items: 3, absent: 1, photographed: 2, photos: 3 });
 });

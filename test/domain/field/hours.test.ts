@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { timeWorked, workedHoursSchema } from '../../../domain/field/hours';
+import { timeWorked, typedHoursSchema, workedHoursSchema } from '../../../domain/field/hours';
 import { tabletOn } from './onSite';
 
 const at = (hour) => new Date(Date.UTC(2027, 4, 13) + Math.round(hour * 60) * 60_000).toISOString();
@@ -57,4 +57,14 @@ test('whatever the clocks say, no part is negative and the suggestion can be con
       expect(workedHoursSchema.safeParse(worked.suggestedHours).success).toBe(true);
     }),
   );
+});
+
+test.each([
+  ['3.5', 3.5],
+  ['3:30', 3.5],
+  ['3 h 20 min', 3.33],
+  ['3:75', undefined],
+  ['3:5', undefined],
+])('the typed hours "%s" are parsed as %s', (typed, expected) => {
+  expect(typedHoursSchema.safeParse(typed).data).toBe(expected);
 });

@@ -21,7 +21,8 @@ export async function expectAccessible(page) {
 }
 
 async function setColorScheme(page, colorScheme) {
-  const heading = page.getByRole('heading').last();
+  // The screen's heading, since a camera's has the same color in both themes.
+  const heading = page.getByRole('heading').first();
   const previousColor = await heading.evaluate((element) => getComputedStyle(element).color);
   await page.emulateMedia({ colorScheme });
   await expect(heading).not.toHaveCSS('color', previousColor);

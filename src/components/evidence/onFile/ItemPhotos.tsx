@@ -6,6 +6,7 @@ import { handlingOf } from '../../../../domain/field/work';
 import type { Item } from '../../../../domain/jobs/item';
 import type { Job } from '../../../../domain/jobs/job';
 import { photosFor } from '../../../../domain/paperwork/photos';
+import { useAbsenceReasons } from '../../../hooks/useAbsenceReasons';
 import { Column, Row } from '../../primitives/Flex';
 import { Caption, Text } from '../../primitives/Text';
 import { NumberTag } from '../../ui/NumberTag';
@@ -23,13 +24,14 @@ interface ItemPhotosProps {
 
 export function ItemPhotos({ job, item, onOpen }: ItemPhotosProps) {
   const { t } = useTranslation();
+  const { translateReason } = useAbsenceReasons();
   const words = useConditionWords();
 
   function end(phase: Phase) {
     const photos = photosFor(job, phase, item?.id ?? null);
     const handling = item && handlingOf(item, phase);
     const notes = [
-      handling?.absentReason,
+      handling?.absentReason && translateReason(handling.absentReason),
       ...words.lines(handling?.condition ?? null),
       !onOpen && photos.length > 0 && t('evidence.photos.count', { count: photos.length }),
     ].filter(Boolean);

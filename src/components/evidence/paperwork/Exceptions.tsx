@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { handlingOf } from '../../../../domain/field/work';
 import type { Job } from '../../../../domain/jobs/job';
+import { useAbsenceReasons } from '../../../hooks/useAbsenceReasons';
 import { Text } from '../../primitives/Text';
 import { ListRow } from '../../ui/ListRow';
 import { NumberTag } from '../../ui/NumberTag';
@@ -11,10 +12,13 @@ import { LossPill } from '../LossPill';
 /** What the receipt will list as missing or newly damaged. */
 export function Exceptions({ job }: { job: Job }) {
   const { t } = useTranslation();
+  const { translateReason } = useAbsenceReasons();
   const words = useConditionWords();
   const rows = job.items.flatMap((item) => {
     const { absentReason, condition } = handlingOf(item, 'delivery');
-    const caption = absentReason ?? words.lines(condition).join(' · ');
+    const caption = absentReason
+      ? translateReason(absentReason)
+      : words.lines(condition).join(' · ');
     if (!caption) return [];
     const number = <NumberTag value={String(item.number)} />;
     return (

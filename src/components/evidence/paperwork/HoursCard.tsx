@@ -1,12 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { timeWorked, workedHoursSchema } from '../../../../domain/field/hours';
+import { timeWorked, typedHoursSchema } from '../../../../domain/field/hours';
 import type { Job } from '../../../../domain/jobs/job';
-import { typedNumber } from '../../../../domain/typedNumber';
 import { useFormat } from '../../../context/FormatProvider';
+import { useDraft } from '../../../hooks/useDraft';
 import { useRecordFacts } from '../../../hooks/useRecordFacts';
 import { Columns } from '../../primitives/Columns';
 import { Column } from '../../primitives/Flex';
@@ -18,8 +18,9 @@ import { Notice } from '../../ui/Notice';
 import { RowGroup } from '../../ui/RowGroup';
 import { SectionCard } from '../../ui/SectionCard';
 import { ChargeFigures } from './ChargeFigures';
+import { getHoursDraftKey } from './useUnsavedPaperwork';
 
-const hoursSchema = z.object({ hours: typedNumber(workedHoursSchema) });
+const hoursSchema = z.object({ hours: typedHoursSchema });
 const SPANS = ['loading', 'driving', 'unloading', 'breaks'] as const;
 
 /** The clock suggests the hours, and the lead confirms or corrects them. Both figures are kept. */
@@ -31,15 +32,32 @@ export function HoursCard({ job }: { job: Job }) {
   const [openedAt] = useState(() => new Date().toISOString());
   const worked = timeWorked(job, openedAt);
   const confirmed = job.delivery.hours;
-  const { control, handleSubmit } = useForm({
+  const draft = useDraft<string>(getHoursDraftKey(job.id));
+  const [restoredHours] = useState(draft.read);
+  const { control, handleSubmit, subscribe } = useForm({
     resolver: zodResolver(hoursSchema),
     mode: 'onTouched',
-    values: { hours: String(confirmed?.actual ?? worked.suggestedHours) },
+    values: { hours: restoredHours ?? String(confirmed?.actual ?? worked.suggestedHours) },
   });
   const hours = hoursSchema.safeParse(useWatch({ control })).data?.hours;
-  const confirm = handleSubmit(({ hours: actual }) =>
-    record({ type: 'hours_confirmed', suggested: worked.suggestedHours, actual }),
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback({ type, values }) {
+          if (type === 'change') void draft.save(values.hours);
+        },
+      }),
+    [draft, subscribe],
   );
+  const confirm = handleSubmit(async ({ hours: actual }) => {
+    const isStored = await record({
+      type: 'hours_confirmed',
+      suggested: worked.suggestedHours,
+      actual,
+    });
+    if (isStored) await draft.clear();
+  });
 
   return (
     <SectionCard icon="time-outline" title={t('evidence.hours.title')}>

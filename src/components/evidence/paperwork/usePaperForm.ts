@@ -4,6 +4,7 @@ import type { Fact } from '../../../../domain/field/entry';
 import { useRecordFacts } from '../../../hooks/useRecordFacts';
 import { useSelfSavingForm } from '../../../hooks/useSelfSavingForm';
 import type { PhaseProps } from '../PhaseProps';
+import { getPaperworkDraftKey } from './useUnsavedPaperwork';
 
 /** A document's fields. Only what differs from the pre-filled value is recorded. */
 export function usePaperForm(
@@ -20,7 +21,7 @@ export function usePaperForm(
     value: value === prefilled[field] ? null : value,
   });
   const form = useSelfSavingForm({
-    draftKey: `paperwork.${job.id}.${phase}`,
+    draftKey: getPaperworkDraftKey({ job, phase }),
     rules,
     saved,
     save: (changes) => record(Object.entries(changes).map(factOf)),

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isAccountedFor } from '../../../../domain/field/handling';
 import { workOf } from '../../../../domain/field/work';
+import type { LadingField } from '../../../../domain/paperwork/ladingForm';
 import { standingSignatures } from '../../../../domain/paperwork/signedDocument';
 import type { Unsettled } from '../../../../domain/paperwork/toSign';
 import { useFormat } from '../../../context/FormatProvider';
@@ -12,13 +13,21 @@ import { ValuationChoice } from '../paperwork/ValuationChoice';
 
 const NAMES_SHOWN = 3;
 
+interface BeforeSigningProps extends StepProps {
+  unsettled: Unsettled[];
+  invalidFields: LadingField[];
+  hasChangedHours: boolean;
+}
+
 /** Raises whatever would void a signature, before any pad opens. */
 export function BeforeSigning({
   job,
   phase,
   goTo,
   unsettled,
-}: StepProps & { unsettled: Unsettled[] }) {
+  invalidFields,
+  hasChangedHours,
+}: BeforeSigningProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const lacksValuation = unsettled.includes('valuation');
@@ -40,12 +49,25 @@ export function BeforeSigning({
           action={{ label: t('evidence.signing.toItems'), onPress: () => goTo('scan') }}
         />
       )}
-      {unsettled.includes('hours') && (
+      {(unsettled.includes('hours') || hasChangedHours) && (
         <Notice
           tone="warning"
           title={t('evidence.signing.openHours')}
           message={t('evidence.signing.settleHours')}
           action={{ label: t('evidence.signing.toHours'), onPress: () => goTo('paperwork') }}
+        />
+      )}
+      {invalidFields.length > 0 && (
+        <Notice
+          tone="warning"
+          title={t('evidence.signing.invalidFields')}
+          message={t('evidence.signing.correctFields', {
+            names: format.list(
+              invalidFields.map((field) => t(`evidence.fields.${field}`)),
+              NAMES_SHOWN,
+            ),
+          })}
+          action={{ label: t('evidence.signing.toFields'), onPress: () => goTo('paperwork') }}
         />
       )}
       {showsValuation && (

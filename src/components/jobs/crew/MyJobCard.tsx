@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { canRunNow, currentPhase } from '../../../../domain/field/stage';
 import type { JobSummary } from '../../../../domain/jobs/job';
 import { jobAllows } from '../../../../domain/jobs/states';
+import { getAgreedRoute } from '../../../../domain/paperwork/route';
 import type { Trip } from '../../../../domain/schedule/trips';
 import { radius, space } from '../../../constants/tokens';
 import { useFormat } from '../../../context/FormatProvider';
@@ -11,6 +12,7 @@ import { useReadyOffline } from '../../../hooks/useFieldWork';
 import { useJobNews } from '../../../hooks/useJobNews';
 import { useNames } from '../../../hooks/useNames';
 import { useUser } from '../../../hooks/useSession';
+import { useSelection } from '../../../hooks/useWorkspace';
 import { StartFieldWorkButton } from '../../pickup/StartFieldWorkButton';
 import { Row } from '../../primitives/Flex';
 import { Icon } from '../../primitives/Icon';
@@ -40,6 +42,11 @@ export function MyJobCard({ trip, selected, onOpen }: MyJobCardProps) {
   const { call } = useContact();
   const { job, windowStart, windowEnd } = trip;
   const phase = trip.split ? trip.phase : currentPhase(job);
+  // A job summary has only the booked addresses.
+  const route = useSelection(({ views }) => {
+    const fullJob = views.record.job(job.id);
+    return fullJob ? getAgreedRoute(fullJob) : job;
+  });
   const mates = trip.crewIds
     .filter((id) => id !== user.id)
     .flatMap((id) => names.person(id).split(' ', 1));
@@ -56,7 +63,7 @@ export function MyJobCard({ trip, selected, onOpen }: MyJobCardProps) {
             <Pill tone="transit" icon="home-outline" label={t('jobs.card.delivery')} />
           )}
         </Row>
-        <RouteStops compact origin={job.origin} destination={job.dest} />
+        <RouteStops compact origin={route.origin} destination={route.dest} />
         <Inset row>
           <Icon name="time-outline" />
           <Text fill weight="bold" tabular>

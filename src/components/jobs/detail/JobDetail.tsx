@@ -5,9 +5,11 @@ import { tripsOf } from '../../../../domain/schedule/trips';
 import { useJob } from '../../../hooks/useJobs';
 import { useLayout } from '../../../hooks/useLayout';
 import { useUser } from '../../../hooks/useSession';
+import { ChargesCard } from '../../evidence/onFile/ChargesCard';
 import { DocumentsCard } from '../../evidence/onFile/DocumentsCard';
 import { PhotosCard } from '../../evidence/onFile/PhotosCard';
 import { SignaturesCard } from '../../evidence/onFile/SignaturesCard';
+import { NotOnCrewState } from '../../pickup/NotOnCrewState';
 import { StartFieldWorkButton } from '../../pickup/StartFieldWorkButton';
 import { Columns } from '../../primitives/Columns';
 import { Deferred } from '../../primitives/Deferred';
@@ -50,7 +52,11 @@ export function JobDetail({ jobId, offersFieldWork = true, onBack }: JobDetailPr
   );
 
   return (
-    <RecordView record={record} waitingHeader={header}>
+    <RecordView
+      record={record}
+      waitingHeader={header}
+      forbiddenState={<NotOnCrewState onBack={onBack} />}
+    >
       {(job) => (
         <Screen
           header={header}
@@ -59,6 +65,7 @@ export function JobDetail({ jobId, offersFieldWork = true, onBack }: JobDetailPr
           <JobHeaderCard job={job} />
           <JobNotices job={job} />
           <JobActions job={job} />
+          <ChargesCard job={job} />
           <Deferred>
             <Columns>
               <Column gap="md">

@@ -3,17 +3,20 @@ import { StyleSheet } from 'react-native';
 import { hasDamage } from '../../../../domain/field/condition';
 import type { Item } from '../../../../domain/jobs/item';
 import { useFormat } from '../../../context/FormatProvider';
+import { useAbsenceReasons } from '../../../hooks/useAbsenceReasons';
 import { Caption } from '../../primitives/Text';
 import { ListRow } from '../../ui/ListRow';
 import { StateDisc } from '../../ui/StateDisc';
 
 export function InventoryRow({ item, onPress }: { item: Item; onPress?: () => void }) {
   const { t } = useTranslation();
+  const { translateReason } = useAbsenceReasons();
   const format = useFormat();
   const { notPickedUpReason, delivery, condition } = item;
   const troubles = [
-    notPickedUpReason && t('jobs.item.leftBehind', { reason: notPickedUpReason }),
-    delivery?.absentReason && t('jobs.item.missing', { reason: delivery.absentReason }),
+    notPickedUpReason && t('jobs.item.leftBehind', { reason: translateReason(notPickedUpReason) }),
+    delivery?.absentReason &&
+      t('jobs.item.missing', { reason: translateReason(delivery.absentReason) }),
     delivery && hasDamage(delivery.condition) && t('jobs.item.newDamage'),
   ].filter(Boolean);
   const facts = [

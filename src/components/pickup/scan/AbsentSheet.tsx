@@ -9,8 +9,8 @@ import { absenceFormSchema } from '../../../../domain/field/scanForms';
 import { absentFacts } from '../../../../domain/field/scanning';
 import type { WorkItem } from '../../../../domain/field/work';
 import { space } from '../../../constants/tokens';
+import { useAbsenceReasons } from '../../../hooks/useAbsenceReasons';
 import { useRecordFacts } from '../../../hooks/useRecordFacts';
-import { FOR_PRINT } from '../../../localization/languages';
 import { Column, Row } from '../../primitives/Flex';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
@@ -19,22 +19,25 @@ import { FormTextField } from '../../ui/fields/FormFields';
 import { GroupLabel } from '../../ui/GroupLabel';
 import { Sheet } from '../../ui/overlays/Sheet';
 
-const USUAL_REASONS = {
-  pickup: ['kept', 'gone', 'noRoom', 'unsafe'],
-  delivery: ['notOnTruck', 'leftBehind', 'inStorage'],
-} as const;
-
 interface AbsentSheetProps {
   jobId: string;
   phase: Phase;
   /** The items to choose from. */
   items: readonly WorkItem[];
   preselected?: boolean;
+  onSaved?: () => void;
   onClose: () => void;
 }
 
 /** Marks items as not picked up or, at the delivery, as missing. Either takes a reason. */
-export function AbsentSheet({ jobId, phase, items, preselected, onClose }: AbsentSheetProps) {
+export function AbsentSheet({
+  jobId,
+  phase,
+  items,
+  preselected,
+  onSaved,
+  onClose,
+}: AbsentSheetProps) {
   const { t } = useTranslation();
   const record = useRecordFacts(jobId, phase);
   const [offered] = useState(items);
@@ -45,15 +48,14 @@ export function AbsentSheet({ jobId, phase, items, preselected, onClose }: Absen
     defaultValues: { reason: '' },
   });
   const typed = useWatch({ control, name: 'reason' });
-  const usual = USUAL_REASONS[phase].map((key) => ({
-    label: t(`pickup.absence.${key}`),
-    reason: t(`pickup.absence.${key}`, FOR_PRINT),
-  }));
+  const usual = useAbsenceReasons().listPresets(phase);
   const describe = ({ number, room }: WorkItem) =>
     [t('pickup.itemNumber', { number }), room].filter(Boolean).join(' · ');
 
   const save = handleSubmit(async ({ reason }) => {
-    if (await record(absentFacts(chosen, phase, reason))) onClose();
+    if (!(await record(absentFacts(chosen, phase, reason)))) return;
+    onClose();
+    onSaved?.();
   });
 
   const form = (

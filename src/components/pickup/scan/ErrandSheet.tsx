@@ -13,7 +13,7 @@ import { TypeCodeSheet } from './TypeCodeSheet';
 export type Errand =
   | { kind: 'type' }
   | { kind: 'add'; tag: Tag | null }
-  | { kind: 'absent'; items: readonly WorkItem[] }
+  | { kind: 'absent'; items: readonly WorkItem[]; onSaved?: () => void }
   | { kind: 'photo' | 'condition'; itemId: string };
 
 /** What every part of Item scan works with. */
@@ -40,6 +40,7 @@ export function ErrandSheet({ job, phase, scanner, errand, onClose }: ErrandShee
         phase={phase}
         items={errand.items}
         preselected
+        onSaved={errand.onSaved}
         onClose={onClose}
       />
     );

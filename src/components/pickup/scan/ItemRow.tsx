@@ -4,6 +4,7 @@ import { absentFacts, withdrawnFacts } from '../../../../domain/field/scanning';
 import type { WorkItem } from '../../../../domain/field/work';
 import { useConfirm } from '../../../context/DialogProvider';
 import { useFormat } from '../../../context/FormatProvider';
+import { useAbsenceReasons } from '../../../hooks/useAbsenceReasons';
 import { Column } from '../../primitives/Flex';
 import { Caption, Text } from '../../primitives/Text';
 import { Button, type Action } from '../../ui/Button';
@@ -12,15 +13,19 @@ import type { ScanTools } from './ErrandSheet';
 
 export function ItemRow({ item, phase, scanner, onErrand }: ScanTools & { item: WorkItem }) {
   const { t } = useTranslation();
+  const { translateReason } = useAbsenceReasons();
   const format = useFormat();
   const confirm = useConfirm();
   const { id: itemId, number, scanned, scannedAt, scanMethod, absentReason } = item;
   const title = t('pickup.itemNumber', { number });
   const hasPhoto = item.photoIds.length > 0;
+  const unscannedCaption = absentReason
+    ? translateReason(absentReason)
+    : t('pickup.line.notScanned');
   const standing =
     scannedAt && scanMethod
       ? t(`pickup.line.${scanMethod}`, { time: format.timestamp(scannedAt) })
-      : (absentReason ?? t('pickup.line.notScanned'));
+      : unscannedCaption;
 
   async function withdraw() {
     const isMeant = await confirm({

@@ -46,7 +46,7 @@ export function LineSheet({ line, onClose, children, ...tools }: LineSheetProps)
               size="glove"
               variant="outline"
               label={t(`pickup.${phase}.absent`)}
-              onPress={() => onErrand({ kind: 'absent', items: left })}
+              onPress={() => onErrand({ kind: 'absent', items: left, onSaved: onClose })}
             />
             <Button
               fill

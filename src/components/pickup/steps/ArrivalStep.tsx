@@ -5,6 +5,7 @@ import { useNames } from '../../../hooks/useNames';
 import { useToday } from '../../../hooks/useToday';
 import { ContactActions } from '../../customers/ContactActions';
 import { JobNewsCard } from '../../jobs/crew/JobNewsCard';
+import { RouteCard } from '../../jobs/detail/RouteCard';
 import { Columns } from '../../primitives/Columns';
 import { Column, Row } from '../../primitives/Flex';
 import { ScrollArea } from '../../primitives/ScrollArea';
@@ -12,7 +13,6 @@ import { Caption, Text } from '../../primitives/Text';
 import { FactStrip } from '../../ui/FactStrip';
 import { Inset } from '../../ui/Inset';
 import { Notice } from '../../ui/Notice';
-import { RouteStops } from '../../ui/RouteStops';
 import { SectionCard } from '../../ui/SectionCard';
 import type { GuidedProps } from '../StepProps';
 import { RoomsCard } from './RoomsCard';
@@ -29,6 +29,11 @@ export function ArrivalStep(guided: GuidedProps) {
   const { date, windowStart, windowEnd, truckId, crewIds } = assignmentOf(job, phase);
   const { arrivedAt } = job[phase];
   const window = windowStart && windowEnd ? format.window(windowStart, windowEnd) : null;
+  // Unless the delivery is a separate trip, the date and the window are the pickup's.
+  const loadedAt = phase === 'delivery' && job.deliveryDate === null ? job.pickedUpAt : null;
+  const timing = loadedAt
+    ? { label: t('pickup.arrival.loadedAt'), value: format.timestamp(loadedAt) }
+    : { label: format.day(date), value: window ?? t('pickup.arrival.anyTime') };
   const load = t('pickup.arrival.load', { count: guide.counts.items });
 
   return (
@@ -39,7 +44,7 @@ export function ArrivalStep(guided: GuidedProps) {
           message={t('pickup.arrival.done', { time: format.timestamp(arrivedAt) })}
         />
       )}
-      {arrivedAt === null && date !== today && (
+      {arrivedAt === null && loadedAt === null && date !== today && (
         <Notice
           tone="warning"
           title={t('pickup.arrival.otherDay', { date: format.date(date) })}
@@ -50,7 +55,7 @@ export function ArrivalStep(guided: GuidedProps) {
       <SectionCard icon="clipboard-outline" title={t('pickup.arrival.plan')}>
         <FactStrip
           facts={[
-            { label: format.day(date), value: window ?? t('pickup.arrival.anyTime') },
+            timing,
             { label: t(`pickup.${phase}.toMove`), value: load },
             { label: t('pickup.arrival.truck'), value: names.truck(truckId) },
             { label: t('pickup.arrival.crew'), value: format.list(crewIds.map(names.person), 3) },
@@ -64,13 +69,7 @@ export function ArrivalStep(guided: GuidedProps) {
         ) : null}
       </SectionCard>
       <Columns>
-        <SectionCard icon="navigate-outline" title={t('pickup.arrival.route')} style={EVEN_HEIGHT}>
-          <RouteStops
-            origin={job.origin}
-            destination={job.dest}
-            notes={{ origin: job.originAccess, destination: job.destAccess }}
-          />
-        </SectionCard>
+        <RouteCard job={job} style={EVEN_HEIGHT} />
         <SectionCard icon="person-outline" title={t('pickup.arrival.customer')} style={EVEN_HEIGHT}>
           <Column>
             <Text weight="medium">{job.customerName}</Text>

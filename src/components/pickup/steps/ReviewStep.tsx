@@ -33,7 +33,7 @@ export function ReviewStep(guided: GuidedProps) {
           <FigureTile
             icon="camera-outline"
             label={t('pickup.review.withPhotos')}
-            {...outOf(counts.photographed, counts.items)}
+            {...outOf(counts.photographed, counts.items - counts.absent)}
           />
         ) : (
           <FigureTile

@@ -8,6 +8,8 @@ interface RecordViewProps<Data> {
   record: RecordResult<Data>;
   /** Shown until there is a record, so that there is always a way back. */
   waitingHeader?: ReactElement | false;
+  /** Replaces the generic state for a record that the server forbids. */
+  forbiddenState?: ReactElement;
   Bones?: ComponentType;
   children: (data: Data) => ReactNode;
 }
@@ -16,12 +18,14 @@ interface RecordViewProps<Data> {
 export function RecordView<Data>({
   record,
   waitingHeader,
+  forbiddenState,
   Bones = DetailBones,
   children,
 }: RecordViewProps<Data>) {
   if (record.data !== undefined) return children(record.data);
 
   function waiting() {
+    if (forbiddenState && record.failure?.code === 'forbidden') return forbiddenState;
     if (record.failure) return <ErrorState failure={record.failure} onRetry={record.refresh} />;
     if (!record.loading) return <NotFoundState />;
     return (
