@@ -3,6 +3,8 @@ import { expect, test } from 'vitest';
 import { companyChangesSchema } from '../../domain/accounts/company';
 import { loginSchema } from '../../domain/accounts/credentials';
 import { serverAddressSchema } from '../../domain/accounts/server';
+import { createUniqueNameSchema } from '../../domain/accounts/uniqueName';
+import { readProblem } from '../../domain/problems';
 import { emailSchema } from '../../domain/values';
 
 function originOf(typed) {
@@ -66,3 +68,10 @@ test.each([{ phone: 'abc' }, { phone: '555' }, { usdotNumber: 'MC 123456' }])(
     expect(companyChangesSchema.safeParse(changes).success).toBe(false);
   },
 );
+
+test.each([
+  [' truck 2', false],
+  ['Truck 21', true],
+])('beside Truck 2, the name "%s" is accepted: %s', (name, expected) => {
+  expect(createUniqueNameSchema(['Truck 2']).safeParse(name).success).toBe(expected);
+});

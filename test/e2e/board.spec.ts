@@ -157,6 +157,16 @@ test('a phone marks a day off, plans the day and schedules a delivery by keyboar
   await expect(cardOf(page, job)).toContainText('Delivery');
 });
 
+test('the last day off follows the first while the range is one day', async ({
+  company,
+  openAs,
+}) => {
+  const page = await openAs(company.dispatch, 'dispatch');
+  await button(page, 'Days off').click();
+  await page.getByRole('textbox', { name: 'First day' }).fill(dayFor(company));
+  await expect(page.getByRole('textbox', { name: 'Last day' })).toHaveValue(dayFor(company));
+});
+
 test('an admin adds a helper, and sees which jobs lose a person before deactivating them', async ({
   company,
   openAs,

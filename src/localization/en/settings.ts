@@ -86,6 +86,7 @@ export const settings = {
     expired: 'Expired',
     resend: 'Resend',
     withdraw: 'Withdraw',
+    withdrawn: 'The invitation is withdrawn.',
     withdrawTitle: 'Withdraw this invitation?',
     withdrawMessage: 'The code sent to {{email}} stops working.',
   },

@@ -90,6 +90,7 @@ export const settings: Translation['settings'] = {
     expired: 'Vencida',
     resend: 'Reenviar',
     withdraw: 'Retirar',
+    withdrawn: 'Se retiró la invitación.',
     withdrawTitle: '¿Retirar esta invitación?',
     withdrawMessage: 'El código enviado a {{email}} dejará de funcionar.',
   },

@@ -53,7 +53,7 @@ export const GridCard = memo(function GridCard({ box, ...card }: TripCardProps &
         </TripButton>
       ) : (
         <TripButton {...card} style={[styles.card, { paddingBottom: PADDING + unfilled }]}>
-          <TripTags trip={trip} late={card.late} compact={narrow} />
+          <TripTags trip={trip} late={card.late} compact={narrow} showPhase={trip.split} />
           <Text
             variant={narrow ? 'caption' : 'subtitle'}
             weight={narrow ? 'bold' : undefined}

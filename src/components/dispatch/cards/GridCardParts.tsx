@@ -32,7 +32,7 @@ export function CardDetails({
       variant={narrow ? 'small' : 'caption'}
       color={color}
       weight={color === 'supporting' ? 'regular' : 'medium'}
-      numberOfLines={2}
+      numberOfLines={1}
       style={styles.line}
     >
       {text}
@@ -46,11 +46,10 @@ export function CardDetails({
           <WarningBox warnings={warnings} words={words} narrow={narrow} />
         </View>
       )}
-      {narrow && trip.split && line(words.phase(trip), 'transit')}
       {narrow && line(words.status(trip, late), lookOf(trip, late).tone)}
       {words.progress(trip).map((step) => line(step, 'warning'))}
       {narrow ? (
-        [format.cuFt(trip.job.totalCuFt), `${origin} → ${destination}`].map((fact) =>
+        [format.cuFt(trip.job.totalCuFt), origin, `→ ${destination}`].map((fact) =>
           line(fact, 'supporting'),
         )
       ) : (

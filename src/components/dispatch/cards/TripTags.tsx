@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { Trip } from '../../../../domain/schedule/trips';
 import { statusLooks } from '../../../constants/statusLooks';
 import { Row } from '../../primitives/Flex';
-import { Caption } from '../../primitives/Text';
+import { Caption, Text } from '../../primitives/Text';
 import { IconTile } from '../../ui/IconTile';
 import { NumberTag } from '../../ui/NumberTag';
 import { Pill } from '../../ui/Pill';
@@ -16,16 +16,24 @@ interface TripTagsProps {
   late?: boolean;
   /** For a narrow card, whose own label says the status in words. */
   compact?: boolean;
+  /** With `compact`, shows Pickup or Delivery in place of the status icon. */
+  showPhase?: boolean;
 }
 
-export function TripTags({ trip, late, compact }: TripTagsProps) {
+export function TripTags({ trip, late, compact, showPhase }: TripTagsProps) {
   const { t } = useTranslation();
   const { job, status } = trip;
   const look = lookOf(trip, late);
   return compact ? (
     <Row gap="xs" justify="between">
       <Caption color="text" weight="bold" tabular>{`#${job.number}`}</Caption>
-      <IconTile round size={24} {...look} />
+      {showPhase ? (
+        <Text variant="small" color={late ? 'danger' : 'transit'} weight="bold" numberOfLines={1}>
+          {t(`dispatch.phases.${trip.phase}`)}
+        </Text>
+      ) : (
+        <IconTile round size={24} {...look} />
+      )}
     </Row>
   ) : (
     <Row gap="xs" justify="between">

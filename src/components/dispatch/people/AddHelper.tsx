@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { createUniqueNameSchema } from '../../../../domain/accounts/uniqueName';
 import { newHelperSchema } from '../../../../domain/accounts/user';
 import { useToast } from '../../../context/ToastProvider';
+import { useTeam } from '../../../hooks/useCompany';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useAddHelper } from '../../../hooks/useDispatchCalls';
 import { useServerForm } from '../../../hooks/useServerForm';
@@ -32,7 +34,9 @@ function HelperSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const toast = useToast();
   const add = useAddHelper();
-  const form = useServerForm(newHelperSchema, { name: '' }, async ({ name }) => {
+  const takenNames = (useTeam().data ?? []).map(({ name }) => name);
+  const schema = newHelperSchema.extend({ name: createUniqueNameSchema(takenNames) });
+  const form = useServerForm(schema, { name: '' }, async ({ name }) => {
     await add({ name });
     toast.show({ message: t('dispatch.helpers.added', { name }) });
     onClose();

@@ -14,7 +14,8 @@ import { Columns } from '../../primitives/Columns';
 import { Caption } from '../../primitives/Text';
 import { Avatar } from '../../ui/Avatar';
 import { Button } from '../../ui/Button';
-import { FormDateField } from '../../ui/fields/FormFields';
+import { DateField } from '../../ui/fields/DateTimeField';
+import { FormDateField, useFormField } from '../../ui/fields/FormFields';
 import { FormSelect } from '../../ui/fields/FormSelect';
 import { GroupLabel } from '../../ui/GroupLabel';
 import { ListRow } from '../../ui/ListRow';
@@ -58,6 +59,13 @@ export function DaysOffSheet({
     onClose();
   });
 
+  const firstDayField = useFormField({ control: form.control, name: 'from' });
+  /** A range of one day stays one day long. */
+  function changeFirstDay(firstDay: string) {
+    if (form.form.getValues('to') === firstDayField.value) form.form.setValue('to', firstDay);
+    firstDayField.onChange(firstDay);
+  }
+
   return (
     <FormSheet
       icon="person-remove-outline"
@@ -74,7 +82,12 @@ export function DaysOffSheet({
         options={schedule.movers.map(({ id, name }) => ({ value: id, label: name }))}
       />
       <Columns>
-        <FormDateField control={form.control} name="from" label={t('dispatch.daysOff.from')} />
+        <DateField
+          value={firstDayField.value}
+          error={firstDayField.error}
+          label={t('dispatch.daysOff.from')}
+          onChange={changeFirstDay}
+        />
         <FormDateField control={form.control} name="to" label={t('dispatch.daysOff.to')} />
       </Columns>
       <GroupLabel title={t('dispatch.daysOff.coming')} />

@@ -26,7 +26,7 @@ export function InvitationRow({ invitation }: { invitation: Invitation }) {
       confirmLabel: t('settings.invitations.withdraw'),
       destructive: true,
     });
-    if (agreed) await withdrawing.attempt(() => withdraw(id));
+    if (agreed) await withdrawing.attempt(() => withdraw(id), t('settings.invitations.withdrawn'));
   }
 
   return (

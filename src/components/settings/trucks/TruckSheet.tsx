@@ -1,9 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { truckFieldsSchema, type Truck } from '../../../../domain/accounts/truck';
+import { createUniqueNameSchema } from '../../../../domain/accounts/uniqueName';
 import { typedNumber } from '../../../../domain/typedNumber';
 import { useDevice } from '../../../context/DeviceProvider';
 import { useAddTruck, useChangeTruck } from '../../../hooks/useAdmin';
+import { useTrucks } from '../../../hooks/useCompany';
 import { useServerForm } from '../../../hooks/useServerForm';
 import { Row } from '../../primitives/Flex';
 import { Chip } from '../../ui/Chip';
@@ -32,7 +34,11 @@ export function TruckSheet({ truck, onClose }: { truck?: Truck; onClose(): void 
   const change = useChangeTruck();
   const name = truck?.name ?? '';
   const start = { name, capacityCuFt: String(truck?.capacityCuFt ?? '') };
-  const editing = useServerForm(formSchema, start, async (fields) => {
+  const takenNames = (useTrucks().data ?? [])
+    .filter(({ id, active }) => active && id !== (truck?.id ?? newId))
+    .map((other) => other.name);
+  const schema = formSchema.extend({ name: createUniqueNameSchema(takenNames) });
+  const editing = useServerForm(schema, start, async (fields) => {
     await (truck ? change(truck.id, fields) : add(newId, fields));
     onClose();
   });
