@@ -1,6 +1,6 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, type TextInputKeyPressEvent } from 'react-native';
+import { FlatList, Platform, StyleSheet, type TextInputKeyPressEvent } from 'react-native';
 import { radius, space } from '../../constants/tokens';
 import { useLayout } from '../../hooks/useLayout';
 import { useOnceAnswered } from '../../hooks/useOnceAnswered';
@@ -9,6 +9,7 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { Subject } from '../../sync/records';
 import { Caption } from '../primitives/Text';
 import { SearchField } from '../ui/fields/SearchField';
+import type { Focusable } from '../ui/fields/TextField';
 import { GroupLabel } from '../ui/GroupLabel';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
@@ -38,6 +39,12 @@ export function SearchSheet({ onClose }: { onClose: () => void }) {
   });
   const found = useSearchEverywhere(q);
   const list = useRef<FlatList<Line>>(null);
+
+  // `autoFocus` waits one frame, which would drop a key typed right after the shortcut.
+  const searchField = useRef<Focusable>(null);
+  useEffect(() => {
+    if (Platform.OS === 'web') queueMicrotask(() => searchField.current?.focus());
+  }, []);
 
   const lines = found.groups.flatMap(({ subject, hits }): Line[] => {
     const all = hits.map((hit) => ({ subject, hit }));
@@ -95,6 +102,7 @@ export function SearchSheet({ onClose }: { onClose: () => void }) {
       title={t('search.title')}
       header={
         <SearchField
+          ref={searchField}
           autoFocus
           label={t('search.field')}
           value={q}

@@ -1,6 +1,7 @@
 import { useDeferredValue, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { widths } from '../../constants/tokens';
+import { useIsOverlayOpen } from '../../context/OverlayProvider';
 import { themedStyles } from '../../hooks/themedStyles';
 import { useLayout } from '../../hooks/useLayout';
 import { Row } from '../primitives/Flex';
@@ -25,12 +26,14 @@ export function SplitView({ list, detail: latestDetail, invitation, selectedId }
   const hasDetail = Boolean(detail);
 
   const detailPane = useRef<View>(null);
+  const focusedId = useRef<string>(undefined);
+  // An open sheet holds the focus and restores it on closing, so the move waits until then.
+  const isOverlayOpen = useIsOverlayOpen();
   useEffect(() => {
-    if (Platform.OS !== 'web' || !selectedId) return;
-    // One frame later, because a closing sheet restores the previous focus.
-    const request = requestAnimationFrame(() => detailPane.current?.focus());
-    return () => cancelAnimationFrame(request);
-  }, [selectedId]);
+    if (Platform.OS !== 'web' || isOverlayOpen || focusedId.current === selectedId) return;
+    focusedId.current = selectedId;
+    if (selectedId) detailPane.current?.focus();
+  }, [selectedId, isOverlayOpen]);
 
   return (
     <Row fill align="stretch">
