@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import type { Browser } from 'playwright-core';
 import { problemTexts } from '../../domain/problems';
+import { DISABLE_FEATURES_FLAG } from './chromiumFlags';
 import { fallbackFonts } from './fallbackFonts';
 import { findChromium } from './findChromium';
 import type { Printer } from './Printer';
@@ -20,7 +21,7 @@ export function chromiumPrinter(configuredPath: string | undefined): Printer {
     // Loaded on demand: it is large, and most processes print rarely.
     const { chromium } = await import('playwright-core');
     // Hinting fits letters to a screen's pixels, which spaces them unevenly on paper.
-    const args = ['--font-render-hinting=none'];
+    const args = ['--font-render-hinting=none', DISABLE_FEATURES_FLAG];
     return chromium.launch({ executablePath, args, handleSIGINT: false, handleSIGTERM: false });
   }
 

@@ -1,3 +1,4 @@
+import { DISABLE_FEATURES_FLAG } from '../../../server/printer/chromiumFlags';
 import { findChromium } from '../../../server/printer/findChromium';
 import { cameraFeedArgs } from './cameraFeed';
 
@@ -12,7 +13,10 @@ export function launchOptionsFor(feedFile) {
   const executablePath = findChromium(process.env.CHROMIUM_PATH);
   if (!executablePath)
     throw new Error('Chromium is not on the PATH. Install it or set CHROMIUM_PATH.');
-  return { executablePath, args: [...cameraFeedArgs(feedFile), '--disable-gpu'] };
+  return {
+    executablePath,
+    args: [...cameraFeedArgs(feedFile), '--disable-gpu', DISABLE_FEATURES_FLAG],
+  };
 }
 
 /** Options for a browser context in which `person` is signed in. Paths are then under /app/. */
