@@ -99,6 +99,23 @@ test('the pad refuses a dot, and keeps a signature when the device rotates', asy
   await expect(page.getByRole('img', { name: 'Signature of Elena Vasquez' }).first()).toBeVisible();
 });
 
+test('a phone keeps the signature while the document is read full screen', async ({
+  company,
+  openAs,
+}) => {
+  const page = await openReadyToSign({ company, openAs });
+  await page.setViewportSize(SIZES.phone);
+  await press(page, 'Hand to customer');
+  await page.getByRole('checkbox', { name: /sign this document electronically/ }).click();
+  await drawOnPad(page);
+
+  await press(page, 'Read full screen');
+  await press(page, 'Back to signing');
+
+  await press(page, 'Accept and sign');
+  await expect(page.getByRole('img', { name: 'Signature of Elena Vasquez' }).first()).toBeVisible();
+});
+
 test('the signed bill of lading prints on the spot with no signal', async ({ company, openAs }) => {
   const page = await openReadyToSign({ company, openAs });
   await expect(page.getByRole('button', { name: 'Hand to customer' })).toBeEnabled();

@@ -40,7 +40,7 @@ const useStyles = themedStyles(({ colors }) => ({
   label: {
     alignSelf: 'center',
     overflow: 'hidden',
-    marginTop: space.sm,
+    marginTop: -space.lg,
     paddingHorizontal: space.md,
     paddingVertical: space.xs,
     borderRadius: radius.card,

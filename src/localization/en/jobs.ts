@@ -50,7 +50,7 @@ export const jobs = {
     untitled: 'Job',
     notSet: 'Not set',
     estimate: 'Estimate',
-    correctedAddress: 'Corrected on the bill of lading. Booked as {{was}}.',
+    correctedAddress: 'Corrected on the bill of lading. The office has {{was}}.',
     bindingEstimate: 'Binding estimate',
     acceptedEstimate: 'Accepted estimate',
     route: 'Route',

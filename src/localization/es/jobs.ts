@@ -55,7 +55,7 @@ export const jobs: Translation['jobs'] = {
     untitled: 'Trabajo',
     notSet: 'Sin definir',
     estimate: 'Estimado',
-    correctedAddress: 'Corregida en el conocimiento de embarque. Se reservó como {{was}}.',
+    correctedAddress: 'Corregida en el conocimiento de embarque. La oficina tiene {{was}}.',
     bindingEstimate: 'Estimado vinculante',
     acceptedEstimate: 'Estimado aceptado',
     route: 'Ruta',

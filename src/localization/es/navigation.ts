@@ -31,7 +31,7 @@ export const navigation: Translation['navigation'] = {
   offline: {
     title: 'Sin conexión.',
     reassurance: 'Siga trabajando. Todo se guarda en este dispositivo.',
-    reassuranceShort: 'Todo se guarda aquí.',
+    reassuranceShort: 'Todo se guarda.',
     syncNow: 'Sincronizar',
   },
   syncState: {

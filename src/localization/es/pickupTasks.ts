@@ -51,7 +51,7 @@ export const pickupTasks: Translation['pickup']['tasks'] = {
     next: 'Ahora: firma el encargado',
     problem: 'Falta la firma del encargado',
     detail: 'El encargado firma el mismo documento por la empresa.',
-    action: 'Firma el encargado',
+    action: 'Ir a firmar',
   },
   finish: { next: 'Ahora: revise y termine' },
 

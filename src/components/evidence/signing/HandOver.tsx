@@ -5,10 +5,14 @@ import type { Snapshot } from '../../../../domain/paperwork/snapshot';
 import type { Picture } from '../../../device/Device';
 import type { Point } from '../../../device/geometry';
 import { useConfirmDiscard } from '../../../hooks/useConfirmDiscard';
+import { useDisclosure } from '../../../hooks/useDisclosure';
+import { useLayout } from '../../../hooks/useLayout';
 import { Column } from '../../primitives/Flex';
+import { Button } from '../../ui/Button';
 import { NumberTag } from '../../ui/NumberTag';
 import { FullScreen } from '../../ui/overlays/FullScreen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
+import { FullScreenDocument } from './FullScreenDocument';
 import { SigningPad } from './SigningPad';
 import { SnapshotView } from './SnapshotView';
 
@@ -25,6 +29,8 @@ const PAD_PANE_HEIGHT = 380;
 export function HandOver({ snapshot, name, onSign, onClose }: HandOverProps) {
   const { t } = useTranslation();
   const { width, height, fontScale } = useWindowDimensions();
+  const { isPhone } = useLayout();
+  const fullScreenDocument = useDisclosure();
   const confirmDiscard = useConfirmDiscard();
   const [strokes, setStrokes] = useState<Point[][]>([]);
   const isSideways = width > height;
@@ -42,7 +48,17 @@ export function HandOver({ snapshot, name, onSign, onClose }: HandOverProps) {
           badges={<NumberTag value={snapshot.jobNumber} />}
           caption={t('evidence.signing.readFirst')}
           onClose={dismiss}
-        />
+        >
+          {isPhone && (
+            <Button
+              variant="quiet"
+              iconOnly
+              icon="expand-outline"
+              label={t('evidence.signing.enlarge')}
+              onPress={fullScreenDocument.open}
+            />
+          )}
+        </ScreenHeader>
         {/* One tree for both ways up, so that turning the device keeps the ink. */}
         <Column fill gap="md" style={isSideways && styles.sideways}>
           <Column fill>
@@ -57,6 +73,9 @@ export function HandOver({ snapshot, name, onSign, onClose }: HandOverProps) {
           </View>
         </Column>
       </Column>
+      {fullScreenDocument.isOpen && (
+        <FullScreenDocument snapshot={snapshot} onClose={fullScreenDocument.close} />
+      )}
     </FullScreen>
   );
 }

@@ -10,7 +10,7 @@ import type { Picture, SignaturePadHandle } from '../../../device/Device';
 import type { Point } from '../../../device/geometry';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { Column, Row } from '../../primitives/Flex';
-import { Caption } from '../../primitives/Text';
+import { Caption, Text } from '../../primitives/Text';
 import { Button } from '../../ui/Button';
 import { Checkbox } from '../../ui/fields/ChoiceRow';
 import { RowGroup } from '../../ui/RowGroup';
@@ -51,6 +51,11 @@ export function SigningPad({ name, consent, strokes, onStrokes, onSign }: Signin
         <Checkbox label={consent} value={agrees} onChange={setAgrees} />
       </RowGroup>
       <View style={styles.paper}>
+        {isBlank && (
+          <Text color="ink" weight="medium" style={styles.prompt}>
+            {t('evidence.signing.signHere')}
+          </Text>
+        )}
         <View style={styles.line}>
           <Caption color="ink" numberOfLines={2} aria-live="polite">
             {lacking && !isBlank ? t(`evidence.signing.${lacking}`) : name}
@@ -95,6 +100,7 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.paper,
     overflow: 'hidden',
   },
+  prompt: { marginHorizontal: space.xl, marginBottom: space.sm },
   line: {
     minHeight: space.huge + space.xs,
     marginHorizontal: space.xl,

@@ -1,14 +1,20 @@
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../context/FormatProvider';
 import { VoidsSignatures } from '../../evidence/VoidsSignatures';
-import { Column } from '../../primitives/Flex';
+import { Column, Row } from '../../primitives/Flex';
 import { Figure } from '../../ui/Figure';
 import { Notice } from '../../ui/Notice';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { useTaskWords } from '../guide/useTaskWords';
 import type { GuidedProps } from '../StepProps';
 
-export function ScanProgress({ small, ...guided }: GuidedProps & { small?: boolean }) {
+/** `children` are placed beside the count, above any warning. */
+export function ScanProgress({
+  small,
+  children,
+  ...guided
+}: PropsWithChildren<GuidedProps & { small?: boolean }>) {
   const { t } = useTranslation();
   const format = useFormat();
   const words = useTaskWords(guided);
@@ -18,21 +24,26 @@ export function ScanProgress({ small, ...guided }: GuidedProps & { small?: boole
 
   return (
     <Column gap="sm">
-      <Figure
-        small={small}
-        value={t('pickup.scan.count', {
-          done: format.number(counts.scanned),
-          total: format.number(counts.items),
-        })}
-        unit={t(`pickup.${guided.phase}.countUnit`)}
-      />
-      <ProgressBar
-        label={t(`pickup.${guided.phase}.itemsScanned`)}
-        value={counts.scanned}
-        pending={counts.absent}
-        max={counts.items}
-        color={counts.left === 0 ? 'success' : 'brand'}
-      />
+      <Row gap="md" align="start">
+        <Column fill gap="sm">
+          <Figure
+            small={small}
+            value={t('pickup.scan.count', {
+              done: format.number(counts.scanned),
+              total: format.number(counts.items),
+            })}
+            unit={t(`pickup.${guided.phase}.countUnit`)}
+          />
+          <ProgressBar
+            label={t(`pickup.${guided.phase}.itemsScanned`)}
+            value={counts.scanned}
+            pending={counts.absent}
+            max={counts.items}
+            color={counts.left === 0 ? 'success' : 'brand'}
+          />
+        </Column>
+        {children}
+      </Row>
       {overload && (
         <Notice tone="warning" title={words.problem(overload)} message={words.detail(overload)} />
       )}

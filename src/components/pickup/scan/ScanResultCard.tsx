@@ -73,6 +73,7 @@ export function ScanResultCard({ result, ...tools }: ScanTools & { result: ScanR
               variant="outline"
               {...action}
               icon={isWide ? action.icon : undefined}
+              style={styles.action}
             />
           ))}
         </Row>
@@ -121,6 +122,8 @@ const useStyles = themedStyles(({ colors, shadows }) => ({
     backgroundColor: colors.inset,
     boxShadow: shadows.floating,
   },
+  // Three actions must fit one row on a small phone, or the card covers the aiming frame.
+  action: { paddingHorizontal: space.sm },
   // Read from the far end of the ramp.
   room: { fontSize: 40, lineHeight: 46 },
 }));

@@ -52,10 +52,7 @@ export function ScanStep({ lineKey, onShowLine, ...guided }: GuidedProps & Shown
   );
 
   const progressRow = isCompact && (
-    <Row gap="md" align="start">
-      <Column fill>
-        <ScanProgress {...guided} small />
-      </Column>
+    <ScanProgress {...guided} small>
       <Button
         size="touch"
         variant="outline"
@@ -63,7 +60,7 @@ export function ScanStep({ lineKey, onShowLine, ...guided }: GuidedProps & Shown
         label={t(showsCamera ? 'pickup.scan.list' : 'pickup.scan.camera')}
         onPress={() => setView(showsCamera ? 'list' : 'camera')}
       />
-    </Row>
+    </ScanProgress>
   );
 
   return (
