@@ -17,7 +17,9 @@ export const oneLine = (cell: string): string =>
 
 export const isPlaceholder = (text: string): boolean =>
   PLACEHOLDER.test(text) ||
-  /^(?:na|0|no(?: e-?mail| phone)?|not (?:given|provided|available))$/i.test(text);
+  /^(?:na|0|[yn]|yes|true|false|no(?: e-?mail| phone)?|not (?:given|provided|available))$/i.test(
+    text,
+  );
 
 /** Null, Nan and Na are also names that people have. */
 export const isPlaceholderName = (text: string): boolean =>
@@ -82,10 +84,14 @@ export function phonesIn(cell: string): Phone[] {
 /** Outlook exports an Exchange directory path in place of a coworker's e-mail address. */
 const EXCHANGE_PATH = /^\/o=/;
 
+/** Typed into a program that requires an address. Its domain may belong to a stranger. */
+const DUMMY_ADDRESS = /^(?:none|no[._-]?e?mail|unknown)@[^@]*$/;
+
 /** Every address in a cell, or the cell itself if it is no list of addresses, so that it is refused. */
 export function emailsIn(cell: string): string[] {
   const text = oneLine(cell.slice(0, LONGEST_CONTACT_CELL)).toLowerCase();
-  if (text === '' || isPlaceholder(text) || EXCHANGE_PATH.test(text)) return [];
+  if (text === '' || isPlaceholder(text) || EXCHANGE_PATH.test(text) || DUMMY_ADDRESS.test(text))
+    return [];
   const addresses = text
     .replace(/[^<>@]*<([^<>]+)>/g, ' $1 ')
     .replace(/\b(?:mailto|e-?mail|home|work|personal|other):|\([a-z ]*\)| (?:or|and|\/) /g, ' ')

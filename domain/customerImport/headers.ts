@@ -8,7 +8,7 @@ export const plainHeader = (header: string): string =>
   foldText(header.slice(0, LONGEST_HEADER).replace(/([a-z])([A-Z])/g, '$1 $2'))
     .replace(/#/g, ' number ')
     .replace(/[^a-z]+/g, ' ')
-    .replace(/\be mail/g, 'email')
+    .replace(/\be ?mail(?: id$)?/g, 'email')
     .trim();
 
 const anyWordOf = (words: string) => new RegExp(`\\b(?:${words.split(/\s+/).join('|')})\\b`);
@@ -18,7 +18,7 @@ const exactly = (words: string) => new RegExp(`^(?:${words.split(/\s+/).join('|'
 const BESIDE_THE_POINT = anyWordOf(
   `label type id status opt\\w+ed opt consent verified valid bounced? \\w*subscri\\w+ accepts marketing
   date sent count carrier provider domain method prefers? preference not fax pager telex tty phonetic
-  yomi assistants? managers? emergency rep agent sales.?(?:person|man) realtor referr\\w+ by drivers?
+  yomi assistants? asst managers? emergency rep agent sales.?(?:person|man) realtor referr\\w+ by drivers?
   crew foreman estimator dispatcher branch broker landlord (?:contact|lead|account|deal).owner`,
 );
 const OTHER_NUMBER = anyWordOf(
@@ -62,22 +62,34 @@ const NAME_PARTS: [ColumnRole, RegExp][] = [
   [
     'firstName',
     exactly(
-      'first(?:names?)? given(?:names?)? fname forenames? namefirst nombres primernombre prenom vorname',
+      'first(?:names?)? given(?:names?)? fname forenames? (?:full)?namefirst(?:name)? nombres primernombre prenom vorname',
     ),
   ],
-  ['middleName', exactly('middle(?:names?|initial)? mi mname additionalname segundonombre')],
+  [
+    'middleName',
+    exactly(
+      'middle(?:names?|initial)? (?:full)?namemiddle(?:name)? mi mname additionalname segundonombre',
+    ),
+  ],
   [
     'lastName',
-    exactly(`last (?:second)?(?:lastname|surname) lname familyname namelast nachname
+    exactly(`last (?:second)?(?:lastname|surname) lname familyname (?:full)?namelast(?:name)? nachname
       apellidos? apellido[pm]aterno (?:primer|segundo)apellido`),
   ],
   ['nameSuffix', exactly('(?:name)?suffix')],
   ['company', exactly('(?:company|organi[sz]ation|org|business)(?:name)? accountname empresa')],
 ];
 
+const QUALIFIER = exactly(
+  '(?:first|middle|last)(?:.name)? prefix title suffix area.code ext extension fax.* emergency.* status type',
+);
+
+/** Removes a remark, as in "Phone (with area code)", and keeps a qualifier, as in "Name (First)". */
+const removeRemark = (header: string) =>
+  header.replace(/\(.*\)/, (text) => (QUALIFIER.test(plainHeader(text)) ? text : ''));
+
 export function roleOfHeader(header: string): ColumnRole {
-  // A remark in brackets, as in "Phone (with area code)", does not change what the column is.
-  const plain = plainHeader(header.slice(0, LONGEST_HEADER).replace(/\((?!fax).*\)/i, ''));
+  const plain = plainHeader(removeRemark(header.slice(0, LONGEST_HEADER)));
   if (BESIDE_THE_POINT.test(plain)) return 'skip';
   const part = plain.replace(/ /g, '').replace(WHOSE, '');
   const found =
@@ -96,6 +108,11 @@ const PLACE = exactly(
 
 /** "Home" or "Work" heads a phone in one file and an address in another. */
 export const namesOnlyAPlace = (header: string): boolean => PLACE.test(plainHeader(header));
+
+const SECONDARY = anyWordOf('alt alternat\\w+ second secondary other backup spouses? partners?');
+
+/** True for a phone or e-mail column that is used only when the others are empty. */
+export const isSecondaryHeader = (header: string): boolean => SECONDARY.test(plainHeader(header));
 
 export const isCountryCodeHeader = (header: string): boolean =>
   COUNTRY_CODE.test(plainHeader(header));

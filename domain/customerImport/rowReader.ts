@@ -12,7 +12,7 @@ import {
   phonesIn,
   unwrapped,
 } from './cells';
-import { isCountryCodeHeader, labelsNextColumn, roleOfHeader } from './headers';
+import { isCountryCodeHeader, isSecondaryHeader, labelsNextColumn, roleOfHeader } from './headers';
 import type { Cells, Column } from './layout';
 import { OWN_ID_HEADER, type ColumnRole } from './report';
 
@@ -22,6 +22,7 @@ export interface Reading extends CustomerFields {
   unreadPhone: string;
 }
 
+const NAME_PART_ROLES = ['firstName', 'middleName', 'lastName', 'nameSuffix'] as const;
 const NATIONAL_DIGITS = 10;
 const DOMESTIC_COUNTRY_CODE = '1';
 
@@ -35,16 +36,32 @@ function prependDialingCodes(number: string, areaCode: string, countryCode: stri
   return hasCountryCode ? `+${number}` : `+${countryCode} ${national}`;
 }
 
+/** Omits a part that `firstPart` ends with: a "Name" beside a "Surname" may be the whole name. */
+const joinNameParts = ([firstPart = '', ...otherParts]: string[]): string =>
+  [firstPart, ...otherParts.filter((part) => !firstPart.endsWith(` ${part}`))].join(' ');
+
 /** Makes the function that reads each row under these columns. */
 export function rowReader(columns: readonly Column[]): (cells: Cells) => Reading {
   const having = (...roles: ColumnRole[]) =>
     roles.flatMap((wanted) => columns.flatMap(({ role }, at) => (role === wanted ? [at] : [])));
   const headerAt = (at: number) => columns[at]?.header ?? '';
-  const [names, companies, emails] = [having('name'), having('company'), having('email')];
+  const sortPrimaryFirst = (indexes: number[]) => [
+    ...indexes.filter((index) => !isSecondaryHeader(headerAt(index))),
+    ...indexes.filter((index) => isSecondaryHeader(headerAt(index))),
+  ];
+  const [names, companies] = [having('name'), having('company')];
+  const emails = sortPrimaryFirst(having('email'));
   const areaCodeIndex = having('areaCode').find((index) => !isCountryCodeHeader(headerAt(index)));
   const countryCodeIndex = having('areaCode').find((index) => isCountryCodeHeader(headerAt(index)));
-  const nameParts = having('firstName', 'middleName', 'lastName', 'nameSuffix');
-  const phones = having('phone').map((at) => ({
+  // Repeated pairs of first and last name, such as billing and shipping, are separate people.
+  const personCount = Math.min(having('firstName').length, having('lastName').length);
+  const namePartGroups =
+    personCount > 1
+      ? Array.from({ length: personCount }, (_, personIndex) =>
+          NAME_PART_ROLES.flatMap((role) => having(role)[personIndex] ?? []),
+        )
+      : [having(...NAME_PART_ROLES)];
+  const phones = sortPrimaryFirst(having('phone')).map((at) => ({
     at,
     isLabelled: labelsNextColumn(headerAt(at - 1)),
     hasExtension: columns[at + 1]?.role === 'extension',
@@ -58,10 +75,8 @@ export function rowReader(columns: readonly Column[]): (cells: Cells) => Reading
   function nameIn(cells: Cells): string {
     const given = (from: number[]) =>
       from.map((at) => oneLine(cells[at] ?? '')).filter((text) => text && !isPlaceholderName(text));
-    // A "Name" beside a "Surname" may be the first name or the whole one.
-    const [firstPart = '', ...otherParts] = given(nameParts);
-    const parts = [firstPart, ...otherParts.filter((part) => !firstPart.endsWith(` ${part}`))];
-    return given(names)[0] || parts.join(' ') || (given(companies)[0] ?? '');
+    const joinedName = namePartGroups.map(given).map(joinNameParts).find(Boolean);
+    return given(names)[0] || joinedName || (given(companies)[0] ?? '');
   }
 
   function phonesOf(cells: Cells) {

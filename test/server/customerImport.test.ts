@@ -105,6 +105,27 @@ describe('reading a file of customers', () => {
         'José García,(312) 555-0142,example.com,Email,jose@example.com',
         'Ann O’Neil,773-555-0199,,Phone,',
       ),
+      'name parts in brackets': lines(
+        'Name (Prefix),Name (First),Name (Last),Phone (Emergency),Phone (Cell),E-mail ID',
+        'Mr.,José,García,312-555-0001,(312) 555-0142,jose@example.com',
+        'Ms.,Ann,O’Neil,,773-555-0199,',
+      ),
+      'name parts after a dash': lines(
+        'Full Name - First Name,Full Name - Last Name,Asst Phone,Phone,Email',
+        'José,García,312-555-0001,(312) 555-0142,jose@example.com',
+        'Ann,O’Neil,,773-555-0199,',
+      ),
+      'billing and contact names': lines(
+        'Billing First Name,Billing Last Name,First Name,Last Name,Phone,Email',
+        'José,García,Eva,Ruiz,(312) 555-0142,jose@example.com',
+        ',,Ann,O’Neil,773-555-0199,',
+      ),
+      'a yes-or-no column about e-mail': lines(
+        'Name,Phone,Email?,Email',
+        'José García,(312) 555-0142,Y,jose@example.com',
+        'Ann O’Neil,773-555-0199,N,',
+      ),
+      'a dummy e-mail address': `${CLEAN}none@example.com`,
       'a period after an e-mail address': CLEAN.replace('.com', '.com.'),
       'an Exchange path as an e-mail address': `${CLEAN}/o=ExchangeLabs/cn=Recipients/cn=ann`,
       'a workbook with a chart sheet': workbook({
@@ -165,6 +186,23 @@ describe('reading a file of customers', () => {
   ])('the country code and phone %j are read as %j', async (cells, expected) => {
     const { customers } = await read(`Name,Phone Country Code,Phone\nAnn Lee,${cells}`);
     expect(customers).toEqual([person('Ann Lee', expected)]);
+  });
+
+  test('the primary phone and e-mail are preferred over secondary columns to their left', async () => {
+    const { customers } = await read(
+      lines(
+        'Name,Spouse Phone,Phone,Alt Email,Email',
+        'Ann Lee,3125550001,3125550142,old@example.com,ann@example.com',
+      ),
+    );
+    expect(customers).toEqual([
+      person(
+        'Ann Lee',
+        '3125550142',
+        'ann@example.com',
+        'Spouse Phone: 3125550001\nold@example.com',
+      ),
+    ]);
   });
 
   test('names that only look like a total, a blank or a header are customers', async () => {
