@@ -79,12 +79,12 @@ export const dispatch: Translation['dispatch'] = {
     pickup: {
       assigned: 'El #{{number}} va en {{truck}}',
       unassigned: 'El #{{number}} quedó sin asignar',
-      redated: 'El #{{number}} cambió de fecha: {{date}}',
+      redated: 'El #{{number}} pasó al {{date}}',
     },
     delivery: {
       assigned: 'La entrega del #{{number}} va en {{truck}}',
       unassigned: 'La entrega del #{{number}} quedó sin asignar',
-      redated: 'La entrega del #{{number}} cambió de fecha: {{date}}',
+      redated: 'La entrega del #{{number}} pasó al {{date}}',
     },
     refused: 'El #{{number}} no se movió',
     undone: 'Se deshizo',

@@ -20,7 +20,8 @@ export function DayList(board: BoardProps) {
   if (all.length === 0) return days.length === 0 ? <NoTrucks /> : <NoJobs {...board} />;
 
   return (
-    <ScrollArea gap="xl" contentContainerStyle={{ paddingTop: 0 }}>
+    // Keyed, so that another day opens at the top, on its unassigned jobs.
+    <ScrollArea key={date} gap="xl" contentContainerStyle={{ paddingTop: 0 }}>
       <Column gap="md">
         <DayTotals {...board} />
         {waiting.length > 0 && <UnassignedHeading count={waiting.length} />}

@@ -5,6 +5,7 @@ import { toneIcons } from '../../../constants/statusLooks';
 import { radius, space, widths } from '../../../constants/tokens';
 import { useToast, type Toast } from '../../../context/ToastProvider';
 import { themedStyles } from '../../../hooks/themedStyles';
+import { useLayout } from '../../../hooks/useLayout';
 import { Column } from '../../primitives/Flex';
 import { Caption, Text } from '../../primitives/Text';
 import { Button } from '../Button';
@@ -15,12 +16,14 @@ export function ToastCard({ message, detail, tone = 'success', action }: Toast) 
   const { t } = useTranslation();
   const styles = useStyles();
   const { dismiss } = useToast();
+  const { isPhone } = useLayout();
+  const hasRoomForIcon = !isPhone || !action;
   // VoiceOver and TalkBack do not treat role="status" as a live region.
   useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
 
   return (
     <Entrance from={-space.xl} style={styles.toast}>
-      <IconTile round icon={toneIcons[tone]} tone={tone} />
+      {hasRoomForIcon && <IconTile round icon={toneIcons[tone]} tone={tone} />}
       <Column fill>
         <Text weight="bold">{message}</Text>
         {detail ? <Caption>{detail}</Caption> : null}
@@ -57,7 +60,7 @@ const useStyles = themedStyles(({ colors, shadows }) => ({
     paddingLeft: space.md,
     borderRadius: radius.card,
     borderWidth: 1,
-    borderColor: colors.hairline,
+    borderColor: colors.outline,
     backgroundColor: colors.inset,
     boxShadow: shadows.floating,
   },
