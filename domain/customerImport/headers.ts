@@ -19,7 +19,8 @@ const BESIDE_THE_POINT = anyWordOf(
   `label type id status opt\\w+ed opt consent verified valid bounced? \\w*subscri\\w+ accepts marketing
   date sent count carrier provider domain method prefers? preference not fax pager telex tty phonetic
   yomi assistants? asst managers? emergency rep agent sales.?(?:person|man) realtor referr\\w+ by drivers?
-  crew foreman estimator dispatcher branch broker landlord (?:contact|lead|account|deal).owner`,
+  crew foreman estimator dispatcher branch broker landlord (?:contact|lead|account|deal).owner
+  emailed phoned`,
 );
 const OTHER_NUMBER = anyWordOf(
   `account acct invoice order job ref\\w* zip postal code tax ssn ein balance amount total created

@@ -97,6 +97,19 @@ test('a new date warns of a crew conflict and is recorded in the timeline', asyn
   await expect(screenOf(page)).toContainText(warning);
 });
 
+test('an edit that conflicts is not reported as saved', async ({ company, openAs }) => {
+  const { id, number, version } = await company.bookedJob();
+  const page = await openAs(company.service, `jobs/${id}`);
+  await press(page, 'Edit job');
+  await getSheet(page).getByLabel('Destination', { exact: true }).fill('9 Elm St');
+  await company.admin.patch(`/jobs/${id}`, { version, dest: '12 Oak Ave' });
+
+  await press(getSheet(page), 'Save');
+  await page.getByRole('radio', { name: 'Theirs: 12 Oak Ave' }).click();
+  // No retry, because the toast also expires by itself.
+  expect(await page.getByText(`Job #${number} saved`).count()).toBe(0);
+});
+
 test('an inventory edit keeps the printed labels valid', async ({ company, openAs }) => {
   const job = await company.bookedJob();
   const page = await openAs(company.service, `jobs/${job.id}`);

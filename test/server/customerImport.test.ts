@@ -120,10 +120,10 @@ describe('reading a file of customers', () => {
         'José,García,Eva,Ruiz,(312) 555-0142,jose@example.com',
         ',,Ann,O’Neil,773-555-0199,',
       ),
-      'a yes-or-no column about e-mail': lines(
-        'Name,Phone,Email?,Email',
-        'José García,(312) 555-0142,Y,jose@example.com',
-        'Ann O’Neil,773-555-0199,N,',
+      'flags and dates about e-mail': lines(
+        'Name,Phone,Email?,Emailed,Email',
+        'José García,(312) 555-0142,Y,1/2/26,jose@example.com',
+        'Ann O’Neil,773-555-0199,N,1/3/26,',
       ),
       'a dummy e-mail address': `${CLEAN}none@example.com`,
       'a period after an e-mail address': CLEAN.replace('.com', '.com.'),
