@@ -53,7 +53,12 @@ export const GridCard = memo(function GridCard({ box, ...card }: TripCardProps &
         </TripButton>
       ) : (
         <TripButton {...card} style={[styles.card, { paddingBottom: PADDING + unfilled }]}>
-          <TripTags trip={trip} late={card.late} compact={narrow} showPhase={trip.split} />
+          <TripTags
+            trip={trip}
+            late={card.late}
+            compact={narrow}
+            showPhase={trip.phase === 'delivery'}
+          />
           <Text
             variant={narrow ? 'caption' : 'subtitle'}
             weight={narrow ? 'bold' : undefined}

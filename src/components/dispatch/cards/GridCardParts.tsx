@@ -46,6 +46,7 @@ export function CardDetails({
           <WarningBox warnings={warnings} words={words} narrow={narrow} />
         </View>
       )}
+      {narrow && trip.split && trip.phase === 'pickup' && line(words.phase(trip), 'transit')}
       {narrow && line(words.status(trip, late), lookOf(trip, late).tone)}
       {words.progress(trip).map((step) => line(step, 'warning'))}
       {narrow ? (

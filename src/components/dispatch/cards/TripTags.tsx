@@ -16,7 +16,7 @@ interface TripTagsProps {
   late?: boolean;
   /** For a narrow card, whose own label says the status in words. */
   compact?: boolean;
-  /** With `compact`, shows Pickup or Delivery in place of the status icon. */
+  /** With `compact`, names the trip's phase in place of the status icon. */
   showPhase?: boolean;
 }
 
