@@ -25,7 +25,7 @@ const SETTINGS_SECTIONS = [
 
 /** Opens the app as `person`, with a function to audit a screen and one to audit a sheet. */
 async function startAudit(openAs, person, { path = '', viewport = SIZES.wide } = {}) {
-  const page = await openAs(person, path, { viewport, reducedMotion: 'reduce' });
+  const page = await openAs(person, path, { viewport });
   await expect(screenOf(page).getByRole('heading').first()).toBeVisible();
   const audit = createAuditor(page);
 

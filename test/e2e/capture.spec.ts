@@ -17,10 +17,10 @@ async function openAfterArrival({ company, openAs }, step) {
   return { job, page: await openAs(company.crew, `pickup/${job.id}/${step}`) };
 }
 
-async function openReadyToSign({ company, openAs }) {
+async function openReadyToSign({ company, openAs }, contextOptions = {}) {
   const job = await company.assignedJob();
   await fillIn(tabletFor(company.crew, job).arrive().showId().scan(), 'valuation', 'full').send();
-  return openAs(company.crew, `pickup/${job.id}/signatures`);
+  return openAs(company.crew, `pickup/${job.id}/signatures`, contextOptions);
 }
 
 /** Waits for the job's upload of `kind`, and returns the stored image's metadata. */
@@ -117,7 +117,7 @@ test('a phone keeps the signature while the document is read full screen', async
 });
 
 test('the signed bill of lading prints on the spot with no signal', async ({ company, openAs }) => {
-  const page = await openReadyToSign({ company, openAs });
+  const page = await openReadyToSign({ company, openAs }, { serviceWorkers: 'allow' });
   await expect(page.getByRole('button', { name: 'Hand to customer' })).toBeEnabled();
   await goOffline(page);
   await bothSign(page);

@@ -6,7 +6,7 @@ test('a person switches to Spanish, and the app starts in it with no signal', as
   company,
   openAs,
 }) => {
-  const page = await openAs(company.crew, 'settings/profile');
+  const page = await openAs(company.crew, 'settings/profile', { serviceWorkers: 'allow' });
   await page.getByRole('radio', { name: 'Español' }).click();
   await formsOn(page).openTab('Mis trabajos');
   await expect(screenOf(page)).toContainText('No hay trabajos hoy');
@@ -22,7 +22,7 @@ test('a language chosen offline survives a restart and reaches the account on re
   company,
   openAs,
 }) => {
-  const page = await openAs(company.crew, 'settings/profile');
+  const page = await openAs(company.crew, 'settings/profile', { serviceWorkers: 'allow' });
   await goOffline(page);
   await page.getByRole('radio', { name: 'Español' }).click();
   await expect(screenOf(page)).toContainText('Apariencia');

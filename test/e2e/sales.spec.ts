@@ -44,7 +44,10 @@ test('with no signal, a half-typed estimate outlives a kill, and books on reconn
   company,
   openAs,
 }) => {
-  const page = await openAs(company.sales, 'estimates/new', { viewport: SIZES.phone });
+  const page = await openAs(company.sales, 'estimates/new', {
+    viewport: SIZES.phone,
+    serviceWorkers: 'allow',
+  });
   const editor = editorOn(page);
   await editor.button('Typical home').waitFor();
   await goOffline(page);

@@ -6,7 +6,7 @@ test('the root leads to the app, which then starts with no network', async ({
   company,
   openAs,
 }) => {
-  const page = await openAs(company.crew, '/');
+  const page = await openAs(company.crew, '/', { serviceWorkers: 'allow' });
   await expect(page).toHaveURL(/\/app\/my-jobs$/);
 
   await goOffline(page);
@@ -18,7 +18,7 @@ const LAZY_CHUNK = '**/signedInApp-*.js';
 
 /** Opens `path` signed out, lets `handleChunk` answer for the lazy chunk, and signs in. */
 async function signInWithChunkRoute({ company, openAs }, path, handleChunk) {
-  const page = await openAs(null, '/health', { serviceWorkers: 'block' });
+  const page = await openAs(null, '/health');
   await page.route(LAZY_CHUNK, handleChunk);
   await page.goto(path);
   const { email } = await company.admin.get('/me');

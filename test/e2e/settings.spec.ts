@@ -39,7 +39,7 @@ test("half-typed details outlive a reload and a failed save, and undo nobody els
   company,
   openAs,
 }) => {
-  const page = await openAs(company.admin, 'settings/company');
+  const page = await openAs(company.admin, 'settings/company', { serviceWorkers: 'allow' });
   const admin = formsOn(page);
   const terms = page.getByRole('textbox', { name: 'Terms', exact: true });
   await terms.fill('Payment is due on delivery.');

@@ -19,7 +19,7 @@ test('the installed app works offline in two tabs, and takes an update with work
   const job = await company.assignedJob();
   await showCamera([{ qr: job.items[0].label }]);
   const door = await frontDoor(server.url);
-  const first = await openAs(company.crew, 'my-jobs', { url: door.url });
+  const first = await openAs(company.crew, 'my-jobs', { url: door.url, serviceWorkers: 'allow' });
   const device = first.context();
   await expectText(first, 'Ready offline');
 
@@ -88,7 +88,7 @@ test('changes arrive live, and a conflict or a refusal comes up wherever its aut
   const onServer = () => company.dispatch.get(`/jobs/${id}`);
   const editElsewhere = async (changes) =>
     company.dispatch.patch(`/jobs/${id}`, { version: (await onServer()).version, ...changes });
-  const page = await openAs(company.service, `jobs/${id}`);
+  const page = await openAs(company.service, `jobs/${id}`, { serviceWorkers: 'allow' });
   const sheet = page.getByRole('dialog');
   async function editOffline(fields) {
     await goOffline(page);
@@ -144,7 +144,7 @@ test('an admin sends the pickup of someone who has left', async ({ server, openA
   const world = await newWorld(server);
   const { tablet, job } = await unsentPickup(world, { items: 2, photos: 1 });
   world.close();
-  const page = await openAs(world.admin, 'sync', { serviceWorkers: 'block' });
+  const page = await openAs(world.admin, 'sync');
   await expectText(page, 'Everything is sent');
   await storeFiles(page, tablet.disk.dump);
   await world.admin.patch(`/users/${world.crew.id}`, { active: false });

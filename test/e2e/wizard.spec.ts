@@ -118,7 +118,7 @@ test('a pickup and its delivery in one offline stretch put a loss and a scratch 
 }) => {
   const job = await company.assignedJob();
   const [bed, lostBed, sofa] = job.items;
-  const page = await openAs(company.crew, 'my-jobs');
+  const page = await openAs(company.crew, 'my-jobs', { serviceWorkers: 'allow' });
   await expect(screenOf(page).getByText('Ready offline').first()).toBeVisible();
   await goOffline(page);
 

@@ -29,7 +29,7 @@ export async function contextOptionsFor(url, person) {
   };
 }
 
-/** Airplane mode, once the app has been stored and so can start again without the network. */
+/** Goes offline once the app is precached. The context needs `serviceWorkers: 'allow'`. */
 export async function goOffline(page) {
   await page.evaluate(() => navigator.serviceWorker.ready.then(() => undefined));
   await page.context().setOffline(true);
