@@ -1,5 +1,4 @@
 import { OpenAPIHono } from '@hono/zod-openapi';
-import { compress } from 'hono/compress';
 import { aboutRoutes } from './about/routes';
 import { auditRoutes } from './audit/routes';
 import { authRoutes } from './auth/routes';
@@ -51,9 +50,6 @@ export async function createServer(parts: Parts): Promise<Server> {
     return next();
   });
   app.on(['POST', 'PATCH', 'PUT'], '*', jsonLimit);
-  // A whole job is large and repetitive, and crews fetch it over weak signal.
-  app.use('/jobs/:id/*', compress());
-  app.use('/schedule', compress());
   app.onError(answerError);
   app.notFound((c) => answerError(notFound('route'), c));
 

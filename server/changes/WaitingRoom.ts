@@ -1,15 +1,17 @@
-import { setTimeout as pause } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { User } from '../../domain/accounts/user';
 import { LONG_POLL_MS } from '../../domain/changes';
 import type { Stores } from '../stores';
-import { feedFor, newsAfter, noNews, readNews, type News } from './readChanges';
+import { hasVisibleChanges, newsAfter, noNews, readNews, type News } from './readChanges';
 import { rowReader } from './rowReader';
 
-// Answers go out a few at a time, with a pause that grows with the crowd, so that one change
-// heard by hundreds of devices leaves room for everyone's other requests.
-const ANSWERED_AT_ONCE = 25;
-const WAITERS_PER_MS_OF_PAUSE = 10;
-const LONGEST_PAUSE_MS = 35;
+// With many waiters, reads are spaced out and answers are sent in batches, so that a change heard
+// by hundreds of devices does not delay other requests.
+const ANSWER_BATCH_SIZE = 5;
+const ANSWER_BATCH_DELAY_MS = 3;
+const MAX_UNTHROTTLED_WAITERS = 25;
+const READ_DELAY_PER_WAITER_MS = 0.5;
+const MAX_READ_DELAY_MS = 200;
 
 export interface Poll {
   user: User;
@@ -70,30 +72,31 @@ export class WaitingRoom {
     while (this.isDue && this.waiters.size > 0) {
       this.isDue = false;
       const present = [...this.waiters];
-      await this.answerSome(present).catch((error: unknown) => {
+      await this.answerWaiters(present).catch((error: unknown) => {
         for (const waiter of present) waiter.fail(error);
       });
-      const pauseMs = Math.min(LONGEST_PAUSE_MS, present.length / WAITERS_PER_MS_OF_PAUSE);
-      if (present.length > ANSWERED_AT_ONCE) await pause(pauseMs);
+      if (present.length > MAX_UNTHROTTLED_WAITERS) {
+        await sleep(Math.min(MAX_READ_DELAY_MS, present.length * READ_DELAY_PER_WAITER_MS));
+      }
     }
     this.isLooking = false;
   }
 
-  private async answerSome(present: Waiter[]): Promise<void> {
-    const news = await readNews(this.stores, this.companyId, earliest(present));
-    const concerned: Waiter[] = [];
-    for (const waiter of present) {
-      const { changes, reset, cursor } = feedFor(waiter.user, newsAfter(waiter.since, news));
-      if (reset || changes.length > 0) concerned.push(waiter);
-      else waiter.since = cursor;
+  private async answerWaiters(waiters: Waiter[]): Promise<void> {
+    const news = await readNews(this.stores, this.companyId, earliest(waiters));
+    const readyWaiters: Waiter[] = [];
+    for (const waiter of waiters) {
+      if (hasVisibleChanges(waiter.user, newsAfter(waiter.since, news))) readyWaiters.push(waiter);
+      else waiter.since = news.cursor;
     }
-    if (concerned.length > ANSWERED_AT_ONCE) this.isDue = true;
 
-    const turn = concerned.slice(0, ANSWERED_AT_ONCE);
-    const wantRows = turn.filter(({ wantsRows }) => wantsRows);
-    const full = wantRows.length > 0 ? await this.withRows(news, earliest(wantRows)) : news;
-    for (const { answer, since, wantsRows } of turn) {
-      answer(newsAfter(since, wantsRows ? full : news));
+    const rowWaiters = readyWaiters.filter(({ wantsRows }) => wantsRows);
+    const newsWithRows =
+      rowWaiters.length > 0 ? await this.withRows(news, earliest(rowWaiters)) : news;
+    const isThrottled = waiters.length > MAX_UNTHROTTLED_WAITERS;
+    for (const [index, { answer, since, wantsRows }] of readyWaiters.entries()) {
+      if (isThrottled && index % ANSWER_BATCH_SIZE === 0) await sleep(ANSWER_BATCH_DELAY_MS);
+      answer(newsAfter(since, wantsRows ? newsWithRows : news));
     }
   }
 }

@@ -36,10 +36,17 @@ export const feedFor = (user: User, { cursor, changes, cutOffAt }: News): Change
   changes: changes.flatMap((change): ChangeFeed['changes'] => {
     const { kind, id, row } = change;
     if (mayRead(user, change)) return [{ kind, id, gone: false, row }];
-    return change.everCrewIds.includes(user.id) ? [{ kind, id, gone: true }] : [];
+    return wasOnCrew(user, change) ? [{ kind, id, gone: true }] : [];
   }),
   reset: cutOffAt !== undefined,
 });
+
+/** Whether `feedFor` would report anything, without building the feed. */
+export const hasVisibleChanges = (user: User, { changes, cutOffAt }: News): boolean =>
+  cutOffAt !== undefined ||
+  changes.some((change) => mayRead(user, change) || wasOnCrew(user, change));
+
+const wasOnCrew = (user: User, change: Change) => change.everCrewIds.includes(user.id);
 
 function mayRead(user: User, change: Change): boolean {
   switch (change.kind) {

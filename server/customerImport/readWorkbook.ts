@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
-import { unzipSync } from 'fflate';
+import { strFromU8, unzipSync } from 'fflate';
 import pLimit from 'p-limit';
 import type { Cells } from '../../domain/customerImport/layout';
 import { LIMITS } from '../../domain/limits';
@@ -40,6 +40,15 @@ function unpackedSize(zip: Buffer): number {
   return bytes;
 }
 
+/** The library returns sheets in the workbook's order, but does not say which are hidden. */
+function removeHiddenSheets(zip: Buffer, sheets: Sheet[]): Sheet[] {
+  const [workbookXml] = Object.values(
+    unzipSync(zip, { filter: ({ name }) => name === 'xl/workbook.xml' }),
+  );
+  const sheetTags = (workbookXml && strFromU8(workbookXml).match(/<(\w+:)?sheet\s[^<]*/g)) ?? [];
+  return sheets.filter((_, index) => !/state="(very)?hidden"/i.test(sheetTags[index] ?? ''));
+}
+
 export const readWorkbook = (bytes: Buffer): Promise<Sheet[]> =>
   oneAtATime(async () => {
     if (unpackedSize(bytes) > MOST_UNPACKED_BYTES) {
@@ -52,7 +61,7 @@ export const readWorkbook = (bytes: Buffer): Promise<Sheet[]> =>
       resourceLimits: { maxOldGenerationSizeMb: MOST_MEMORY_MB },
     });
     const [sheets] = await once(worker, 'message');
-    return sheets as Sheet[];
+    return removeHiddenSheets(bytes, sheets as Sheet[]);
   }).catch((error: unknown) => {
     throw error instanceof Obstacle ? error : new Obstacle('importUnreadable');
   });

@@ -1,6 +1,7 @@
 import { entryBatchSchema } from '../../domain/field/entry';
 import { reviewDecisionSchema } from '../../domain/field/review';
 import { entriesReceiptSchema, jobSchema } from '../../domain/jobs/job';
+import { sendCompressedJson } from '../http/compressedJson';
 import { forStaff } from '../http/guards';
 import { answers, byId, jsonBody, router, write } from '../http/router';
 import { readJob } from '../jobs/readJobs';
@@ -23,7 +24,7 @@ entryRoutes.openapi(
   async (c) => {
     const { id } = c.req.valid('param');
     const { entries } = c.req.valid('json');
-    return c.json(await write(c, (work) => fileEntries(work, id, entries)), 200);
+    return sendCompressedJson(c, await write(c, (work) => fileEntries(work, id, entries)));
   },
 );
 
@@ -38,6 +39,9 @@ entryRoutes.openapi(
   },
   async (c) => {
     const { id } = c.req.valid('param');
-    return c.json(await once(c, (work) => settleReview(work, id, c.req.valid('json'))), 200);
+    return sendCompressedJson(
+      c,
+      await once(c, (work) => settleReview(work, id, c.req.valid('json'))),
+    );
   },
 );

@@ -2,6 +2,7 @@ import { jobEditSchema } from '../../domain/jobs/edit';
 import { jobQuerySchema, jobSchema, jobSummarySchema } from '../../domain/jobs/job';
 import { newNoteSchema } from '../../domain/jobs/notes';
 import { pageOf, withReasonSchema } from '../../domain/values';
+import { sendCompressedJson } from '../http/compressedJson';
 import { forStaff } from '../http/guards';
 import { answers, byId, jsonBody, router, viewOf } from '../http/router';
 import { keyHeader, writesOnce } from '../writes/writesOnce';
@@ -34,7 +35,7 @@ jobRoutes.openapi(
     request: { params: byId },
     responses: answers(jobSchema),
   },
-  async (c) => c.json(await readJob(viewOf(c), c.req.valid('param').id), 200),
+  async (c) => sendCompressedJson(c, await readJob(viewOf(c), c.req.valid('param').id)),
 );
 
 jobRoutes.openapi(
@@ -48,7 +49,7 @@ jobRoutes.openapi(
   },
   async (c) => {
     const { id } = c.req.valid('param');
-    return c.json(await once(c, (work) => editJob(work, id, c.req.valid('json'))), 200);
+    return sendCompressedJson(c, await once(c, (work) => editJob(work, id, c.req.valid('json'))));
   },
 );
 
@@ -63,7 +64,7 @@ jobRoutes.openapi(
   },
   async (c) => {
     const { id } = c.req.valid('param');
-    return c.json(await once(c, (work) => addNote(work, id, c.req.valid('json'))), 200);
+    return sendCompressedJson(c, await once(c, (work) => addNote(work, id, c.req.valid('json'))));
   },
 );
 
@@ -82,7 +83,10 @@ for (const [action, summary] of [
     },
     async (c) => {
       const { id } = c.req.valid('param');
-      return c.json(await once(c, (work) => closeJob(work, id, action, c.req.valid('json'))), 200);
+      return sendCompressedJson(
+        c,
+        await once(c, (work) => closeJob(work, id, action, c.req.valid('json'))),
+      );
     },
   );
 }

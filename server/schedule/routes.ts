@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { jobSummarySchema } from '../../domain/jobs/job';
 import { scheduleQuerySchema } from '../../domain/schedule/query';
 import { idSchema, pageOf } from '../../domain/values';
+import { sendCompressedJson } from '../http/compressedJson';
 import { forStaff } from '../http/guards';
 import { answers, router, viewOf } from '../http/router';
 import { listComingJobs } from './comingJobs';
@@ -20,7 +21,7 @@ scheduleRoutes.openapi(
   async (c) => {
     const { stores, user } = viewOf(c);
     const items = await stores.schedule.jobs(user.companyId, c.req.valid('query'));
-    return c.json({ items, nextCursor: null }, 200);
+    return sendCompressedJson(c, { items, nextCursor: null });
   },
 );
 

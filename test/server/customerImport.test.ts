@@ -132,6 +132,16 @@ describe('reading a file of customers', () => {
         Chart: null,
         List: CLEAN.split('\r\n').map((line) => line.split(',')),
       }),
+      'a workbook with a hidden sheet': workbook(
+        {
+          'Old customers': [
+            ['Name', 'Phone'],
+            ['Former Client', '(312) 555-0199'],
+          ],
+          List: CLEAN.split('\r\n').map((line) => line.split(',')),
+        },
+        { hiddenSheets: ['Old customers'] },
+      ),
       'a workbook behind a cover sheet': workbook({
         Cover: [['Prairie Van Lines', '(312) 555-0100']],
         List: [

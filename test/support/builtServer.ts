@@ -6,9 +6,12 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { startMailCatcher } from '../../dev/mail/mailCatcher';
+import { scripts } from '../../package.json';
 import { openPostgres } from '../../server/db/postgres';
 import { createLog } from '../../server/log';
 import { scratchDatabase } from './scratchDatabase';
+
+const [, ...START_ARGUMENTS] = scripts.start.split(' ');
 
 export async function freePort() {
   const probe = createServer().listen(0, '127.0.0.1');
@@ -29,7 +32,7 @@ export async function spawnServer(given) {
     ...given,
     PORT: port,
   };
-  const child = spawn(process.execPath, ['dist/server/main.js'], {
+  const child = spawn(process.execPath, START_ARGUMENTS, {
     env: { ...process.env, ...settings },
   });
   const ended = once(child, 'close');

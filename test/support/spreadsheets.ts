@@ -17,11 +17,12 @@ const rowXml = (cells, at) =>
     : `<row r="${at + 1}">${cells.map((value, column) => cellXml(value, column, at + 1)).join('')}</row>`;
 
 /** An xlsx file from `{sheetName: rows}`. Omits empty cells and rows. `null` rows make a chart sheet. */
-export function workbook(sheets) {
+export function workbook(sheets, { hiddenSheets = [] } = {}) {
   const each = (xml) => Object.keys(sheets).map(xml).join('');
   const getSheetType = (name) => (sheets[name] ? 'worksheet' : 'chartsheet');
+  const getState = (name) => (hiddenSheets.includes(name) ? 'hidden' : 'visible');
   const parts = {
-    'xl/workbook.xml': `<workbook xmlns="${OFFICE}/spreadsheetml/2006/main" xmlns:r="${OFFICE}/officeDocument/2006/relationships"><sheets>${each((name, n) => `<sheet name="${name}" sheetId="${n + 1}" r:id="rId${n}"/>`)}</sheets></workbook>`,
+    'xl/workbook.xml': `<workbook xmlns="${OFFICE}/spreadsheetml/2006/main" xmlns:r="${OFFICE}/officeDocument/2006/relationships"><sheets>${each((name, n) => `<sheet name="${name}" sheetId="${n + 1}" state="${getState(name)}" r:id="rId${n}"/>`)}</sheets></workbook>`,
     'xl/_rels/workbook.xml.rels': `<Relationships xmlns="${OFFICE}/package/2006/relationships">${each((name, n) => `<Relationship Id="rId${n}" Type="${OFFICE}/officeDocument/2006/relationships/${getSheetType(name)}" Target="${getSheetType(name)}s/sheet${n}.xml"/>`)}</Relationships>`,
   };
   Object.values(sheets).forEach((rows, n) => {

@@ -277,6 +277,7 @@ export const evidence = {
     invalidFields: 'A change is not in the document yet',
     correctFields: 'Before anyone signs, correct: {{names}}.',
     toFields: 'Correct it',
+    addDeclaredValue: 'Add a declared value',
     chooseValuation: 'First, the customer’s choice',
     willVoid: 'This is signed. Any change but a photo needs both signatures again.',
     voided: 'Both must sign again',

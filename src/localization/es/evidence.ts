@@ -279,6 +279,7 @@ export const evidence: Translation['evidence'] = {
     invalidFields: 'Hay un cambio que aún no está en el documento',
     correctFields: 'Antes de firmar, corrija: {{names}}.',
     toFields: 'Corregir',
+    addDeclaredValue: 'Agregar un valor declarado',
     chooseValuation: 'Primero, el cliente elige',
     willVoid: 'Ya se firmó. Todo cambio, salvo fotos, pide firmar de nuevo.',
     voided: 'Ambos deben firmar de nuevo',

@@ -1,7 +1,7 @@
+import isDeepEqual from 'fast-deep-equal';
 import { z } from 'zod';
 import { jobSummarySchema, type Job } from '../../../domain/jobs/job';
 import type { Environment } from '../environment';
-import { sameJson } from '../memo';
 import { isWholeJob, progressOf, type Rows, type Subject } from '../records';
 import { parseJson } from '../storage/parseJson';
 import { CacheDisk } from './CacheDisk';
@@ -118,7 +118,7 @@ export class ReadCache {
 
   private set(key: string, value: unknown, asked: number): void {
     const held = this.slots.get(key)?.value;
-    const same = sameJson(held, value);
+    const same = isDeepEqual(held, value);
     this.revision = this.tick();
     this.slots.set(key, { value: same ? held : value, asked, got: this.revision });
     if (!same || !this.disk.has(key)) this.disk.writeSoon(key);

@@ -11,8 +11,9 @@ export const recordRead = (subject: Subject, id: string): Read => ({
   key: `${subject}/${id}`,
   // Only a job has more to it than its row.
   staleAfter: (change) => change.id === id && (subject === 'job' || !change.row),
-  // Each upload changes the job, and reading it after each would take the link from the rest.
-  isEager: ({ uploads }) => !uploads.all.some(({ jobId }) => jobId === id),
+  // This device's own scans and uploads each change the job, so re-reads are throttled meanwhile.
+  isEager: ({ outbox, uploads }) =>
+    !outbox.drawn.has(id) && !uploads.all.some(({ jobId }) => jobId === id),
   async fetch({ api, cache, outbox }) {
     if (outbox.isCreating(id)) return;
     const asked = cache.tick();

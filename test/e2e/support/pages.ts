@@ -1,6 +1,6 @@
-import { DISABLE_FEATURES_FLAG } from '../../../server/printer/chromiumFlags';
 import { findChromium } from '../../../server/printer/findChromium';
 import { cameraFeedArgs } from './cameraFeed';
+import { DISABLE_FEATURES_FLAG } from './chromiumFlags';
 
 export const SIZES = {
   wide: { width: 1180, height: 820 },

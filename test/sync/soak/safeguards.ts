@@ -97,7 +97,7 @@ export const SAFEGUARDS = [
   safeguard(
     'Work is taken from anyone ever assigned',
     'server/entries/fileEntries.ts',
-    '(await stores.jobs.wasEverOnCrew(jobId, user.id))',
+    '(await stores.jobs.wasEverOnCrew(before.id, user.id))',
     'canReadJob(user, before)',
   ),
   safeguard(

@@ -5,8 +5,10 @@ import { workOf } from '../../../../domain/field/work';
 import type { LadingField } from '../../../../domain/paperwork/ladingForm';
 import { standingSignatures } from '../../../../domain/paperwork/signedDocument';
 import type { Unsettled } from '../../../../domain/paperwork/toSign';
+import { valuationOf } from '../../../../domain/paperwork/valuation';
 import { useFormat } from '../../../context/FormatProvider';
 import type { StepProps } from '../../pickup/StepProps';
+import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { SectionCard } from '../../ui/SectionCard';
 import { ValuationChoice } from '../paperwork/ValuationChoice';
@@ -73,6 +75,14 @@ export function BeforeSigning({
       {showsValuation && (
         <SectionCard icon="shield-checkmark-outline" title={t('evidence.signing.chooseValuation')}>
           <ValuationChoice job={job} />
+          {valuationOf(job) === 'full' && !job.pickup.formFields.declaredValue && (
+            <Button
+              variant="link"
+              icon="add"
+              label={t('evidence.signing.addDeclaredValue')}
+              onPress={() => goTo('paperwork')}
+            />
+          )}
         </SectionCard>
       )}
     </>

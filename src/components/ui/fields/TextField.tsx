@@ -16,6 +16,7 @@ import { themedStyles } from '../../../hooks/themedStyles';
 import { Icon, type IconName } from '../../primitives/Icon';
 import { Text } from '../../primitives/Text';
 import { Button, type Action } from '../Button';
+import { getDecimalKeypadProps } from './decimalKeypad';
 import { Field, useFieldBoxStyles, type FieldProps } from './Field';
 
 export interface Focusable {
@@ -110,6 +111,7 @@ export function TextField({
             autoCorrect: false,
           })}
           {...inputProps}
+          {...(inputProps.inputMode === 'decimal' && getDecimalKeypadProps())}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
