@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { PHASES } from '../field/entry';
 import { isDone } from '../jobs/agenda';
 import { clockAtMinute, minuteAt } from '../zones';
-import type { Scheduled, Trip } from './trips';
+import { tripsOf, type Scheduled, type Trip } from './trips';
 
 export const conflictSchema = z.object({
   kind: z.enum(['crew', 'truck']),
@@ -57,7 +57,7 @@ export class Diary<Job extends Scheduled> {
     for (const trip of trips) {
       const span = busySpan(trip, timeZone);
       if (!span) continue;
-      for (const { id } of wantedBy(trip)) {
+      for (const { id } of listResources(trip)) {
         this.bookings.set(id, [...this.bookingsOf(id), { ...span, trip }]);
       }
     }
@@ -77,11 +77,11 @@ export class Diary<Job extends Scheduled> {
   conflictsOf(trip: Trip<Scheduled>): Conflict[] {
     const span = busySpan(trip, this.timeZone);
     if (!span || isDone(trip)) return [];
-    return wantedBy(trip).flatMap((wanted) =>
-      this.getOpenBookings(wanted.id)
+    return listResources(trip).flatMap((resource) =>
+      this.getOpenBookings(resource.id)
         .filter((other) => other.trip.key !== trip.key && overlap(span, other))
         .map((other) => ({
-          ...wanted,
+          ...resource,
           phase: trip.phase,
           jobId: other.trip.job.id,
           jobNumber: other.trip.job.number,
@@ -94,7 +94,13 @@ export class Diary<Job extends Scheduled> {
   }
 }
 
-const wantedBy = ({ crewIds, truckId }: Trip<Scheduled>): Pick<Conflict, 'kind' | 'id'>[] => [
+/** The ids of the trucks and people on any of the job's trips. */
+export const listResourceIds = (job: Scheduled): string[] =>
+  tripsOf(job)
+    .flatMap(listResources)
+    .map(({ id }) => id);
+
+const listResources = ({ crewIds, truckId }: Trip<Scheduled>): Pick<Conflict, 'kind' | 'id'>[] => [
   ...crewIds.map((id) => ({ kind: 'crew' as const, id })),
   ...(truckId === null ? [] : [{ kind: 'truck' as const, id: truckId }]),
 ];

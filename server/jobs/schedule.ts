@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { shiftDate } from '../../domain/calendar';
 import { isDone } from '../../domain/jobs/agenda';
 import type { Job } from '../../domain/jobs/job';
-import { Diary, REACH_DAYS, type Conflict } from '../../domain/schedule/conflicts';
+import { Diary, listResourceIds, REACH_DAYS, type Conflict } from '../../domain/schedule/conflicts';
 import { asAssignment, tripsOf, tripsOfAll } from '../../domain/schedule/trips';
 import { readCompany } from '../companies/readCompany';
 import type { Work } from '../writes/work';
@@ -52,10 +52,11 @@ async function recheck(work: Work, before: Job, after: Job): Promise<Conflict[]>
 
 async function neighboursOf(work: Work, before: Job, after: Job): Promise<Slot[]> {
   const dates = new Set([before, after].flatMap(tripsOf).map(({ date }) => date));
+  const resourceIds = [before, after].flatMap(listResourceIds);
   const slots = new Map<string, Slot>();
   for (const date of dates) {
     const range = { from: shiftDate(date, -REACH_DAYS), to: shiftDate(date, REACH_DAYS) };
-    for (const slot of await work.stores.schedule.slots(work.companyId, range)) {
+    for (const slot of await work.stores.schedule.findSlots(work.companyId, range, resourceIds)) {
       if (slot.id !== after.id) slots.set(slot.id, slot);
     }
   }

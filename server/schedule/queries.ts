@@ -19,6 +19,10 @@ const inRange = and(
   or(between(jobs.date, from, to), between(jobs.deliveryDate, from, to)),
 );
 
+const usesAnyResource = sql`(
+  ${jobs.crewIds} || ${jobs.deliveryCrewIds} || ${jobs.truckId} || ${jobs.deliveryTruckId}
+) && ${sql.placeholder('resourceIds')}::uuid[]`;
+
 const SLOT_COLUMNS = {
   id: jobs.id,
   number: jobs.number,
@@ -46,13 +50,13 @@ export function scheduleQueries(db: Db): ScheduleStore {
   const slotsInRange = db
     .select({ slot: selectAsJson(SLOT_COLUMNS) })
     .from(jobs)
-    .where(inRange)
+    .where(and(inRange, usesAnyResource))
     .prepare('schedule_slots');
 
   return {
     jobs: (companyId, range) => unwrapSummaries(jobsInRange.execute({ companyId, ...range })),
-    async slots(companyId, range) {
-      const rows = await slotsInRange.execute({ companyId, ...range });
+    async findSlots(companyId, range, resourceIds) {
+      const rows = await slotsInRange.execute({ companyId, resourceIds, ...range });
       return rows.map((row) => row.slot);
     },
     openJobsWith: (companyId, id) =>

@@ -1,5 +1,6 @@
 import { jobSummarySchema } from '../../../domain/jobs/job';
 import { jobAllows } from '../../../domain/jobs/states';
+import { listResourceIds } from '../../../domain/schedule/conflicts';
 import type { ScheduleQuery } from '../../../domain/schedule/query';
 import { timeOffSchema } from '../../../domain/schedule/timeOff';
 import { hasTripBetween, tripsOf } from '../../../domain/schedule/trips';
@@ -30,7 +31,10 @@ export function scheduleStore(tables: Tables): ScheduleStore {
 
   return {
     jobs: inRange,
-    slots: inRange,
+    async findSlots(companyId, range, resourceIds) {
+      const jobs = await inRange(companyId, range);
+      return jobs.filter((job) => listResourceIds(job).some((id) => resourceIds.includes(id)));
+    },
     openJobsWith: (companyId, id) =>
       summaries(
         companyId,
