@@ -23,8 +23,6 @@ export async function startBundler({
       stdio: ['ignore', 'inherit', 'inherit'],
       env: {
         ...offlineEnv(),
-        // Bundles the lazy chunks before the address is printed, instead of at the first sign-in.
-        EXPO_NO_METRO_LAZY: '1',
         EXPO_PUBLIC_SERVER_PORT: String(PORT),
         EXPO_PUBLIC_STORE: DATABASE_URL ? 'postgres' : 'memory',
       },
