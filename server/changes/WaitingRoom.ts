@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { User } from '../../domain/accounts/user';
 import { LONG_POLL_MS } from '../../domain/changes';
 import type { Stores } from '../stores';
-import { hasVisibleChanges, newsAfter, noNews, readNews, type News } from './readChanges';
+import { createNewsSlicer, hasVisibleChanges, noNews, readNews, type News } from './readChanges';
 import { rowReader } from './rowReader';
 
 // With many waiters, reads are spaced out and answers are sent in batches, so that a change heard
@@ -84,19 +84,21 @@ export class WaitingRoom {
 
   private async answerWaiters(waiters: Waiter[]): Promise<void> {
     const news = await readNews(this.stores, this.companyId, earliest(waiters));
+    const sliceNews = createNewsSlicer(news);
     const readyWaiters: Waiter[] = [];
     for (const waiter of waiters) {
-      if (hasVisibleChanges(waiter.user, newsAfter(waiter.since, news))) readyWaiters.push(waiter);
+      if (hasVisibleChanges(waiter.user, sliceNews(waiter.since))) readyWaiters.push(waiter);
       else waiter.since = news.cursor;
     }
 
     const rowWaiters = readyWaiters.filter(({ wantsRows }) => wantsRows);
-    const newsWithRows =
-      rowWaiters.length > 0 ? await this.withRows(news, earliest(rowWaiters)) : news;
+    const sliceNewsWithRows = createNewsSlicer(
+      rowWaiters.length > 0 ? await this.withRows(news, earliest(rowWaiters)) : news,
+    );
     const isThrottled = waiters.length > MAX_UNTHROTTLED_WAITERS;
     for (const [index, { answer, since, wantsRows }] of readyWaiters.entries()) {
       if (isThrottled && index % ANSWER_BATCH_SIZE === 0) await sleep(ANSWER_BATCH_DELAY_MS);
-      answer(newsAfter(since, wantsRows ? newsWithRows : news));
+      answer(wantsRows ? sliceNewsWithRows(since) : sliceNews(since));
     }
   }
 }

@@ -1,5 +1,6 @@
 import { and, desc, eq, gt, sql } from 'drizzle-orm';
 import { first, type Db } from '../db/drizzle';
+import { prepareSql } from '../db/prepared';
 import { crewHistory, jobs } from '../db/schema/jobs';
 import { changeCounters, changes } from '../db/schema/sync';
 import type { ChangeStore } from './store';
@@ -32,18 +33,24 @@ export function changeQueries(db: Db): ChangeStore {
     .limit(sql.placeholder('limit'))
     .prepare('changes_since');
 
+  const publishChanges = prepareSql(
+    db,
+    'publish_changes',
+    sql`
+      with raised as (
+        insert into ${changeCounters} values (${company}, 1)
+        on conflict (company_id) do update set counter = change_counters.counter + 1
+        returning company_id, counter, pg_notify(${CHANGE_CHANNEL}, company_id::text)
+      )
+      insert into ${changes} (company_id, kind, id, counter)
+      select company_id, kind, id, counter
+      from raised, json_to_recordset(${sql.placeholder('records')}) as records (kind text, id uuid)
+      on conflict (kind, id) do update set counter = excluded.counter`,
+  );
+
   return {
     async publish(companyId, records) {
-      await db.execute(sql`
-        with raised as (
-          insert into ${changeCounters} values (${companyId}, 1)
-          on conflict (company_id) do update set counter = change_counters.counter + 1
-          returning company_id, counter, pg_notify(${CHANGE_CHANNEL}, company_id::text)
-        )
-        insert into ${changes} (company_id, kind, id, counter)
-        select company_id, kind, id, counter
-        from raised, json_to_recordset(${JSON.stringify(records)}) as records (kind text, id uuid)
-        on conflict (kind, id) do update set counter = excluded.counter`);
+      await publishChanges.execute({ companyId, records: JSON.stringify(records) });
     },
 
     counter: async (companyId) => (await first(counterOf.execute({ companyId })))?.counter ?? 0,

@@ -26,9 +26,19 @@ export async function readNews(stores: Stores, companyId: string, since = Infini
 }
 
 /** For someone who has heard all up to `since`. A cursor from the future is not this server's. */
-export function newsAfter(since: number, { cursor, changes, cutOffAt = 0 }: News): News {
+function newsAfter(since: number, { cursor, changes, cutOffAt = 0 }: News): News {
   if (since > cursor || since < cutOffAt) return { ...noNews(cursor), cutOffAt: cursor };
   return { cursor, changes: changes.filter(({ counter }) => counter > since) };
+}
+
+/** Memoizes `newsAfter`, since many waiters share a cursor. */
+export function createNewsSlicer(news: News): (since: number) => News {
+  const slices = new Map<number, News>();
+  return (since) => {
+    const slice = slices.get(since) ?? newsAfter(since, news);
+    slices.set(since, slice);
+    return slice;
+  };
 }
 
 export const feedFor = (user: User, { cursor, changes, cutOffAt }: News): ChangeFeed => ({

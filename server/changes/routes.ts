@@ -1,8 +1,10 @@
-import { changeFeedSchema, changesQuerySchema } from '../../domain/changes';
+import { changeFeedSchema, changesQuerySchema, type ChangeFeed } from '../../domain/changes';
+import { sendSerializedJson } from '../http/compressedJson';
 import { admitStaff, forStaff } from '../http/guards';
 import { answers, router, viewOf } from '../http/router';
 import type { ChangeWatch } from './ChangeWatch';
 import { feedFor, readNews } from './readChanges';
+import { serializeFeed } from './serializeFeed';
 
 export function changeRoutes(watch: ChangeWatch) {
   const routes = router();
@@ -24,7 +26,7 @@ export function changeRoutes(watch: ChangeWatch) {
       const news = await watch.wait({ user, since, wantsRows }, c.req.raw.signal);
       // The session may have ended, or the role changed, during the wait.
       await admitStaff(c);
-      return c.json(feedFor(c.get('user'), news), 200);
+      return sendSerializedJson<ChangeFeed>(c, serializeFeed(c.get('user'), news));
     },
   );
   return routes;

@@ -1,7 +1,12 @@
 import { and, eq, like, sql, type Column, type SQL, type SQLWrapper } from 'drizzle-orm';
-import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import type { Pool, PoolClient } from 'pg';
 
 export type Db = NodePgDatabase;
+
+export const CASING = 'snake_case';
+
+export const createOrm = (client: Pool | PoolClient): Db => drizzle({ client, casing: CASING });
 
 export const first = async <Row>(rows: Promise<Row[]>): Promise<Row | undefined> => (await rows)[0];
 

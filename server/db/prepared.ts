@@ -1,9 +1,19 @@
 import { sql, type Column, type Placeholder, type SQL } from 'drizzle-orm';
+import { PgDialect } from 'drizzle-orm/pg-core';
+import type { QueryResult, QueryResultRow } from 'pg';
+import { CASING, type Db } from './drizzle';
 
 export type Placeholders<Params> = { [Name in keyof Params]: Placeholder };
 
 interface Statement<Result> {
   execute(values: Record<string, unknown>): Promise<Result>;
+}
+
+/** Prepares a statement that Drizzle's query builder cannot express. */
+export function prepareSql<Row extends QueryResultRow>(db: Db, name: string, statement: SQL) {
+  const query = new PgDialect({ casing: CASING }).sqlToQuery(statement);
+  type Results = { execute: QueryResult<Row>; all: never; values: never };
+  return db._.session.prepareQuery<Results>(query, undefined, name, false);
 }
 
 let statementCount = 0;

@@ -30,8 +30,6 @@ async function outlastLeases(): Promise<void> {
  */
 export function rememberSessions(database: Database): Database {
   const memory = new SessionMemory(database.stores.sessions);
-  // A change wakes long polls before the lease is out, and they must not answer by the old role.
-  database.onChange(() => memory.doubt());
 
   async function transaction<Result>(work: (stores: Transaction) => Promise<Result>) {
     let changedAccess = false;
@@ -52,5 +50,10 @@ export function rememberSessions(database: Database): Database {
 
   const stores = divert(database.stores, transaction);
   stores.sessions.findByToken = (tokenHash) => memory.find(tokenHash);
+  stores.changes = {
+    ...stores.changes,
+    // A long poll can read a change of role before the lease ends, and must not answer by the old role.
+    since: (...args) => database.stores.changes.since(...args).finally(() => memory.doubt()),
+  };
   return { ...database, stores, transaction };
 }

@@ -43,3 +43,14 @@ test('simultaneous scans from many tablets are all counted', async () => {
   await Promise.all(job.items.map((item) => tabletFor(crew, job).scan([item]).send()));
   expect((await crew.get('/jobs')).items).toMatchObject([{ scannedCount: 24 }]);
 });
+
+test('a write is rolled back if its change cannot be published', async () => {
+  const { id, admin } = await newCompany(server);
+  const transaction = server.parts.database.transaction(async (stores) => {
+    await stores.companies.update(id, { name: 'Renamed' });
+    await stores.changes.publish(id, [{ kind: 'company', id: 'not a UUID' }]);
+  });
+
+  await expect(transaction).rejects.toThrow();
+  expect((await admin.get('/company')).name).toBe('Prairie Van Lines');
+});
