@@ -1,4 +1,5 @@
-import { sql, type Column, type InferColumnsDataTypes, type SQL } from 'drizzle-orm';
+import { Column, is, sql, type SQL } from 'drizzle-orm';
+import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 
 /** Formats a timestamp column as `Date.toISOString` does. */
 export const formatInstant = (column: Column): SQL =>
@@ -6,6 +7,7 @@ export const formatInstant = (column: Column): SQL =>
 
 /** The SQL equivalent of the `fromDriver` decoders in columns.ts. */
 function formatColumn(column: Column): SQL {
+  if (column.name.endsWith('_cents')) return sql`${column} / 100.0`;
   switch (column.getSQLType()) {
     case 'timestamp with time zone':
       return formatInstant(column);
@@ -17,13 +19,14 @@ function formatColumn(column: Column): SQL {
 }
 
 /**
- * Selects `columns` as one JSON object. For a list of wide rows, one `JSON.parse` per row is
- * several times faster than decoding each column in the driver and again in Drizzle.
+ * Selects `fields` as one JSON object. For wide rows, one `JSON.parse` per row is several times
+ * faster than decoding each column in the driver and again in Drizzle.
  */
-export function selectAsJson<Columns extends Record<string, Column>>(columns: Columns) {
-  const fields = Object.entries(columns).map(
-    ([name, column]) => sql`${formatColumn(column)} as ${sql.identifier(name)}`,
+export function selectAsJson<Fields extends Record<string, Column | SQL>>(fields: Fields) {
+  const aliasedFields = Object.entries(fields).map(
+    ([name, field]) =>
+      sql`${is(field, Column) ? formatColumn(field) : field} as ${sql.identifier(name)}`,
   );
-  return sql<InferColumnsDataTypes<Columns>>`(
-    select to_json(fields) from (select ${sql.join(fields, sql`, `)}) as fields)`;
+  return sql<SelectResultFields<Fields>>`(
+    select to_json(fields) from (select ${sql.join(aliasedFields, sql`, `)}) as fields)`;
 }

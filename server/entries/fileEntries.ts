@@ -2,7 +2,7 @@ import type { User } from '../../domain/accounts/user';
 import type { Entry, HoldReason } from '../../domain/field/entry';
 import { withEntries } from '../../domain/field/foldJob';
 import type { EntriesReceipt, Job } from '../../domain/jobs/job';
-import { canReadJob, canWorkPhase } from '../../domain/permissions';
+import { canReadJob, canWorkPhase, isOnEitherCrew } from '../../domain/permissions';
 import { followUpDocuments } from '../documents/followUp';
 import { notAllowed } from '../errors';
 import { assertItemsFit, holdJob, saveJob } from '../jobs/revise';
@@ -28,7 +28,9 @@ export async function fileEntries(
 
 async function appendEntries(work: Work, before: Job, entries: readonly Entry[]): Promise<Job> {
   const { stores, user, now } = work;
-  if (!(await stores.jobs.wasEverOnCrew(before.id, user.id))) throw notAllowed();
+  const mayFile =
+    isOnEitherCrew(user.id, before) || (await stores.jobs.wasEverOnCrew(before.id, user.id));
+  if (!mayFile) throw notAllowed();
 
   const filing = {
     userId: user.id,

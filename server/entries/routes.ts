@@ -1,6 +1,7 @@
 import { entryBatchSchema } from '../../domain/field/entry';
 import { reviewDecisionSchema } from '../../domain/field/review';
-import { entriesReceiptSchema, jobSchema } from '../../domain/jobs/job';
+import { createJobDelta, entriesReplySchema, jobBaselineSchema } from '../../domain/jobs/delta';
+import { jobSchema } from '../../domain/jobs/job';
 import { sendCompressedJson } from '../http/compressedJson';
 import { forStaff } from '../http/guards';
 import { answers, byId, jsonBody, router, write } from '../http/router';
@@ -18,13 +19,15 @@ entryRoutes.openapi(
     path: '/jobs/{id}/entries',
     summary: 'Append field entries; repeats are ignored',
     ...forStaff(),
-    request: { params: byId, body: jsonBody(entryBatchSchema) },
-    responses: answers(entriesReceiptSchema),
+    request: { params: byId, query: jobBaselineSchema, body: jsonBody(entryBatchSchema) },
+    responses: answers(entriesReplySchema),
   },
   async (c) => {
     const { id } = c.req.valid('param');
     const { entries } = c.req.valid('json');
-    return sendCompressedJson(c, await write(c, (work) => fileEntries(work, id, entries)));
+    const { acceptedIds, job } = await write(c, (work) => fileEntries(work, id, entries));
+    const delta = job && createJobDelta(job, c.req.valid('query'));
+    return sendCompressedJson(c, { acceptedIds, job: delta ?? job });
   },
 );
 

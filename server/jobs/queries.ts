@@ -1,13 +1,21 @@
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNotNull, sql } from 'drizzle-orm';
 import { first, ownRow, type Db } from '../db/drizzle';
 import { createColumnPlaceholders } from '../db/prepared';
+import { entries } from '../db/schema/field';
 import { crewHistory, inventories, jobs, timeline } from '../db/schema/jobs';
 import { customers, estimates } from '../db/schema/sales';
 import { createJobListQuery } from './listQuery';
-import { wholeJobSelection } from './selections';
+import { selectDelta, wholeJobSelection } from './selections';
 import type { JobStore } from './store';
 
 const { conflicts: _conflicts, ...UPDATABLE_COLUMNS } = getTableColumns(jobs);
+
+const isRequestedJob = ownRow(jobs, sql.placeholder('companyId'), sql.placeholder('id'));
+
+/** Zero if there is no `lastEntryId`, and null if the job has no such entry. */
+const baselinePosition = sql`(case when ${sql.placeholder('lastEntryId')}::uuid is null then 0 else (
+  select ${entries.position} from ${entries}
+  where ${entries.jobId} = ${jobs.id} and ${entries.id} = ${sql.placeholder('lastEntryId')}) end)`;
 
 export function jobQueries(db: Db): JobStore {
   const wholeJob = db
@@ -16,8 +24,22 @@ export function jobQueries(db: Db): JobStore {
     .innerJoin(customers, eq(customers.id, jobs.customerId))
     .innerJoin(estimates, eq(estimates.id, jobs.estimateId))
     .innerJoin(inventories, eq(inventories.jobId, jobs.id))
-    .where(ownRow(jobs, sql.placeholder('companyId'), sql.placeholder('id')))
+    .where(isRequestedJob)
     .prepare('whole_job');
+
+  const jobDelta = db
+    .select({ delta: selectDelta(baselinePosition) })
+    .from(jobs)
+    .innerJoin(customers, eq(customers.id, jobs.customerId))
+    .innerJoin(estimates, eq(estimates.id, jobs.estimateId))
+    .where(
+      and(
+        isRequestedJob,
+        eq(jobs.version, sql.placeholder('knownVersion')),
+        isNotNull(baselinePosition),
+      ),
+    )
+    .prepare('job_delta');
 
   const updateJob = db
     .update(jobs)
@@ -37,9 +59,11 @@ export function jobQueries(db: Db): JobStore {
     .prepare('find_crew_history');
 
   return {
-    async find(companyId, id) {
-      const row = await first(wholeJob.execute({ companyId, id }));
-      return row && { job: { ...row.job, quote: row.quote }, file: row.file };
+    find: (companyId, id) => first(wholeJob.execute({ companyId, id })),
+
+    async findDelta(companyId, id, { knownVersion, lastEntryId = null }) {
+      if (knownVersion === undefined) return undefined;
+      return (await first(jobDelta.execute({ companyId, id, knownVersion, lastEntryId })))?.delta;
     },
 
     list: createJobListQuery(db),

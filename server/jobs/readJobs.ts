@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { foldJob } from '../../domain/field/foldJob';
+import type { JobBaseline, JobDelta } from '../../domain/jobs/delta';
 import type { Job, JobQuery, JobSummary } from '../../domain/jobs/job';
 import { can, canReadJob } from '../../domain/permissions';
 import { counterSchema, dateSchema, type Page } from '../../domain/values';
@@ -40,4 +41,14 @@ export async function readJob({ stores, user }: View, id: string): Promise<Job> 
   const job = await loadJob(stores, user.companyId, id);
   if (!canReadJob(user, job)) throw notAllowed();
   return job;
+}
+
+/** Returns the whole job if `baseline` allows no delta. */
+export async function readJobSince(
+  view: View,
+  id: string,
+  baseline: JobBaseline,
+): Promise<Job | JobDelta> {
+  const delta = await view.stores.jobs.findDelta(view.user.companyId, id, baseline);
+  return delta && canReadJob(view.user, delta) ? delta : readJob(view, id);
 }

@@ -1,3 +1,4 @@
+import { jobBaselineSchema, jobOrDeltaSchema } from '../../domain/jobs/delta';
 import { jobEditSchema } from '../../domain/jobs/edit';
 import { jobQuerySchema, jobSchema, jobSummarySchema } from '../../domain/jobs/job';
 import { newNoteSchema } from '../../domain/jobs/notes';
@@ -9,7 +10,7 @@ import { keyHeader, writesOnce } from '../writes/writesOnce';
 import { addNote } from './addNote';
 import { closeJob } from './closeJob';
 import { editJob } from './editJob';
-import { listJobs, readJob } from './readJobs';
+import { listJobs, readJob, readJobSince } from './readJobs';
 
 export const jobRoutes = router();
 const once = writesOnce(readJob);
@@ -30,12 +31,15 @@ jobRoutes.openapi(
   {
     method: 'get',
     path: '/jobs/{id}',
-    summary: 'Read a whole job',
+    summary: 'Read a whole job, or what has changed since a copy of it',
     ...forStaff(),
-    request: { params: byId },
-    responses: answers(jobSchema),
+    request: { params: byId, query: jobBaselineSchema },
+    responses: answers(jobOrDeltaSchema),
   },
-  async (c) => sendCompressedJson(c, await readJob(viewOf(c), c.req.valid('param').id)),
+  async (c) => {
+    const { id } = c.req.valid('param');
+    return sendCompressedJson(c, await readJobSince(viewOf(c), id, c.req.valid('query')));
+  },
 );
 
 jobRoutes.openapi(

@@ -1,4 +1,4 @@
-import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { FiledEntry } from '../../domain/field/entry';
 import type { Media } from '../../domain/field/media';
 import type { JobSummary } from '../../domain/jobs/job';
@@ -35,23 +35,20 @@ export const selectSummaries = (db: Db) =>
 export const unwrapSummaries = async (rows: Promise<{ summary: JobSummary }[]>) =>
   (await rows).map((row) => row.summary);
 
-/** One statement, so that all parts of a job are read from the same moment. */
-export const wholeJobSelection = {
-  job: {
-    ...summarySelection,
-    customerEmail: customers.email,
-    originAccess,
-    destAccess,
-    moveType,
-    notes,
-    closedAt,
-    scopeVersion,
-    reviewedVersion,
-    timeline: sql<TimelineEvent[]>`(
-      select coalesce(json_agg(${timeline.event} order by ${timeline.position}), '[]')
-      from ${timeline} where ${timeline.jobId} = ${jobs.id})`,
-  },
-  quote: {
+const unfoldedSelection = {
+  ...summarySelection,
+  customerEmail: customers.email,
+  originAccess,
+  destAccess,
+  moveType,
+  notes,
+  closedAt,
+  scopeVersion,
+  reviewedVersion,
+  timeline: sql<TimelineEvent[]>`(
+    select coalesce(json_agg(${timeline.event} order by ${timeline.position}), '[]')
+    from ${timeline} where ${timeline.jobId} = ${jobs.id})`,
+  quote: selectAsJson({
     hourlyRate: estimates.hourlyRate,
     hours: estimates.hours,
     crewSize: estimates.crewSize,
@@ -62,23 +59,32 @@ export const wholeJobSelection = {
     totalCuFt: estimates.totalCuFt,
     weightLbs: estimates.weightLbs,
     total: estimates.total,
-  },
-  file: {
-    listed: inventories.listed,
-    entries: sql<FiledEntry[]>`(
-      select coalesce(json_agg(${entries.entry} order by ${entries.position}), '[]')
-      from ${entries} where ${entries.jobId} = ${jobs.id})`,
-    stored: sql<Media[]>`(
-      select coalesce(json_agg(json_build_object(
-        'id', ${media.id},
-        'jobId', ${media.jobId},
-        'kind', ${media.kind},
-        'storageKey', ${media.storageKey},
-        'itemId', ${media.itemId},
-        'uploaded', true,
-        'createdAt', ${formatInstant(media.createdAt)},
-        'takenBy', ${media.takenBy}
-      ) order by ${media.createdAt}, ${media.id}), '[]')
-      from ${media} where ${media.jobId} = ${jobs.id})`,
-  },
+  }),
 };
+
+const selectEntriesAfter = (position: SQL) => sql<FiledEntry[]>`(
+  select coalesce(json_agg(${entries.entry} order by ${entries.position}), '[]')
+  from ${entries} where ${entries.jobId} = ${jobs.id} and ${entries.position} > ${position})`;
+
+const storedMedia = sql<Media[]>`(
+  select coalesce(json_agg(json_build_object(
+    'id', ${media.id},
+    'jobId', ${media.jobId},
+    'kind', ${media.kind},
+    'storageKey', ${media.storageKey},
+    'itemId', ${media.itemId},
+    'uploaded', true,
+    'createdAt', ${formatInstant(media.createdAt)},
+    'takenBy', ${media.takenBy}
+  ) order by ${media.createdAt}, ${media.id}), '[]')
+  from ${media} where ${media.jobId} = ${jobs.id})`;
+
+/** One statement, so that all parts of a job are read from the same moment. */
+export const wholeJobSelection = {
+  job: selectAsJson(unfoldedSelection),
+  file: { listed: inventories.listed, entries: selectEntriesAfter(sql`0`), stored: storedMedia },
+};
+
+/** A job's delta, with the entries after `position`. */
+export const selectDelta = (position: SQL) =>
+  selectAsJson({ ...unfoldedSelection, newEntries: selectEntriesAfter(position), storedMedia });

@@ -1,4 +1,5 @@
 import type { FieldFile } from '../../domain/field/foldJob';
+import type { JobBaseline, JobDelta } from '../../domain/jobs/delta';
 import type { ListedItem } from '../../domain/jobs/item';
 import type { Job, JobQuery, JobSummary } from '../../domain/jobs/job';
 import type { TimelineEvent } from '../../domain/jobs/timeline';
@@ -29,6 +30,8 @@ export interface JobFilter extends Omit<JobQuery, 'q' | 'cursor' | 'mine'> {
 
 export interface JobStore {
   find(companyId: string, id: string): Promise<{ job: UnfoldedJob; file: FieldFile } | undefined>;
+  /** Equivalent to `createJobDelta`, without reading the inventory or the earlier entries. */
+  findDelta(companyId: string, id: string, baseline: JobBaseline): Promise<JobDelta | undefined>;
   /** Runs forward from `filter.from`, or else backward from the latest date. */
   list(companyId: string, filter: JobFilter, slice: Slice<JobKey>): Promise<JobSummary[]>;
   add(job: JobRow): Promise<void>;

@@ -141,11 +141,13 @@ export class Views {
       const writes = this.writesOn(id).filter(isEntries);
       if (!job || writes.length === 0) return job;
       return memo.get(id, [job, ...writes], () => {
-        const entries = writes.flatMap((write) => write.entries);
-        return withEntries(
-          job,
-          entries.map((entry) => asUnsent(entry, this.user.id)),
-        );
+        // Delivered entries stay in the outbox until the job's copy is updated.
+        const filedIds = new Set(job.entries.map((entry) => entry.id));
+        const unsentEntries = writes
+          .flatMap((write) => write.entries)
+          .filter((entry) => !filedIds.has(entry.id))
+          .map((entry) => asUnsent(entry, this.user.id));
+        return unsentEntries.length > 0 ? withEntries(job, unsentEntries) : job;
       });
     };
   }

@@ -1,4 +1,6 @@
+import { foldJob } from '../../../domain/field/foldJob';
 import { mediaSchema } from '../../../domain/field/media';
+import { createJobDelta } from '../../../domain/jobs/delta';
 import { jobSummarySchema, quoteSchema } from '../../../domain/jobs/job';
 import { isOnEitherCrew } from '../../../domain/permissions';
 import { hasTripBetween } from '../../../domain/schedule/trips';
@@ -35,6 +37,13 @@ export function jobStore(tables: Tables): JobStore {
         job: { ...withCustomer(row), quote, timeline: timelines.at(id) },
         file: { listed: inventories.at(id), entries: tables.entries.get(id) ?? [], stored },
       };
+    },
+    async findDelta(companyId, id, baseline) {
+      const row =
+        baseline.knownVersion === jobs.get(id)?.version
+          ? await this.find(companyId, id)
+          : undefined;
+      return row && createJobDelta({ ...row.job, ...foldJob(row.job, row.file) }, baseline);
     },
     async list(companyId, filter, slice) {
       const rows = jobs.where((row) => row.companyId === companyId && matches(row, filter));

@@ -82,7 +82,7 @@ export class Courier {
       .flatMap((write) => write.entries)
       .map((entry) => ({ ...entry, seenVersion: outbox.lineage.latest(jobId, entry.seenVersion) }));
     const asked = cache.tick();
-    const receipt = await sendEntries(api, jobId, entries);
+    const receipt = await sendEntries(api, jobId, entries, cache.get('wholeJob', jobId));
 
     if (receipt.job) cache.learn('job', receipt.job, asked);
     else cache.forget('job', jobId, asked);

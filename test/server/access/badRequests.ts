@@ -83,7 +83,7 @@ export function badRequestTests(scene) {
         const isAccepted = mayPass && reply.status < 300;
         if (!isAccepted && !isClearRefusal(reply))
           faults.push(`${reply.status} for ${what.slice(0, 120)}`);
-        if (isAccepted && good.file) before = await scene.stored();
+        if (isAccepted && (good.file || good.body)) before = await scene.stored();
       }
       expect(faults).toEqual([]);
       expect(await scene.stored()).toEqual(before);
