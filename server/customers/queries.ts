@@ -1,6 +1,7 @@
 import { and, eq, not, sql, type SQL } from 'drizzle-orm';
 import { digitsOf, foldName, typedName } from '../../domain/search';
 import { first, keyset, ownRow, startsWith, wroteRow, type Db } from '../db/drizzle';
+import { prepareSql } from '../db/prepared';
 import { jobs } from '../db/schema/jobs';
 import { customers, customerWords } from '../db/schema/sales';
 import { customerMatches } from '../search/conditions';
@@ -28,6 +29,23 @@ export function customerQueries(db: Db): CustomerStore {
         version: customers.version,
       })
       .from(customers);
+
+  const wordsAmong = prepareSql<{ spelling: string }>(
+    db,
+    'words_among',
+    sql`
+      select word as spelling from ${customerWords}
+      where company_id = ${sql.placeholder('companyId')} and word = any(${sql.placeholder('spellings')})`,
+  );
+  const prefixesAmong = prepareSql<{ spelling: string }>(
+    db,
+    'prefixes_among',
+    sql`
+      select spelling from unnest(${sql.placeholder('spellings')}::text[]) as spelling, lateral (
+        select word from ${customerWords}
+        where company_id = ${sql.placeholder('companyId')} and word >= spelling order by word limit 1) as next
+      where starts_with(word, spelling)`,
+  );
 
   async function learnWords(rows: { companyId: string; foldedName: string }[]) {
     const names = rows.map(({ companyId, foldedName }) => ({ companyId, foldedName }));
@@ -75,14 +93,14 @@ export function customerQueries(db: Db): CustomerStore {
       return [...leaders, ...others];
     },
 
-    async knownWords(companyId, spellings) {
-      const { rows } = await db.execute<{ spelling: string; whole: boolean }>(sql`
-        select spelling, word = spelling as whole
-        from unnest(${sql.param(spellings)}::text[]) as spelling, lateral (
-          select word from ${customerWords}
-          where company_id = ${companyId} and word >= spelling order by word limit 1) as next
-        where starts_with(word, spelling)`);
-      return rows;
+    async findWords(companyId, spellings) {
+      const { rows } = await wordsAmong.execute({ companyId, spellings });
+      return rows.map((row) => row.spelling);
+    },
+
+    async findWordPrefixes(companyId, spellings) {
+      const { rows } = await prefixesAmong.execute({ companyId, spellings });
+      return rows.map((row) => row.spelling);
     },
 
     contacts: (companyId) =>

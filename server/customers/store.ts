@@ -14,11 +14,10 @@ export interface CustomerStore {
     search: CustomerTerms | undefined,
     slice: Slice<CustomerKey>,
   ): Promise<Customer[]>;
-  /** Those of `spellings` that are a word of some customer's name, or the start of one. */
-  knownWords(
-    companyId: string,
-    spellings: string[],
-  ): Promise<{ spelling: string; whole: boolean }[]>;
+  /** Returns the `spellings` that are a word of some customer's name. */
+  findWords(companyId: string, spellings: string[]): Promise<string[]>;
+  /** Returns the `spellings` that such a word starts with. */
+  findWordPrefixes(companyId: string, spellings: string[]): Promise<string[]>;
   contacts(companyId: string): Promise<Contact[]>;
   /** False if the id is taken. */
   add(customer: CustomerRow): Promise<boolean>;

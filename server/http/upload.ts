@@ -1,6 +1,6 @@
-import { createHash } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { Readable } from 'node:stream';
@@ -11,7 +11,7 @@ import type { z } from 'zod';
 import { invalidInput, Refusal, tooLarge } from '../errors';
 import { removeLeftovers } from '../files/leftovers';
 
-/** A multipart body whose file waits in a scratch folder. */
+/** A multipart body whose file is in the temporary directory. */
 export interface Upload {
   fields: Record<string, string>;
   path: string;
@@ -45,15 +45,15 @@ export async function withUpload<Result>(
   if (Number(request.headers.get('Content-Length')) > maxBytes + ROOM_FOR_FIELDS) {
     throw tooLarge('fileTooLarge', maxBytes);
   }
-  const folder = await mkdtemp(join(tmpdir(), SCRATCH_PREFIX));
+  const path = join(tmpdir(), SCRATCH_PREFIX + randomUUID());
   try {
-    const upload = await receive(request, maxBytes, join(folder, 'file')).catch((error: Error) => {
+    const upload = await receive(request, maxBytes, path).catch((error: Error) => {
       // Only the system's own errors, such as a full disk, name a call.
       throw error instanceof Refusal || 'syscall' in error ? error : malformed();
     });
     return await handle(upload);
   } finally {
-    await rm(folder, { recursive: true, force: true });
+    await rm(path, { force: true });
   }
 }
 
@@ -69,7 +69,7 @@ async function receive(request: Request, maxBytes: number, path: string): Promis
 
   parser.on('field', (name, value) => value !== '' && fields.set(name, value));
   parser.on('file', (_name, file) => {
-    written = pipeline(file, createWriteStream(path));
+    written = pipeline(file, createWriteStream(path, { flags: 'wx', mode: 0o600 }));
     written.catch((error: Error) => parser.destroy(error));
     file.on('data', (chunk: Buffer) => {
       hash.update(chunk);

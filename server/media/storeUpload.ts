@@ -59,8 +59,10 @@ export async function storeUpload(
     return acknowledge(await attach({ ...row, ...DELETED }));
   }
 
-  await files.put(storageKey, { stream: createReadStream(path), bytes });
-  if (thumbnail) await files.put(thumbnailKey(storageKey), bodyOf(thumbnail));
+  const writes = [files.put(storageKey, { stream: createReadStream(path), bytes })];
+  if (thumbnail) writes.push(files.put(thumbnailKey(storageKey), bodyOf(thumbnail)));
+  // Both must end before the caller removes the file at `path`.
+  await Promise.all(writes).finally(() => Promise.allSettled(writes));
   try {
     return acknowledge(await attach(row));
   } catch (error) {

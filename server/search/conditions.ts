@@ -1,7 +1,6 @@
 import { and, count, eq, lte, or, sql, type Column, type SQL } from 'drizzle-orm';
-import { mustStartWord, type CustomerTerms, type SearchTerms } from '../../domain/search';
+import { mustStartWord, type CustomerTerms } from '../../domain/search';
 import { contains, given, startsWith, type Db } from '../db/drizzle';
-import { jobs } from '../db/schema/jobs';
 import { customers } from '../db/schema/sales';
 
 const inName = (word: string) =>
@@ -16,35 +15,55 @@ export const customerMatches = ({ words, phoneDigits, emailStart }: CustomerTerm
     given(emailStart, (start) => startsWith(customers.email, start)),
   );
 
-const MOST_LISTED_BY_ID = 2000;
+const MAX_LISTED_IDS = 400;
+const SAMPLE_SIZE = 200;
+/** From 5% of customers on, checking a list's rows one by one is faster than finding all matches. */
+const MIN_COMMON_MATCH_COUNT = 0.05 * SAMPLE_SIZE;
+
+/** Estimates from the customers with the lowest ids, which are random. */
+async function isCommonSearch(db: Db, companyId: string, terms: CustomerTerms): Promise<boolean> {
+  const sample = db
+    .select({ isMatch: sql`${customerMatches(terms)}`.as('is_match') })
+    .from(customers)
+    .where(eq(customers.companyId, companyId))
+    .orderBy(customers.id)
+    .limit(SAMPLE_SIZE)
+    .as('sample');
+  const [row] = await db
+    .select({ matchCount: count() })
+    .from(sample)
+    .where(sql`${sample.isMatch}`);
+  return row !== undefined && row.matchCount >= MIN_COMMON_MATCH_COUNT;
+}
 
 /**
- * The condition for a list that joins customers and jobs. PostgreSQL cannot tell a rare name from a
- * common one, and may walk the whole list for it, so the customers are found first. If there are
- * many, a walk does fill the page soon.
+ * Returns a condition that `customerId` names a matching customer, or null if there is none.
+ * PostgreSQL cannot estimate how common a name is, so the form of the condition chooses the plan.
  */
-export async function searchMatches(
+export async function buildCustomerCondition(
   db: Db,
   companyId: string,
   customerId: Column,
-  { jobNumber, customer }: SearchTerms = {},
-): Promise<SQL | undefined> {
-  if (!customer) {
-    return given(jobNumber, (number) =>
-      and(eq(jobs.companyId, companyId), eq(jobs.number, number)),
-    );
-  }
-  const found = db
-    .select({ id: customers.id })
-    .from(customers)
-    .where(and(eq(customers.companyId, companyId), customerMatches(customer)))
-    .limit(MOST_LISTED_BY_ID + 1)
+  terms: CustomerTerms,
+): Promise<SQL | null> {
+  const selectMatchingIds = () =>
+    db
+      .select({ id: customers.id })
+      .from(customers)
+      .where(and(eq(customers.companyId, companyId), customerMatches(terms)));
+
+  // A few customers: look up their rows.
+  const found = selectMatchingIds()
+    .limit(MAX_LISTED_IDS + 1)
     .as('found');
   const [few] = await db
-    .select({ ids: sql<string>`coalesce(array_agg(${found.id})::text, '{}')` })
+    .select({ ids: sql<string | null>`array_agg(${found.id})::text` })
     .from(found)
-    .having(lte(count(), MOST_LISTED_BY_ID));
-  if (few) return sql`${customerId} = any(${few.ids}::uuid[])`;
-  // PostgreSQL takes a condition that it cannot see into to hold for half the rows, and so walks.
-  return sql`coalesce(${customerMatches(customer)}, false)`;
+    .having(lte(count(), MAX_LISTED_IDS));
+  if (few) return few.ids === null ? null : sql`${customerId} = any(${few.ids}::uuid[])`;
+
+  // Otherwise scan the list in sort order. `coalesce` keeps the planner from turning IN into a join.
+  return (await isCommonSearch(db, companyId, terms))
+    ? sql`(select ${customerMatches(terms)} from ${customers} where ${customers.id} = ${customerId})`
+    : sql`coalesce(${customerId} in ${selectMatchingIds()}, false)`;
 }

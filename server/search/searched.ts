@@ -36,23 +36,21 @@ export const searched =
   };
 
 /** The search with the names that each word nearly spells. Nothing if it is somebody's as it is. */
-async function corrected({ stores, user }: View, typed: CustomerTerms) {
+async function corrected(view: View, typed: CustomerTerms) {
   if (typed.emailStart || typed.words.length > MOST_WORDS_CORRECTED) return undefined;
-  const words = await Promise.all(
-    typed.words.map(async (spellings) => {
-      const near = spellings.flatMap(nearSpellings);
-      const known = near.length > 0 ? await stores.customers.knownWords(user.companyId, near) : [];
-      // Far more names merely start alike, so those count only for a word that is half typed.
-      const likeliest = known.some(({ whole }) => whole)
-        ? known.filter(({ whole }) => whole)
-        : known;
-      return [...spellings, ...likeliest.map(({ spelling }) => spelling)];
-    }),
-  );
-  if (words.flat().length === typed.words.length) return undefined;
-  const [someone] = await stores.customers.list(user.companyId, typed, {
-    after: undefined,
-    limit: 1,
-  });
-  return someone ? undefined : { words };
+  const [exactMatches, words] = await Promise.all([
+    view.stores.customers.list(view.user.companyId, typed, { after: undefined, limit: 1 }),
+    Promise.all(typed.words.map((spellings) => addKnownSpellings(view, spellings))),
+  ]);
+  const hasCorrection = words.flat().length > typed.words.length;
+  return hasCorrection && exactMatches.length === 0 ? { words } : undefined;
+}
+
+async function addKnownSpellings({ stores, user }: View, spellings: string[]): Promise<string[]> {
+  const candidates = spellings.flatMap(nearSpellings);
+  if (candidates.length === 0) return spellings;
+  const wholeWords = await stores.customers.findWords(user.companyId, candidates);
+  if (wholeWords.length > 0) return [...spellings, ...wholeWords];
+  // Far more names merely start alike, so those count only for a word that is half typed.
+  return [...spellings, ...(await stores.customers.findWordPrefixes(user.companyId, candidates))];
 }

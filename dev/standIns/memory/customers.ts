@@ -9,6 +9,7 @@ export function customerStore({ customers, jobs }: Tables): CustomerStore {
     ...row,
     jobCount: jobs.where((job) => job.customerId === row.id).length,
   });
+  const listWords = (companyId: string) => all(companyId).flatMap(({ name }) => nameWords(name));
 
   return {
     async find(companyId, id) {
@@ -22,11 +23,13 @@ export function customerStore({ customers, jobs }: Tables): CustomerStore {
       const slice = { after: after && ranked(after), limit };
       return sliceOf(rows, (row) => ranked([foldName(row.name), row.id]), 1, slice).map(joined);
     },
-    async knownWords(companyId, spellings) {
-      const words = all(companyId).flatMap(({ name }) => nameWords(name));
-      return spellings
-        .filter((spelling) => words.some((word) => word.startsWith(spelling)))
-        .map((spelling) => ({ spelling, whole: words.includes(spelling) }));
+    async findWords(companyId, spellings) {
+      const words = listWords(companyId);
+      return spellings.filter((spelling) => words.includes(spelling));
+    },
+    async findWordPrefixes(companyId, spellings) {
+      const words = listWords(companyId);
+      return spellings.filter((spelling) => words.some((word) => word.startsWith(spelling)));
     },
     contacts: async (companyId) => all(companyId),
     add: async (customer) => customers.insert(customer.id, customer),

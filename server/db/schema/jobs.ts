@@ -83,13 +83,20 @@ export const jobs = pgTable(
   },
   (table) => [
     unique('jobs_by_number').on(table.companyId, table.number),
-    index('jobs_by_date').on(table.companyId, table.date, table.number),
+    // This and `jobs_by_customer` cover a search, which then reads only its page from the table.
+    index('jobs_by_date').on(table.companyId, table.date, table.number, table.customerId, table.id),
     index('jobs_by_status').on(table.companyId, table.status, table.date, table.number),
     index('jobs_under_review')
       .on(table.companyId, table.date)
       .where(sql`${table.needsReview}`),
     index('jobs_in_conflict').on(table.companyId, table.date).where(hasConflicts(table)),
-    index('jobs_by_customer').on(table.customerId),
+    index('jobs_by_customer').on(
+      table.customerId,
+      table.companyId,
+      table.date,
+      table.number,
+      table.id,
+    ),
     index('jobs_by_crew').using('gin', table.crewIds),
     index('jobs_by_delivery_date').on(table.companyId, table.deliveryDate),
     index('jobs_by_delivery_crew').using('gin', table.deliveryCrewIds),

@@ -92,7 +92,8 @@ export const estimates = pgTable(
     version: integer().notNull(),
   },
   (table) => [
-    index('estimates_by_age').on(table.companyId, table.createdAt, table.id),
+    // This and `estimates_by_customer` cover a search, which then reads only its page from the table.
+    index('estimates_by_age').on(table.companyId, table.createdAt, table.id, table.customerId),
     index('estimates_by_status').on(table.companyId, table.status, table.createdAt, table.id),
     index('estimates_unanswered')
       .on(table.companyId, table.sentAt)
@@ -106,6 +107,6 @@ export const estimates = pgTable(
       table.createdBy,
       table.id,
     ),
-    index('estimates_by_customer').on(table.customerId),
+    index('estimates_by_customer').on(table.customerId, table.companyId, table.createdAt, table.id),
   ],
 );
