@@ -148,6 +148,8 @@ export interface Device extends DeviceStorage {
   DocumentPreview: ComponentType<DocumentPreviewProps>;
   /** Draws nothing. Hears a scanner that types its code and Enter, while no field has the focus. */
   KeyboardScanner: ComponentType<KeyboardScannerProps>;
+  /** Opens the audio output, which would otherwise delay the first scan. */
+  prepareScanSignals(): void;
   /** Plays the result's own sound and vibration. */
   signalScan(signal: ScanSignal): void;
   /** Keeps the screen on until the returned function is called. */

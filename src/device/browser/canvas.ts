@@ -12,14 +12,6 @@ export function drawPart(source: CanvasImageSource, part: Rect, { width, height 
   return drawing;
 }
 
-export function pixelsOf(source: CanvasImageSource, part: Rect, size: Size): ImageData {
-  const drawing = drawPart(source, part, size);
-  const pixels = drawing.getImageData(0, 0, drawing.canvas.width, drawing.canvas.height);
-  // Safari caps the memory of all canvases together, and collects them too late for a video.
-  drawing.canvas.width = 0;
-  return pixels;
-}
-
 export async function encode({ canvas }: CanvasRenderingContext2D, type: string): Promise<Picture> {
   const blob = await new Promise<Blob | null>((done) => canvas.toBlob(done, type, PHOTO_QUALITY));
   if (!blob) throw new Error('The picture could not be encoded');

@@ -64,7 +64,7 @@ export function createBrowserDevice({ serverAddress = location.origin } = {}): D
     DateTimeInput,
     DocumentPreview,
     KeyboardScanner,
-    signalScan: createScanSignals(),
+    ...createScanSignals(),
     keepAwake,
     onShortcut,
     async pickFile(mimeTypes) {

@@ -1,13 +1,17 @@
 import type { ReadInputBarcodeFormat, ReadResult } from 'zxing-wasm/reader';
-import type { Point } from '../geometry';
+import type { Point, Rect, Size } from '../geometry';
 
 export interface DecodeRequest {
-  image: ImageData;
+  /** Transferred to the worker, which closes it. */
+  bitmap: ImageBitmap;
+  crop: Rect;
+  /** The size that `crop` is scaled to before decoding. */
+  size: Size;
   formats: ReadInputBarcodeFormat[];
 }
 
 export interface Barcode extends Pick<ReadResult, 'text' | 'format'> {
-  /** As fractions of the image's width and height. */
+  /** As fractions of the crop's width and height. */
   centre: Point;
 }
 
@@ -30,7 +34,7 @@ export const loadDecoder = (): Promise<Worker> =>
 export async function decode(request: DecodeRequest): Promise<Barcode[]> {
   const worker = await loadDecoder();
   const { port1, port2 } = new MessageChannel();
-  worker.postMessage(request, [port2, request.image.data.buffer]);
+  worker.postMessage(request, [port2, request.bitmap]);
   const reply = await new Promise<MessageEvent<Barcode[]>>((heard) => (port1.onmessage = heard));
   port1.close();
   return reply.data;

@@ -8,7 +8,22 @@ prepareZXingModule({ overrides: { locateFile: () => wasmUrl }, fireImmediately: 
   () => self.postMessage(false),
 );
 
-async function decode({ image, formats }: DecodeRequest): Promise<Barcode[]> {
+// One canvas serves all frames: Safari caps the memory of all canvases, and collects them late.
+const canvas = new OffscreenCanvas(1, 1);
+
+function readPixels({ bitmap, crop, size }: DecodeRequest): ImageData {
+  const { width, height } = Object.assign(canvas, { width: size.width, height: size.height });
+  const context = canvas.getContext('2d', { willReadFrequently: true });
+  if (!context) throw new Error('OffscreenCanvas has no 2d context');
+  context.imageSmoothingQuality = 'medium';
+  context.drawImage(bitmap, crop.x, crop.y, crop.width, crop.height, 0, 0, width, height);
+  bitmap.close();
+  return context.getImageData(0, 0, width, height);
+}
+
+async function decode(request: DecodeRequest): Promise<Barcode[]> {
+  const { formats } = request;
+  const image = readPixels(request);
   const results = await readBarcodes(image, { formats, tryInvert: false, textMode: 'Plain' });
   return results.map(({ text, format, position: { topLeft, bottomRight } }) => ({
     text,

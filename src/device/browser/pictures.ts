@@ -2,7 +2,7 @@ import type { Pictures } from '../Device';
 import type { DeviceFiles } from '../DeviceStorage';
 import type { Rect } from '../geometry';
 import { logoSize } from '../pictureSizes';
-import { drawPart, pixelsOf, toPhoto } from './canvas';
+import { drawPart, toPhoto } from './canvas';
 import { chooseFile } from './chooseFile';
 import { decode } from './decoder';
 import { heldAt } from './heldBlobs';
@@ -38,10 +38,9 @@ export const createPictures = (files: DeviceFiles): Pictures => ({
   pickLogo: () =>
     pickImage((image, whole) => drawPart(image, whole, logoSize(whole)).canvas.toDataURL()),
   async readLicenceBarcode(pictureUri) {
-    const image = await withImage(heldAt(pictureUri), (picture, whole) =>
-      pixelsOf(picture, whole, whole),
+    const [barcode] = await withImage(heldAt(pictureUri), (bitmap, whole) =>
+      decode({ bitmap, crop: whole, size: whole, formats: ['PDF417'] }),
     );
-    const [barcode] = await decode({ image, formats: ['PDF417'] });
     return barcode?.text ?? null;
   },
   async dataUri(path, mimeType) {

@@ -11,14 +11,30 @@ function play(audio: AudioContext, { hertz, startMs, lengthMs }: Tone): void {
   wave.stop(start + lengthMs / 1000);
 }
 
-export function createScanSignals(): Device['signalScan'] {
+function openAudio(): AudioContext {
+  const audio = new AudioContext();
+  // Safari resumes audio only during a tap, which a camera scan is not.
+  window.addEventListener('click', () => void audio.resume(), { capture: true });
+  return audio;
+}
+
+export function createScanSignals(): Pick<Device, 'prepareScanSignals' | 'signalScan'> {
   let audio: AudioContext | undefined;
-  return (signal) => {
-    const tones = SCAN_TONES[signal];
-    audio ??= new AudioContext();
+
+  function resumeAudio(): AudioContext {
+    audio ??= openAudio();
     void audio.resume();
-    for (const tone of tones) play(audio, tone);
-    // Safari cannot vibrate.
-    navigator.vibrate?.(tones.flatMap((tone) => [tone.lengthMs, TONE_GAP_MS]));
+    return audio;
+  }
+
+  return {
+    prepareScanSignals: resumeAudio,
+    signalScan(signal) {
+      const tones = SCAN_TONES[signal];
+      const output = resumeAudio();
+      for (const tone of tones) play(output, tone);
+      // Safari cannot vibrate.
+      navigator.vibrate?.(tones.flatMap((tone) => [tone.lengthMs, TONE_GAP_MS]));
+    },
   };
 }

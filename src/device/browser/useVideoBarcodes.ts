@@ -2,7 +2,6 @@ import { useEffect, useEffectEvent, type RefObject } from 'react';
 import type { CameraProps } from '../Device';
 import { pixelsBehind, shrinkTo, type Rect, type Size } from '../geometry';
 import { useAim } from '../useAim';
-import { pixelsOf } from './canvas';
 import { decode, type Barcode, type DecodeRequest } from './decoder';
 
 interface Search extends Pick<DecodeRequest, 'formats'> {
@@ -21,6 +20,13 @@ const previewOf = (video: HTMLVideoElement): Size => ({
   width: video.clientWidth,
   height: video.clientHeight,
 });
+
+const isFrameVisible = (video: HTMLVideoElement): boolean =>
+  video.readyState >= video.HAVE_CURRENT_DATA &&
+  video.videoWidth > 0 &&
+  video.clientWidth > 0 &&
+  video.clientHeight > 0 &&
+  !document.hidden;
 
 /** The video's pixels behind a frame or, without one, behind the whole preview. */
 export function videoBehind(video: HTMLVideoElement, frame?: Rect): Rect {
@@ -56,10 +62,15 @@ export function useVideoBarcodes(
     async function watch({ formats, longestSide, pauseMs }: Search) {
       while (watching) {
         const video = videoRef.current;
-        if (video?.videoWidth && video.clientWidth && video.clientHeight && !document.hidden) {
-          const shown = videoBehind(video);
-          const image = pixelsOf(video, shown, shrinkTo(shown, longestSide));
-          const barcodes = await decode({ image, formats });
+        if (video && isFrameVisible(video)) {
+          const crop = videoBehind(video);
+          const bitmap = await createImageBitmap(video);
+          const barcodes = await decode({
+            bitmap,
+            crop,
+            size: shrinkTo(crop, longestSide),
+            formats,
+          });
           if (watching) report(barcodes, previewOf(video));
         }
         await new Promise((resume) => setTimeout(resume, pauseMs));

@@ -113,7 +113,7 @@ export function createNativeDevice(): Device {
     DateTimeInput,
     DocumentPreview,
     KeyboardScanner,
-    signalScan: createScanSignals(),
+    ...createScanSignals(),
     keepAwake,
     onShortcut: () => () => undefined,
     pickFile,

@@ -20,19 +20,26 @@ const HAPTICS: Record<ScanSignal, () => Promise<void>> = {
   unknown: () => notificationAsync(NotificationFeedbackType.Warning),
 };
 
-export function createScanSignals(): Device['signalScan'] {
+export function createScanSignals(): Pick<Device, 'prepareScanSignals' | 'signalScan'> {
   const players: Partial<Record<ScanSignal, AudioPlayer>> = {};
   let audioMode: Promise<void> | undefined;
 
-  async function sound(signal: ScanSignal) {
+  async function loadPlayer(signal: ScanSignal): Promise<AudioPlayer> {
     // A crew scans by ear, so the ring switch does not silence it, and it stops no music or call.
     audioMode ??= setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' });
     await audioMode;
-    const player = (players[signal] ??= createAudioPlayer(SOUNDS[signal]));
+    return (players[signal] ??= createAudioPlayer(SOUNDS[signal]));
+  }
+
+  async function playSound(signal: ScanSignal) {
+    const player = await loadPlayer(signal);
     await player.seekTo(0);
     player.play();
   }
 
   // The screen shows the result too, so a speaker or motor that fails is no reason to stop.
-  return (signal) => void Promise.allSettled([sound(signal), HAPTICS[signal]()]);
+  return {
+    prepareScanSignals: () => void Promise.allSettled([loadPlayer('counted')]),
+    signalScan: (signal) => void Promise.allSettled([playSound(signal), HAPTICS[signal]()]),
+  };
 }

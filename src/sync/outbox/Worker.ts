@@ -4,15 +4,19 @@ import type { Locker } from '../storage/Shelf';
 import type { Courier } from './Courier';
 import type { Outbox } from './Outbox';
 import type { Uploads } from './Uploads';
+import { isEntries } from './write';
 
 const LONGEST_REST_MS = 60_000;
 // Three uploads keep a link full between replies. With the live feed, that is a browser's six.
 const AT_ONCE = { write: 2, upload: 3 };
+// A scan is painted before it is sent, and a burst of scans shares one request.
+const ENTRY_BATCH_DELAY_MS = 80;
 
 interface Errand {
   id: string;
   lane: keyof typeof AT_ONCE;
   recordId: string;
+  delayMs?: number;
   run(): Promise<void>;
 }
 
@@ -70,8 +74,10 @@ export class Worker {
     const writes = outbox.heads.filter(
       (write) => !write.refusal && outbox.blockersOf(write).length === 0,
     );
-    for (const { id, recordId } of writes) {
-      this.begin({ id, lane: 'write', recordId, run: () => courier.sendWrite(id) });
+    for (const write of writes) {
+      const { id, recordId } = write;
+      const delayMs = isEntries(write) && !this.setbacks.has(id) ? ENTRY_BATCH_DELAY_MS : 0;
+      this.begin({ id, lane: 'write', recordId, delayMs, run: () => courier.sendWrite(id) });
     }
 
     // A job's entries get the link to themselves, so that the office hears of a pickup first.
@@ -99,8 +105,9 @@ export class Worker {
     void this.attempt(errand);
   }
 
-  private async attempt({ id, run }: Errand): Promise<void> {
+  private async attempt({ id, delayMs, run }: Errand): Promise<void> {
     const { device, folder, changed } = this.locker;
+    if (delayMs) await new Promise<void>((resolve) => this.clock.after(delayMs, resolve));
     try {
       await device.siblings.exclusively(`${folder}/${id}`, async () => this.running && run());
       this.setbacks.delete(id);

@@ -14,6 +14,7 @@ import { Card } from '../../ui/Card';
 import { SearchField } from '../../ui/fields/SearchField';
 import { GroupLabel } from '../../ui/GroupLabel';
 import { Inset } from '../../ui/Inset';
+import { DRAW_DISTANCE } from '../../ui/states/PagedList';
 import type { ScanTools } from './ErrandSheet';
 import { LineRow } from './LineRow';
 import { useWizardLayout } from '../useWizardLayout';
@@ -79,6 +80,7 @@ export function InventoryPanel({
       <Inset fill padding={undefined}>
         <FlashList
           data={rows}
+          drawDistance={DRAW_DISTANCE}
           keyExtractor={(row) => row.key}
           getItemType={(row) => ('lines' in row ? 'heading' : 'line')}
           renderItem={({ item: row }) =>

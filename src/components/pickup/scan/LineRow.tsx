@@ -1,3 +1,4 @@
+import isDeepEqual from 'fast-deep-equal';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -5,7 +6,6 @@ import { shallow } from 'zustand/shallow';
 import { stateOfLine, type Line } from '../../../../domain/field/lines';
 import { useConfirm } from '../../../context/DialogProvider';
 import { useFormat } from '../../../context/FormatProvider';
-import { sameJson } from '../../../sync/memo';
 import { Text } from '../../primitives/Text';
 import { ListRow } from '../../ui/ListRow';
 import { CheckRow } from './CheckRow';
@@ -20,7 +20,7 @@ interface LineRowProps extends ScanTools {
 const arePropsEqual = (
   { line: previousLine, ...previous }: LineRowProps,
   { line: nextLine, ...next }: LineRowProps,
-) => shallow(previous, next) && sameJson(previousLine, nextLine);
+) => shallow(previous, next) && isDeepEqual(previousLine.items, nextLine.items);
 
 /** The check ticks the whole line by hand. The rest of the row opens its items. */
 export const LineRow = memo(function LineRow({ line, phase, scanner, onOpen }: LineRowProps) {

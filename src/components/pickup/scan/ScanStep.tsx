@@ -29,13 +29,16 @@ export function ScanStep({ lineKey, onShowLine, ...guided }: GuidedProps & Shown
   const { job, phase, guide } = guided;
   const { t } = useTranslation();
   const { isCompact, isPhoneLandscape } = useWizardLayout();
-  const { KeyboardScanner, keepAwake } = useDevice();
+  const { KeyboardScanner, keepAwake, prepareScanSignals } = useDevice();
   const { scanner, result } = useScanner(job.id, phase);
   const [errand, setErrand] = useState<Errand | null>(null);
   const [view, setView] = useState<'camera' | 'list'>('camera');
   const isInFront = useIsFocused();
   const isListening = !useIsOverlayOpen() && isInFront;
   useEffect(() => keepAwake(), [keepAwake]);
+  useEffect(() => {
+    prepareScanSignals();
+  }, [prepareScanSignals]);
 
   const lines = useMemo(() => linesOf(guide.work.items), [guide]);
   const openLine = lines.find(({ key }) => key === lineKey);

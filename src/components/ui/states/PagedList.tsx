@@ -5,6 +5,8 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { space, type Space } from '../../../constants/tokens';
 import { useTheme } from '../../../context/ThemeProvider';
 import type { ListResult } from '../../../hooks/results';
+import { useValueAfterPaint } from '../../../hooks/useValueAfterPaint';
+import { createTokenStyles } from '../../primitives/createTokenStyles';
 import { Column } from '../../primitives/Flex';
 import { ErrorState } from './ErrorState';
 import { CardBones, Skeleton } from './Skeleton';
@@ -25,7 +27,7 @@ interface PagedListProps<Item> extends Pick<FlashListProps<Item>, 'getItemType'>
 
 const SKELETON_ROWS = 5;
 /** FlashList's default on phones. Its web default renders twice as many rows off screen. */
-const DRAW_DISTANCE = 250;
+export const DRAW_DISTANCE = 250;
 
 export function PagedList<Item extends { id: string }>({
   list,
@@ -40,7 +42,9 @@ export function PagedList<Item extends { id: string }>({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [refreshing, setRefreshing] = useState(false);
-  const spaced = { gap: space[gap], paddingBottom: space[gap] };
+  // A tap on a filter is painted before the rows that it selects.
+  const paintedItems = useValueAfterPaint(list.items);
+  const items = paintedItems.length > 0 ? paintedItems : list.items;
 
   const rows = useRef<FlashListRef<Item>>(null);
   useEffect(() => rows.current?.scrollToOffset({ offset: 0, animated: false }), [resetKey]);
@@ -65,12 +69,12 @@ export function PagedList<Item extends { id: string }>({
   return (
     <FlashList
       ref={rows}
-      data={list.items}
+      data={items}
       keyExtractor={(item) => item.id}
       getItemType={getItemType}
       drawDistance={DRAW_DISTANCE}
       renderItem={({ item, index }) => (
-        <View style={spaced}>{renderItem(item, list.items[index - 1])}</View>
+        <View style={rowSpacings[gap]}>{renderItem(item, items[index - 1])}</View>
       )}
       // The empty view makes a gap only under a header that draws something.
       ListHeaderComponent={
@@ -102,6 +106,8 @@ export function PagedList<Item extends { id: string }>({
     />
   );
 }
+
+const rowSpacings = createTokenStyles(space, (gap) => ({ gap, paddingBottom: gap }));
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: space.lg, paddingVertical: space.xs },
