@@ -18,7 +18,8 @@ declare module 'react-native' {
   interface ViewStyle {
     transitionDuration?: string;
     transitionProperty?: string;
-    contentVisibility?: 'hidden';
+    contentVisibility?: 'auto' | 'hidden';
     visibility?: 'hidden';
+    willChange?: 'transform';
   }
 }

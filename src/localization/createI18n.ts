@@ -14,6 +14,10 @@ export function createI18n(): i18n {
     fallbackLng: 'en',
     resources: { en: { translation: english } },
     initAsync: false,
+    // Stating the key format spares each lookup the work of detecting it.
+    keySeparator: '.',
+    nsSeparator: false,
+    ignoreJSONStructure: false,
     // React draws text as text, so there is nothing to escape.
     interpolation: { escapeValue: false },
   });

@@ -32,7 +32,14 @@ export function useAppNavigation() {
 
   return useMemo(() => {
     function openTab(...[screen, params]: Destination<TabParams>) {
-      root.dispatch(StackActions.popTo('Tabs', { screen, params }));
+      const stack = root.getRootState();
+      const areTabsOnTop = isTabState(stack?.routes[stack.index]?.state);
+      // Going through the stack renders both navigators twice.
+      root.dispatch(
+        areTabsOnTop
+          ? CommonActions.navigate(screen, params)
+          : StackActions.popTo('Tabs', { screen, params }),
+      );
     }
 
     return {

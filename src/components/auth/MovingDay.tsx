@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { useTheme } from '../../context/ThemeProvider';
@@ -10,7 +11,7 @@ const CARTONS = [
 const AXLES = [172, 352];
 
 /** A truck and the last cartons, drawn in the theme's own colours. */
-export function MovingDay() {
+export const MovingDay = memo(function MovingDay() {
   const { colors, fills } = useTheme();
   return (
     <View aria-hidden style={styles.picture}>
@@ -50,7 +51,7 @@ export function MovingDay() {
       </Svg>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   picture: { width: '100%', maxWidth: 420, aspectRatio: 420 / 216 },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { WIN_RATE_DAYS } from '../../../domain/estimates/pipeline';
 import { useFormat } from '../../context/FormatProvider';
@@ -5,7 +6,7 @@ import { usePipeline } from '../../hooks/useEstimates';
 import { Row } from '../primitives/Flex';
 import { FigureTile } from '../ui/FigureTile';
 
-export function PipelineTiles() {
+export const PipelineTiles = memo(function PipelineTiles() {
   const { t } = useTranslation();
   const format = useFormat();
   const { data } = usePipeline();
@@ -33,4 +34,4 @@ export function PipelineTiles() {
       />
     </Row>
   );
-}
+});

@@ -40,8 +40,8 @@ function renderFlex(
 export const Column = (props: FlexProps) => renderFlex(props);
 export const Row = (props: FlexProps) => renderFlex(props, styles.row);
 
-const gaps = createTokenStyles(space, (gap) => ({ gap }));
-const paddings = createTokenStyles(space, (padding) => ({ padding }));
+export const gaps = createTokenStyles(space, (gap) => ({ gap }));
+export const paddings = createTokenStyles(space, (padding) => ({ padding }));
 const alignments = createTokenStyles(ALIGN, (alignItems) => ({ alignItems }));
 const justifications = createTokenStyles(JUSTIFY, (justifyContent) => ({ justifyContent }));
 

@@ -1,7 +1,9 @@
+import { memo } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import type { ColorRole } from '../../constants/palette';
 import { typography, weights } from '../../constants/typography';
-import { themedStyles } from '../../hooks/themedStyles';
+import { arePropsEquivalent } from './arePropsEquivalent';
+import { useTextColorStyles } from './colorStyles';
 import { createTokenStyles } from './createTokenStyles';
 
 interface TextProps extends NativeTextProps {
@@ -17,7 +19,7 @@ interface TextProps extends NativeTextProps {
   heading?: 1 | 2 | 3;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = 'text',
   weight,
@@ -28,7 +30,7 @@ export function Text({
   style,
   ...props
 }: TextProps) {
-  const colorStyles = useColorStyles();
+  const colorStyles = useTextColorStyles();
   return (
     <NativeText
       role={heading && 'heading'}
@@ -46,7 +48,7 @@ export function Text({
       ]}
     />
   );
-}
+}, arePropsEquivalent);
 
 /** Small supporting text: the second line of a row, a hint, a count. */
 export const Caption = (props: TextProps) => (
@@ -55,9 +57,6 @@ export const Caption = (props: TextProps) => (
 
 const variants = StyleSheet.create(typography);
 const weightStyles = createTokenStyles(weights, (fontWeight) => ({ fontWeight }));
-const useColorStyles = themedStyles(({ colors }) =>
-  createTokenStyles(colors, (color) => ({ color })),
-);
 
 const styles = StyleSheet.create({
   wrapping: { flexShrink: 1, minWidth: 0 },

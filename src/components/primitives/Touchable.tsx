@@ -1,4 +1,4 @@
-import type { Ref } from 'react';
+import { memo, type Ref } from 'react';
 import {
   Pressable,
   type PressableProps,
@@ -9,6 +9,8 @@ import {
 } from 'react-native';
 import { motion } from '../../constants/tokens';
 import { themedStyles } from '../../hooks/themedStyles';
+import { useStableCallback } from '../../hooks/useStableCallback';
+import { arePropsEquivalent } from './arePropsEquivalent';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   ref?: Ref<View>;
@@ -19,13 +21,26 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
 // Browsers press a button on Space by themselves, but not these.
 const PRESSED_BY_SPACE: readonly Role[] = ['checkbox', 'radio', 'switch', 'tab'];
 
-/** The base of everything that can be pressed: it shrinks, shows hover and rings on focus. */
-export function Touchable({ role = 'button', style, onPress, ...props }: TouchableProps) {
+/**
+ * The base of everything that can be pressed: it shrinks, shows hover and rings on focus.
+ * It and its children re-render only if a prop other than `onPress` changes.
+ */
+export function Touchable(props: TouchableProps) {
+  const handlePress = useStableCallback(() => props.onPress?.());
+  return <MemoizedTouchable {...props} onPress={handlePress} />;
+}
+
+const MemoizedTouchable = memo(function MemoizedTouchable({
+  role = 'button',
+  style,
+  onPress,
+  ...props
+}: TouchableProps) {
   const styles = useStyles();
   return (
     <Pressable
       role={role}
-      onPress={() => onPress?.()}
+      onPress={onPress}
       onKeyDown={(event) => {
         if (event.key !== ' ' || props.disabled || !PRESSED_BY_SPACE.includes(role)) return;
         event.preventDefault();
@@ -40,7 +55,7 @@ export function Touchable({ role = 'button', style, onPress, ...props }: Touchab
       ]}
     />
   );
-}
+}, arePropsEquivalent);
 
 const useStyles = themedStyles(({ colors }) => ({
   base: {

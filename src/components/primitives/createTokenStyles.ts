@@ -1,4 +1,4 @@
-import { StyleSheet, type TextStyle } from 'react-native';
+import { StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
 
 /**
  * Builds a style sheet with one entry for each design token. On the web, a sheet's entry is a cached
@@ -10,4 +10,12 @@ export function createTokenStyles<Name extends string, Value, Style extends Text
 ): Record<Name, Style> {
   const entries = Object.entries<Value>(tokens).map(([name, value]) => [name, createStyle(value)]);
   return StyleSheet.create(Object.fromEntries(entries));
+}
+
+/** Builds a square's style for each key of `valuesBySize`. */
+export function createSquareStyles<Size extends number>(valuesBySize: Record<Size, unknown>) {
+  const entries = Object.keys(valuesBySize)
+    .map(Number)
+    .map((size) => [size, { width: size, height: size }]);
+  return StyleSheet.create<Record<Size, ViewStyle>>(Object.fromEntries(entries));
 }

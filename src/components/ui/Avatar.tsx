@@ -1,7 +1,10 @@
+import { memo } from 'react';
 import type { Tone } from '../../constants/palette';
 import { radius } from '../../constants/tokens';
-import { useTheme } from '../../context/ThemeProvider';
+import { themedStyles } from '../../hooks/themedStyles';
 import { initials } from '../../localization/formats/nameFormats';
+import { useFillStyles } from '../primitives/colorStyles';
+import { createSquareStyles } from '../primitives/createTokenStyles';
 import { Column } from '../primitives/Flex';
 import { Text } from '../primitives/Text';
 
@@ -17,9 +20,15 @@ interface AvatarProps {
   standalone?: boolean;
 }
 
-export function Avatar({ name, size = 32, tone, solid, standalone }: AvatarProps) {
-  const { colors, fills } = useTheme();
-  const wash = tone ? fills[tone] : colors.hairline;
+export const Avatar = memo(function Avatar({
+  name,
+  size = 32,
+  tone,
+  solid,
+  standalone,
+}: AvatarProps) {
+  const styles = useStyles();
+  const fills = useFillStyles();
   return (
     <Column
       role="img"
@@ -28,12 +37,7 @@ export function Avatar({ name, size = 32, tone, solid, standalone }: AvatarProps
       accessible={standalone}
       align="center"
       justify="center"
-      style={{
-        width: size,
-        height: size,
-        borderRadius: radius.round,
-        backgroundColor: solid ? colors.text : wash,
-      }}
+      style={[styles.avatar, sizes[size], tone && fills[tone], solid && styles.solid]}
     >
       <Text
         variant={LETTERING[size]}
@@ -45,4 +49,11 @@ export function Avatar({ name, size = 32, tone, solid, standalone }: AvatarProps
       </Text>
     </Column>
   );
-}
+});
+
+const sizes = createSquareStyles(LETTERING);
+
+const useStyles = themedStyles(({ colors }) => ({
+  avatar: { borderRadius: radius.round, backgroundColor: colors.hairline },
+  solid: { backgroundColor: colors.text },
+}));

@@ -3,6 +3,7 @@ import type { ColorRole } from '../../constants/palette';
 import { heights, radius, space } from '../../constants/tokens';
 import { useTheme } from '../../context/ThemeProvider';
 import { themedStyles } from '../../hooks/themedStyles';
+import { createTokenStyles } from '../primitives/createTokenStyles';
 import { Icon, type IconName } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { Touchable, type TouchableProps } from '../primitives/Touchable';
@@ -55,7 +56,6 @@ export function Button({
   const styles = useStyles();
   const { colors } = useTheme();
   const isBare = variant === 'link' || variant === 'plain';
-  const side = heights[size ?? (isBare ? 'touch' : 'control')];
   const shade = (role: ColorRole) => (disabled ? 'supporting' : role);
 
   return (
@@ -68,7 +68,7 @@ export function Button({
       style={[
         styles.base,
         isBare ? styles.bare : styles[variant],
-        { minHeight: side, minWidth: side },
+        minSizes[size ?? (isBare ? 'touch' : 'control')],
         iconOnly && styles.iconOnly,
         fill && styles.fill,
         disabled && (isBare ? styles.faded : styles.disabled),
@@ -86,6 +86,8 @@ export function Button({
     </Touchable>
   );
 }
+
+const minSizes = createTokenStyles(heights, (side) => ({ minHeight: side, minWidth: side }));
 
 const useStyles = themedStyles(({ colors, fills, shadows }) => ({
   base: {

@@ -1,8 +1,9 @@
 import { View, type ViewProps } from 'react-native';
 import type { Tone } from '../../constants/palette';
-import { radius, space, type Space } from '../../constants/tokens';
+import { radius, type Space } from '../../constants/tokens';
 import { useTheme } from '../../context/ThemeProvider';
 import { themedStyles } from '../../hooks/themedStyles';
+import { gaps, paddings } from '../primitives/Flex';
 import { Touchable } from '../primitives/Touchable';
 
 interface CardProps extends ViewProps {
@@ -28,12 +29,7 @@ export function Card({
 }: CardProps) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const look = [
-    styles.card,
-    { gap: space[gap], padding: space[padding] },
-    selected && styles.selected,
-    style,
-  ];
+  const look = [styles.card, gaps[gap], paddings[padding], selected && styles.selected, style];
   const content = (
     <>
       {stripe && (

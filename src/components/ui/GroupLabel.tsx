@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Row, type FlexProps } from '../primitives/Flex';
 import { Caption } from '../primitives/Text';
 
@@ -8,7 +9,7 @@ interface GroupLabelProps extends Pick<FlexProps, 'style'> {
 }
 
 /** The small heading over a run of cards, rows or chips. */
-export function GroupLabel({ title, caption, style }: GroupLabelProps) {
+export const GroupLabel = memo(function GroupLabel({ title, caption, style }: GroupLabelProps) {
   return (
     <Row gap="md" justify="between" style={style}>
       <Caption color="text" weight="bold" heading={3}>
@@ -17,4 +18,4 @@ export function GroupLabel({ title, caption, style }: GroupLabelProps) {
       {caption ? <Caption tabular>{caption}</Caption> : null}
     </Row>
   );
-}
+});

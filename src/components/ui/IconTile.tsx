@@ -1,7 +1,9 @@
-import { View } from 'react-native';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../../constants/palette';
 import { radius } from '../../constants/tokens';
-import { useTheme } from '../../context/ThemeProvider';
+import { useFillStyles } from '../primitives/colorStyles';
+import { createSquareStyles } from '../primitives/createTokenStyles';
 import { Icon, type IconName } from '../primitives/Icon';
 
 const ICON_SIZES = { 24: 15, 32: 18, 40: 22, 48: 26, 64: 32 } as const;
@@ -13,20 +15,23 @@ interface IconTileProps {
   round?: boolean;
 }
 
-export function IconTile({ icon, tone = 'accent', size = 32, round }: IconTileProps) {
-  const { fills } = useTheme();
+export const IconTile = memo(function IconTile({
+  icon,
+  tone = 'accent',
+  size = 32,
+  round,
+}: IconTileProps) {
+  const fills = useFillStyles();
   return (
-    <View
-      style={{
-        width: size,
-        height: size,
-        alignItems: 'center',
-        justifyContent: 'center',
-        borderRadius: round ? radius.round : radius.control,
-        backgroundColor: fills[tone],
-      }}
-    >
+    <View style={[styles.tile, sizes[size], fills[tone], round && styles.round]}>
       <Icon name={icon} size={ICON_SIZES[size]} color={tone} />
     </View>
   );
-}
+});
+
+const sizes = createSquareStyles(ICON_SIZES);
+
+const styles = StyleSheet.create({
+  tile: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.control },
+  round: { borderRadius: radius.round },
+});

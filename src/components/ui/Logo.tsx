@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { useTheme } from '../../context/ThemeProvider';
@@ -8,7 +9,7 @@ const CRADLE =
   'M3 0h5a3 3 0 0 1 3 3v14a4 4 0 0 0 4 4h14a3 3 0 0 1 3 3v5a3 3 0 0 1-3 3H13A13 13 0 0 1 0 19V3a3 3 0 0 1 3-3z';
 
 /** The mark and the wordmark. `size` is the height of the mark. */
-export function Logo({ size = 26 }: { size?: number }) {
+export const Logo = memo(function Logo({ size = 26 }: { size?: number }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
@@ -26,4 +27,4 @@ export function Logo({ size = 26 }: { size?: number }) {
       </Text>
     </Row>
   );
-}
+});

@@ -1,7 +1,8 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Tone } from '../../constants/palette';
 import { radius, space } from '../../constants/tokens';
-import { useTheme } from '../../context/ThemeProvider';
+import { useFillStyles } from '../primitives/colorStyles';
 import { Row } from '../primitives/Flex';
 import { Icon, type IconName } from '../primitives/Icon';
 import { Caption } from '../primitives/Text';
@@ -14,10 +15,10 @@ interface PillProps {
   onPress?: () => void;
 }
 
-export function Pill({ label, tone = 'neutral', icon, onPress }: PillProps) {
-  const { fills } = useTheme();
+export const Pill = memo(function Pill({ label, tone = 'neutral', icon, onPress }: PillProps) {
+  const fills = useFillStyles();
   const pill = (
-    <Row gap="xs" style={[styles.pill, { backgroundColor: fills[tone] }]}>
+    <Row gap="xs" style={[styles.pill, fills[tone]]}>
       {icon && <Icon name={icon} size={15} color={tone} />}
       <Caption color={tone} weight="bold" tabular numberOfLines={1}>
         {label}
@@ -30,7 +31,7 @@ export function Pill({ label, tone = 'neutral', icon, onPress }: PillProps) {
       {pill}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   pill: {

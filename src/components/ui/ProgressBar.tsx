@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import type { ColorRole } from '../../constants/palette';
 import { radius } from '../../constants/tokens';
@@ -13,7 +14,13 @@ interface ProgressBarProps {
   color?: ColorRole;
 }
 
-export function ProgressBar({ label, value, max, pending = 0, color = 'brand' }: ProgressBarProps) {
+export const ProgressBar = memo(function ProgressBar({
+  label,
+  value,
+  max,
+  pending = 0,
+  color = 'brand',
+}: ProgressBarProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const upTo = (amount: number) => ({
@@ -34,7 +41,7 @@ export function ProgressBar({ label, value, max, pending = 0, color = 'brand' }:
       <View style={[styles.bar, upTo(value)]} />
     </View>
   );
-}
+});
 
 const useStyles = themedStyles(({ colors }) => ({
   track: { height: 6, borderRadius: radius.round, backgroundColor: colors.hairline },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useLayout } from '../../hooks/useLayout';
 import { Row } from '../primitives/Flex';
 import { Icon } from '../primitives/Icon';
@@ -6,7 +7,13 @@ import { Caption } from '../primitives/Text';
 const getFirstAddressLine = (address: string) => address.split(',')[0];
 
 /** A move on one line of a card, which has room only for the start of each address. */
-export function RouteLine({ origin, destination }: { origin: string; destination: string }) {
+export const RouteLine = memo(function RouteLine({
+  origin,
+  destination,
+}: {
+  origin: string;
+  destination: string;
+}) {
   const { isNarrow } = useLayout();
   return (
     <Row wrap={isNarrow} gap="xs">
@@ -15,4 +22,4 @@ export function RouteLine({ origin, destination }: { origin: string; destination
       <Caption numberOfLines={1}>{getFirstAddressLine(destination)}</Caption>
     </Row>
   );
-}
+});

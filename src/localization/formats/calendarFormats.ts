@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import { daysBetween, toLocalNoon } from '../../../domain/calendar';
-import { wallClock } from '../../../domain/zones';
+import { clockAtMinute, wallClock } from '../../../domain/zones';
 
 type Instant = Date | string | number;
 
@@ -18,7 +18,14 @@ export function calendarFormats(locale: string, t: TFunction, timeZone: string) 
     return (date: string) => format.format(toLocalNoon(date));
   }
   const monthAndDay = { month: 'short', day: 'numeric' } as const;
-  const today = () => wallClock(Date.now(), timeZone).date;
+  // Cached for a minute, since Intl is slow and every date on a screen is compared with today.
+  let cachedToday = { minute: 0, date: '' };
+  function today() {
+    const minute = Math.floor(Date.now() / 60_000);
+    if (minute !== cachedToday.minute)
+      cachedToday = { minute, date: clockAtMinute(minute, timeZone).date };
+    return cachedToday.date;
+  }
 
   function withYearUnlessCurrent(options: Intl.DateTimeFormatOptions) {
     const [bare, withYear] = [dateIn(options), dateIn({ ...options, year: 'numeric' })];

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon } from '../../components/primitives/Icon';
@@ -7,7 +8,7 @@ import { useSyncHeadline } from '../../components/sync/useSyncHeadline';
 import { heights, radius, space } from '../../constants/tokens';
 import { useAppNavigation } from '../useAppNavigation';
 
-export function SyncIndicator() {
+export const SyncIndicator = memo(function SyncIndicator() {
   const { t } = useTranslation();
   const { open } = useAppNavigation();
   const { state, count, icon, tone } = useSyncHeadline();
@@ -19,7 +20,7 @@ export function SyncIndicator() {
       </Caption>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   indicator: {

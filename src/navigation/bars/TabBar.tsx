@@ -18,15 +18,8 @@ import type { TabItem } from './TabItem';
 export function TabBar({ tabs, state, navigation, insets }: BottomTabBarProps & { tabs: Tab[] }) {
   const { t } = useTranslation();
   const { isWide } = useLayout();
-  const device = useDevice();
   const search = useDisclosure();
   const isOffice = can(useUser(), 'readAllJobs');
-  const isInView = useIsFocused();
-  const isCovered = useIsOverlayOpen() || !isInView;
-  useEffect(
-    () => (isOffice && !isCovered ? device.onShortcut(SEARCH_KEY, search.open) : undefined),
-    [device, isOffice, isCovered, search.open],
-  );
 
   const items = tabs.map((tab): TabItem => {
     const selected = tabHolds(tab, state.routes[state.index]?.name);
@@ -60,7 +53,20 @@ export function TabBar({ tabs, state, navigation, insets }: BottomTabBarProps & 
       ) : (
         <BottomBar items={withSearch} bottomInset={insets.bottom} />
       )}
+      {isOffice && <SearchShortcut onPress={search.open} />}
       {search.isOpen && <SearchSheet onClose={search.close} />}
     </>
   );
+}
+
+/** A component of its own, so that opening a sheet does not re-render the tab bar. */
+function SearchShortcut({ onPress }: { onPress: () => void }) {
+  const device = useDevice();
+  const isInView = useIsFocused();
+  const isCovered = useIsOverlayOpen() || !isInView;
+  useEffect(
+    () => (isCovered ? undefined : device.onShortcut(SEARCH_KEY, onPress)),
+    [device, isCovered, onPress],
+  );
+  return null;
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column } from '../../components/primitives/Flex';
@@ -8,7 +9,7 @@ import { radius, space } from '../../constants/tokens';
 import { useUser } from '../../hooks/useSession';
 import { useAppNavigation } from '../useAppNavigation';
 
-export function UserFooter() {
+export const UserFooter = memo(function UserFooter() {
   const { t } = useTranslation();
   const { openTab } = useAppNavigation();
   const user = useUser();
@@ -30,7 +31,7 @@ export function UserFooter() {
       </Column>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   footer: {

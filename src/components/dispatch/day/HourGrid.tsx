@@ -62,9 +62,12 @@ export function HourGrid({ days, width, ...board }: HourGridProps) {
     },
   });
 
-  // The cards of the columns in view are painted first, and the rest mount in the background.
-  const [rendersAllCards, setRendersAllCards] = useState(false);
-  useEffect(() => startTransition(() => setRendersAllCards(true)), []);
+  // The columns in view are painted first, and the rest mount in the background.
+  const [rendersAllColumns, setRendersAllColumns] = useState(false);
+  useEffect(() => startTransition(() => setRendersAllColumns(true)), []);
+  const mountedColumns = columns.filter(
+    ({ left }) => rendersAllColumns || left < width - GUTTER_WIDTH,
+  );
 
   const [firstOffset] = useState(() => morningOf(days));
   const showFirstTrip = useEffectEvent(() =>
@@ -84,7 +87,7 @@ export function HourGrid({ days, width, ...board }: HourGridProps) {
       <Animated.ScrollView ref={across} horizontal bounces={false}>
         <View>
           <Row align="stretch" style={styles.headers}>
-            {columns.map((column) => (
+            {mountedColumns.map((column) => (
               <TruckHeader key={column.truck.id} column={column} schedule={schedule} />
             ))}
           </Row>
@@ -99,17 +102,16 @@ export function HourGrid({ days, width, ...board }: HourGridProps) {
           >
             <HourLines />
             {time && <NowLine time={time} />}
-            {columns.map(({ truck, cards, left, width: span }) => (
+            {mountedColumns.map(({ truck, cards, left, width: span }) => (
               <View
                 key={truck.id}
                 role="group"
                 aria-label={truck.name}
                 style={[styles.column, { width: span }]}
               >
-                {(rendersAllCards || left < width) &&
-                  cards.map(({ trip, box }) => (
-                    <GridCard key={trip.key} box={box} {...cardProps(board, trip)} />
-                  ))}
+                {cards.map(({ trip, box }) => (
+                  <GridCard key={trip.key} box={box} {...cardProps(board, trip)} />
+                ))}
               </View>
             ))}
             <DropPreview columns={columns} schedule={schedule} />
@@ -125,5 +127,6 @@ const useStyles = themedStyles(({ colors }) => ({
   headers: { height: HEADER_HEIGHT },
   hours: { flex: 1 },
   day: { flexDirection: 'row', height: DAY_HEIGHT },
-  column: { borderLeftWidth: 1, borderColor: colors.hairline },
+  // A browser skips the layout and paint of columns that are scrolled out of view.
+  column: { borderLeftWidth: 1, borderColor: colors.hairline, contentVisibility: 'auto' },
 }));

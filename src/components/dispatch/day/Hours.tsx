@@ -71,7 +71,7 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.card,
   },
   window: { flex: 1, overflow: 'hidden' },
-  scale: { position: 'absolute', width: '100%', height: DAY_HEIGHT },
+  scale: { position: 'absolute', width: '100%', height: DAY_HEIGHT, willChange: 'transform' },
   mark: {
     position: 'absolute',
     right: space.sm,

@@ -83,5 +83,6 @@ const useStyles = themedStyles(({ colors }) => ({
     borderBottomWidth: 1,
     borderColor: colors.hairline,
     backgroundColor: colors.card,
+    contentVisibility: 'auto',
   },
 }));

@@ -82,7 +82,7 @@ function Follower({ area, children }: PropsWithChildren<{ area: Rect }>) {
 const styles = StyleSheet.create({
   area: { flex: 1 },
   layer: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
-  anchor: { width: LIFTED_WIDTH, height: 1 },
+  anchor: { width: LIFTED_WIDTH, height: 1, willChange: 'transform' },
   lifted: {
     position: 'absolute',
     width: '100%',
