@@ -1,4 +1,4 @@
 const { expo } = require('../app.json');
 
-// The app's own config, with its assets found from this folder.
-module.exports = JSON.parse(JSON.stringify(expo).replaceAll('./assets/', '../assets/'));
+// The app's own config, with its relative paths resolved from this directory.
+module.exports = JSON.parse(JSON.stringify(expo).replaceAll('"./', '"../'));

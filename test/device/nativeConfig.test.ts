@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
 import { beforeAll, expect, test } from 'vitest';
+import withoutIosBackup from '../../plugins/withoutIosBackup';
 
 let infoPlist;
 let manifest;
@@ -46,4 +47,22 @@ test('the app rotates on both platforms', () => {
 test('every image that app.json names exists', () => {
   const paths = readFileSync('app.json', 'utf8').match(/\.\/assets\/[^"]+/g);
   expect(paths.filter((path) => !existsSync(path))).toEqual([]);
+});
+
+test('iOS excludes the document directory from backups at launch', async () => {
+  const contents = execFileSync(
+    'tar',
+    ['-xzOf', 'node_modules/expo/template.tgz', 'package/ios/HelloWorld/AppDelegate.swift'],
+    { encoding: 'utf8' },
+  );
+  const { mods } = withoutIosBackup({});
+
+  const { modResults } = await mods.ios.appDelegate({
+    modRequest: {},
+    modResults: { contents },
+    mods,
+  });
+  expect(modResults.contents).toMatch(
+    /isExcludedFromBackup = true[^}]+}\s+return super\.application\(application, didFinish/,
+  );
 });
