@@ -185,3 +185,19 @@ test('an admin adds a helper, and sees which jobs lose a person before deactivat
   await button(question, 'Deactivate').click();
   await savedJob(company, job).toMatchObject({ status: 'booked', crewIds: [] });
 });
+
+test('the keyboard focus follows a card that the sheet moves to another truck', async ({
+  company,
+  openAs,
+}) => {
+  const moveDate = dayFor(company);
+  const job = await company.assignedJob({}, { moveDate });
+  const otherTruck = await company.addTruck();
+  const page = await openAs(company.dispatch, `dispatch?date=${moveDate}`);
+  const sheet = assignSheetOf(page, job);
+
+  await cardOf(page, job).press('Enter');
+  await sheet.getByRole('radio', { name: otherTruck.name }).press('Space');
+  await button(sheet, 'Save').press('Enter');
+  await expect(cardOf(columnOf(page, otherTruck.name), job)).toBeFocused();
+});

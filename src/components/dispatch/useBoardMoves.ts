@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { jobAllows } from '../../../domain/jobs/states';
 import { isHome, outcomeOf, type DropTarget } from '../../../domain/schedule/drop';
 import type { Schedule } from '../../../domain/schedule/Schedule';
-import { fieldsFor, type Trip } from '../../../domain/schedule/trips';
+import { fieldsFor, tripOf, type Trip } from '../../../domain/schedule/trips';
 import { useFormat } from '../../context/FormatProvider';
 import { useToast } from '../../context/ToastProvider';
+import { runAfterPaint } from '../../hooks/runAfterPaint';
 import { useMoveJobs } from '../../hooks/useMoveJobs';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { AssignSheetProps } from './AssignSheet';
+import { focusCard } from './cards/cardFocus';
 import type { TripWords } from './useTripWords';
 
 /** What a tap on a card and a drop lead to. `sheet` holds the props of the Assign sheet while it is open. */
@@ -44,12 +46,14 @@ export function useBoardMoves(schedule: Schedule | undefined, words: TripWords) 
     void moveJobs([{ job, fields }], words.news(lifted, trip, warnings));
   }
 
-  const onClose = () => setOpened(null);
   const sheet: AssignSheetProps | null = opened && {
     ...opened,
-    onClose,
+    onClose() {
+      setOpened(null);
+      runAfterPaint(() => focusCard(tripOf(opened.job, opened.phase ?? 'pickup').key));
+    },
     onOpenJob() {
-      onClose();
+      setOpened(null);
       openTab('Jobs', { jobId: opened.job.id });
     },
   };

@@ -1,3 +1,4 @@
+import type { Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
 import type { Tone } from '../../constants/palette';
 import { radius, type Space } from '../../constants/tokens';
@@ -7,6 +8,7 @@ import { gaps, paddings } from '../primitives/Flex';
 import { Touchable } from '../primitives/Touchable';
 
 interface CardProps extends ViewProps {
+  ref?: Ref<View>;
   gap?: Space;
   padding?: Space;
   /** A coloured edge, usually the tone of a status. */

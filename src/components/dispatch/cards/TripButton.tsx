@@ -1,9 +1,10 @@
-import type { PropsWithChildren } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { useEffect, useRef, type PropsWithChildren } from 'react';
+import type { StyleProp, View, ViewStyle } from 'react-native';
 import { statusLooks } from '../../../constants/statusLooks';
 import { useTheme } from '../../../context/ThemeProvider';
 import { Card } from '../../ui/Card';
 import { useDrag } from '../drag/useDrag';
+import { registerCard } from './cardFocus';
 import type { TripCardProps } from './cardProps';
 import { toneOf } from './WarningBox';
 
@@ -21,9 +22,12 @@ export function TripButton({
 }: TripButtonProps) {
   const { colors } = useTheme();
   const drag = useDrag();
+  const card = useRef<View>(null);
+  useEffect(() => (card.current ? registerCard(trip.key, card.current) : undefined), [trip.key]);
   const [gravest] = warnings;
   return (
     <Card
+      ref={card}
       aria-label={words.summary(trip, warnings, late)}
       stripe={trip.truckId ? statusLooks[trip.status].tone : undefined}
       onPress={() => drag.isBusy || onOpen(trip)}
