@@ -19,7 +19,6 @@ declare module 'react-native' {
     transitionDuration?: string;
     transitionProperty?: string;
     contentVisibility?: 'auto' | 'hidden';
-    visibility?: 'hidden';
     willChange?: 'transform';
   }
 }

@@ -2,8 +2,8 @@ import {
   createContext,
   use,
   useCallback,
-  useEffect,
   useId,
+  useLayoutEffect,
   useState,
   type PropsWithChildren,
 } from 'react';
@@ -35,7 +35,8 @@ export function OverlayProvider({ children }: PropsWithChildren) {
 export function useOverlayLayer(): { isOnTop: boolean } {
   const id = useId();
   const register = useProvided(RegisterContext, 'OverlayProvider');
-  useEffect(() => register(id), [id, register]);
+  // Synchronous, so that a key typed right after closing reaches the screen underneath.
+  useLayoutEffect(() => register(id), [id, register]);
   return { isOnTop: use(TopOverlayContext) === id };
 }
 

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useDeferredValue, useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useForm, useWatch, type Control, type UseFormReturn } from 'react-hook-form';
 import type { Rates } from '../../domain/accounts/company';
 import type { Estimate, EstimateFields } from '../../domain/estimates/estimate';
@@ -105,20 +105,25 @@ export function useEstimateForm({ draftId, estimate, customerId = '', rates }: E
   };
 }
 
-/** Only what the price rests on, so that typing an address does not work it out again. */
+/** Only what the price depends on. It is deferred, so that an input is painted before the price. */
 export function usePriceForm(control: EstimateControl): PriceForm {
-  const [lines, fees, hourlyRate, hours, crewSize, flatFees, discountPct, lbsPerCuFt] = useWatch({
-    control,
-    name: [
-      'lines',
-      'fees',
-      'hourlyRate',
-      'hours',
-      'crewSize',
-      'flatFees',
-      'discountPct',
-      'lbsPerCuFt',
-    ],
-  });
-  return { lines, fees, hourlyRate, hours, crewSize, flatFees, discountPct, lbsPerCuFt };
+  const values = useDeferredValue(
+    useWatch({
+      control,
+      name: [
+        'lines',
+        'fees',
+        'hourlyRate',
+        'hours',
+        'crewSize',
+        'flatFees',
+        'discountPct',
+        'lbsPerCuFt',
+      ],
+    }),
+  );
+  return useMemo(() => {
+    const [lines, fees, hourlyRate, hours, crewSize, flatFees, discountPct, lbsPerCuFt] = values;
+    return { lines, fees, hourlyRate, hours, crewSize, flatFees, discountPct, lbsPerCuFt };
+  }, [values]);
 }

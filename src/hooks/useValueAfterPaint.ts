@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { runAfterPaint } from './runAfterPaint';
 
 /**
  * Follows `value` one painted frame later. Unlike `useDeferredValue`, the render that follows cannot
@@ -8,14 +9,7 @@ export function useValueAfterPaint<Value extends object>(value: Value): Value {
   const [painted, setPainted] = useState(value);
   useEffect(() => {
     if (painted === value) return;
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const frame = requestAnimationFrame(() => {
-      timer = setTimeout(() => setPainted(value));
-    });
-    return () => {
-      cancelAnimationFrame(frame);
-      clearTimeout(timer);
-    };
+    return runAfterPaint(() => setPainted(value));
   }, [painted, value]);
   return painted;
 }

@@ -127,3 +127,17 @@ test('an admin reads the reports, and takes a report, a list and everything away
   expect(everything.url).toMatch(/^http/);
   expect(Object.keys(unzipSync(everything.bytes))).toContain('records/jobs.jsonl');
 });
+
+test('a slow search shows a spinner until the server answers', async ({ company, openAs }) => {
+  await company.addCustomer();
+  const page = await openAs(company.service, 'customers');
+  const spinner = screenOf(page).getByRole('progressbar');
+  await expect(screenOf(page).getByText('Elena Vasquez')).toBeVisible();
+  const heldRoutes = [];
+  await page.context().route('**/customers?q=*', (route) => heldRoutes.push(route));
+
+  await screenOf(page).getByRole('searchbox').fill('elena');
+  await expect(spinner).toBeVisible();
+  await Promise.all(heldRoutes.map((route) => route.continue()));
+  await expect(spinner).toBeHidden();
+});

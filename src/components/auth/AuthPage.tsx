@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { space } from '../../constants/tokens';
 import { themedStyles } from '../../hooks/themedStyles';
 import { useLayout } from '../../hooks/useLayout';
+import { Deferred } from '../primitives/Deferred';
 import { Column, Row } from '../primitives/Flex';
 import { ScrollArea } from '../primitives/ScrollArea';
 import { Text } from '../primitives/Text';
@@ -34,9 +35,11 @@ export function AuthPage({ children }: PropsWithChildren) {
       )}
       <Column fill>
         <ScrollArea width="dialog" contentContainerStyle={styles.content}>
-          {!isWide && brand}
-          {children}
-          <LanguageSwitch />
+          <Deferred>
+            {!isWide && brand}
+            {children}
+            <LanguageSwitch />
+          </Deferred>
         </ScrollArea>
       </Column>
     </Row>

@@ -46,6 +46,7 @@ export function CustomerList({ selectedId, onOpen }: CustomerListProps) {
           <SearchField
             label={t('customers.search')}
             value={q}
+            busy={customers.provisional}
             onChangeText={setQ}
             onSubmitEditing={openFirst}
           />

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/FormatProvider';
 import { useCustomer } from '../../hooks/useCustomers';
@@ -14,7 +15,8 @@ import { RowGroup } from '../ui/RowGroup';
 export function UnsavedEstimates() {
   const { t } = useTranslation();
   const ids = useUnsavedEstimateIds();
-  if (ids.length === 0) return null;
+  // Out of view, its rows would otherwise re-render at each keystroke in the editor.
+  if (!useIsFocused() || ids.length === 0) return null;
   return (
     <Column gap="sm">
       <GroupLabel title={t('estimates.unsaved.title')} caption={t('estimates.unsaved.where')} />

@@ -1,4 +1,4 @@
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { Platform, StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
 interface PaneProps extends ViewProps {
   /** Out of sight, touch and the tab order, but still laid out, so it keeps its scroll position. */
@@ -21,9 +21,11 @@ const styles = StyleSheet.create({
     position: 'absolute',
     inset: 0,
     opacity: 0,
-    visibility: 'hidden',
-    // The browser keeps the pane's layout, and skips style, layout and paint work inside it.
-    contentVisibility: 'hidden',
-    pointerEvents: 'none',
+    // A browser then skips the contents for focus, clicks and rendering. `pointerEvents` is inherited
+    // there, so it would restyle every descendant at each toggle.
+    ...Platform.select<ViewStyle>({
+      web: { contentVisibility: 'hidden', zIndex: -1 },
+      default: { pointerEvents: 'none' },
+    }),
   },
 });

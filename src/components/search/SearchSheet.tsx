@@ -106,6 +106,7 @@ export function SearchSheet({ onClose }: { onClose: () => void }) {
           autoFocus
           label={t('search.field')}
           value={q}
+          busy={found.provisional}
           onChangeText={(typed) => setState({ q: typed, active: 0, unfolded: [] })}
           onKeyPress={move}
           onSubmitEditing={chooseActive}

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ESTIMATE_STATUSES, type EstimateStatus } from '../../../domain/estimates/estimate';
@@ -25,7 +24,6 @@ export function EstimatesScreen() {
   const { t } = useTranslation();
   const { openTab } = useAppNavigation();
   const { isPhone } = useLayout();
-  const isInView = useIsFocused();
   const mayEdit = can(useUser(), 'editEstimates');
   const [q, setQ] = useState('');
   const [status, setStatus] = useState<EstimateStatus>();
@@ -93,10 +91,14 @@ export function EstimatesScreen() {
                   })),
                 ]}
               />
-              <SearchField label={t('estimates.list.search')} value={q} onChangeText={setQ} />
+              <SearchField
+                label={t('estimates.list.search')}
+                value={q}
+                busy={estimates.provisional}
+                onChangeText={setQ}
+              />
             </Columns>
-            {/* It would otherwise be drawn again, unseen, at each keystroke in the editor. */}
-            {isInView && mayEdit && <UnsavedEstimates />}
+            {mayEdit && <UnsavedEstimates />}
           </>
         }
         renderItem={(estimate) => <EstimateRow estimate={estimate} showRoute={!isPhone} />}

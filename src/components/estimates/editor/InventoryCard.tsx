@@ -48,8 +48,10 @@ export const InventoryCard = memo(function InventoryCard({
 
   const byRoom = useMemo(() => linesByRoom(lines), [lines]);
   const usualRooms = sheet.filter(({ everyRoom }) => !everyRoom).map(({ name }) => name);
-  const room = chosenRoom ?? usualRooms[0] ?? '';
-  const rooms = [...new Set([...byRoom.keys(), ...usualRooms, room])];
+  const selectedRoom = chosenRoom ?? usualRooms[0] ?? '';
+  const rooms = [...new Set([...byRoom.keys(), ...usualRooms, selectedRoom])];
+  // A room's pill is painted before its tiles and lines.
+  const room = useDeferredValue(selectedRoom);
   const inRoom = byRoom.get(room) ?? NO_LINES;
   // A keystroke is painted before the tiles that it finds.
   const deferredQuery = useDeferredValue(query);
@@ -111,7 +113,7 @@ export const InventoryCard = memo(function InventoryCard({
       <RoomPills
         rooms={rooms}
         countIn={(name) => countItems(byRoom.get(name) ?? NO_LINES)}
-        value={room}
+        value={selectedRoom}
         onChange={setChosenRoom}
         onClear={
           lines.length > 0 && (() => actions.remove(lines, t('estimates.inventory.cleared')))

@@ -1,7 +1,9 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Rates } from '../../../../domain/accounts/company';
 import {
   suggestedTerms,
+  type PriceForm,
   termsInForce,
   typedTermsSchema,
   type TypedTerms,
@@ -29,11 +31,19 @@ interface PriceFieldsProps {
   onNameFees: () => void;
 }
 
-export function PriceFields({ form: { control, setValue }, rates, onNameFees }: PriceFieldsProps) {
+export function PriceFields(props: PriceFieldsProps) {
+  return <PriceFieldsContent {...props} typed={usePriceForm(props.form.control)} />;
+}
+
+const PriceFieldsContent = memo(function PriceFieldsContent({
+  form: { control, setValue },
+  rates,
+  typed,
+  onNameFees,
+}: PriceFieldsProps & { typed: PriceForm }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { size } = useLayout();
-  const typed = usePriceForm(control);
   const suggested = suggestedTerms(typed, rates);
   const inForce = termsInForce(typed, rates);
   const read = (name: keyof TypedTerms) =>
@@ -118,7 +128,7 @@ export function PriceFields({ form: { control, setValue }, rates, onNameFees }: 
       </PriceSummary>
     </Columns>
   );
-}
+});
 
 export function LiveTotal({ control, rates }: { control: EstimateControl; rates: Rates }) {
   const typed = usePriceForm(control);

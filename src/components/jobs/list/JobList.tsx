@@ -63,6 +63,7 @@ export function JobList({ selectedId, onOpen }: JobListProps) {
           <SearchField
             label={t('jobs.list.search')}
             value={filters.search}
+            busy={list.provisional}
             onChangeText={filters.setSearch}
             onSubmitEditing={openFirst}
           />
