@@ -110,3 +110,20 @@ test('a full disk refuses the edit instead of showing it as saved', async ({ wor
   await expect(edit({ notes: 'No room' })).rejects.toThrow('could not store');
   expect(device.job(id).notes).toBe('');
 });
+
+test('an edit sent on a full disk does not conflict with the next one after a restart', async ({
+  world,
+}) => {
+  const { device, edit, onServer } = await withJobOpen(world, world.service);
+  await edit({ notes: 'First' });
+  await edit({ notes: 'Second' });
+  device.disk.isFull = true;
+  device.link.fateOf = ({ data }) => (data?.includes('Second') ? 'noSignal' : 'delivered');
+  await world.time.until(() => device.unsent.length === 1);
+
+  device.disk.isFull = false;
+  await device.launch();
+  await device.reconnect();
+  expect(device.unsent).toEqual([]);
+  expect((await onServer()).notes).toBe('Second');
+});

@@ -90,7 +90,7 @@ export class OfflineJobs {
     this.cancelTidy?.();
     this.cancelTidy = null;
     const chore = async () => {
-      const { deliveredIds } = outbox;
+      const { deliveredEntryIds } = outbox;
       // A job with work and no copy was started while the disk was full.
       const worked = outbox.shelf.all.filter(isEntries).map(({ recordId }) => recordId);
       for (const id of new Set([...copies.all.map(({ job }) => job.id), ...worked])) {
@@ -99,7 +99,8 @@ export class OfflineJobs {
       await uploads.dropSignatures((jobId) => !copies.get(jobId));
       await thumbnails.drop((jobId) => !this.wantedJob(jobId));
       await cache.disk.flush();
-      await outbox.remove(deliveredIds);
+      await outbox.remove(deliveredEntryIds);
+      await outbox.removeDeliveredEdits();
     };
     return ifPossible(this.inTurn(chore));
   }

@@ -5,7 +5,7 @@ import { uploadMedia } from '../../services/media';
 import type { Learn } from '../edits/define';
 import { kindOf } from '../edits/kindOf';
 import { timestamp, type Clock } from '../environment';
-import { failureOf, isFinal, NotStored } from '../failure';
+import { failureOf, ifPossible, isFinal, NotStored } from '../failure';
 import type { ReadCache } from '../reads/ReadCache';
 import type { Outbox } from './Outbox';
 import type { QueuedUpload, Uploads } from './Uploads';
@@ -66,12 +66,15 @@ export class Courier {
     const written = await kindOf(subject, edit.kind).send(api, target, edit.input, learn);
 
     learn(subject, written.record);
-    await outbox.lineage.add(
-      { recordId, from: version, to: written.producedVersion, at: timestamp(clock) },
-      (id) => outbox.drawn.has(id),
-    );
+    outbox.lineage.add({
+      recordId,
+      from: version,
+      to: written.producedVersion,
+      at: timestamp(clock),
+    });
     await cache.disk.flush();
-    await outbox.remove([edit.id]);
+    outbox.markDelivered([edit]);
+    await ifPossible(outbox.removeDeliveredEdits());
   }
 
   private async sendFieldWork(jobId: string): Promise<void> {
@@ -82,7 +85,7 @@ export class Courier {
       .flatMap((write) => write.entries)
       .map((entry) => ({ ...entry, seenVersion: outbox.lineage.latest(jobId, entry.seenVersion) }));
     const asked = cache.tick();
-    const receipt = await sendEntries(api, jobId, entries, cache.get('wholeJob', jobId));
+    const receipt = await sendEntries(api, jobId, entries, cache.getBaselineJob(jobId));
 
     if (receipt.job) cache.learn('job', receipt.job, asked);
     else cache.forget('job', jobId, asked);

@@ -20,8 +20,7 @@ const nameOf = ({ recordId, from }: Pick<Step, 'recordId' | 'from'>) => `${recor
  */
 export class Lineage {
   readonly shelf: Shelf<Step>;
-  /** Holds on to a step that a full disk would not take. */
-  private readonly thisRun = new Map<string, Step>();
+  private readonly unsavedSteps = new Map<string, Step>();
 
   constructor(locker: Locker) {
     this.shelf = new Shelf(locker, 'versions', stepSchema);
@@ -29,14 +28,21 @@ export class Lineage {
 
   latest(recordId: string, from: number): number {
     const name = nameOf({ recordId, from });
-    const step = this.thisRun.get(name) ?? this.shelf.get(name);
+    const step = this.unsavedSteps.get(name) ?? this.shelf.get(name);
     return step ? this.latest(recordId, step.to) : from;
   }
 
-  async add(step: Step, isNeeded: (recordId: string) => boolean): Promise<void> {
-    if (!(step.to > step.from)) return;
-    this.thisRun.set(nameOf(step), step);
-    await ifPossible(this.shelf.put(nameOf(step), step));
+  add(step: Step): void {
+    if (step.to > step.from) this.unsavedSteps.set(nameOf(step), step);
+  }
+
+  /** Writes the added steps to the disk and drops old ones. Rejects if the disk is full. */
+  async save(isNeeded: (recordId: string) => boolean): Promise<void> {
+    if (this.unsavedSteps.size === 0) return;
+    for (const [name, step] of this.unsavedSteps) {
+      await this.shelf.put(name, step);
+      this.unsavedSteps.delete(name);
+    }
     const oldest = this.shelf.all
       .filter(({ recordId }) => !isNeeded(recordId))
       .sort((a, b) => Date.parse(b.at) - Date.parse(a.at))

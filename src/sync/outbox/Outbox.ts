@@ -25,7 +25,7 @@ const REMOVED_AT_ONCE = 25;
 export class Outbox {
   readonly shelf: Shelf<Write>;
   readonly lineage: Lineage;
-  /** Entries that the server has. Their files stay until the job's stored copy holds them too. */
+  /** Writes that the server has. Their files stay until their outcome is stored too. */
   private readonly delivered = new Set<string>();
   private index?: { of: readonly Write[]; byRecord: Map<string, Write[]> };
   private lastPlace = 0;
@@ -45,6 +45,7 @@ export class Outbox {
     if (this.index?.of === all) return this.index.byRecord;
     const byRecord = new Map<string, Write[]>();
     for (const write of all.filter(isDrawn)) {
+      if (isEdit(write) && this.delivered.has(write.id)) continue;
       const earlier = byRecord.get(write.recordId);
       if (earlier) earlier.push(write);
       else byRecord.set(write.recordId, [write]);
@@ -61,8 +62,8 @@ export class Outbox {
     );
   }
 
-  get deliveredIds(): string[] {
-    return [...this.delivered];
+  get deliveredEntryIds(): string[] {
+    return this.listDelivered().filter(isEntries).map(idOf);
   }
 
   entriesOf(jobId: string): QueuedEntries[] {
@@ -95,9 +96,20 @@ export class Outbox {
     return this.put({ ...batch, type: 'entries', id: this.nextId() });
   }
 
-  markDelivered(writes: readonly QueuedEntries[]): void {
+  markDelivered(writes: readonly Write[]): void {
     for (const { id } of writes) this.delivered.add(id);
+    this.index = undefined;
     this.locker.changed();
+  }
+
+  /**
+   * Rejects if the versions that the edits produced cannot be stored. Their files then remain, and
+   * after a restart the edits are sent again, which recovers those versions.
+   */
+  async removeDeliveredEdits(): Promise<void> {
+    const editIds = this.listDelivered().filter(isEdit).map(idOf);
+    await this.lineage.save((recordId) => this.drawn.has(recordId));
+    for (const id of editIds) await this.remove([id]);
   }
 
   async remove(ids: readonly string[]): Promise<void> {
@@ -152,6 +164,10 @@ export class Outbox {
     if (write && this.canDiscard(write)) {
       await this.remove(this.withItsBatch(write).map(idOf).reverse());
     }
+  }
+
+  private listDelivered(): Write[] {
+    return this.shelf.all.filter(({ id }) => this.delivered.has(id));
   }
 
   private withFollowers(isChosen: (write: Write) => boolean): Write[] {

@@ -41,6 +41,7 @@ export class ReadCache {
   readonly lastHeard: Partial<Record<Subject, number>> = {};
   private readonly slots = new Map<string, Slot<unknown>>();
   private ticks = 0;
+  private loadedAtTick = 0;
 
   constructor(
     env: Environment,
@@ -62,6 +63,7 @@ export class ReadCache {
       else this.disk.writeSoon(key);
       this.ticks = Math.max(this.ticks, slot?.got ?? 0);
     }
+    this.loadedAtTick = this.ticks;
   }
 
   /** Take one before a request, and hand it in with the reply. */
@@ -75,6 +77,12 @@ export class ReadCache {
 
   get<T extends Table>(table: T, id: string): Tables[T] | undefined {
     return this.slot(table, id)?.value;
+  }
+
+  /** A job to request a delta against. One from the disk may have been folded by older rules. */
+  getBaselineJob(id: string): Job | undefined {
+    const slot = this.slot('wholeJob', id);
+    return slot && slot.got > this.loadedAtTick ? slot.value : undefined;
   }
 
   ids(table: Table): string[] {
