@@ -122,3 +122,18 @@ test('a tab out of sight holds no poll open, and catches up when it is shown', a
   await setHidden(false);
   expect(namesIn(tab, list)).toEqual([name]);
 });
+
+test('a job that was cached with other item states is read whole after a restart', async ({
+  world,
+}) => {
+  const job = await world.assignedJob();
+  const device = await world.deviceOf(world.crew);
+  const { cache } = device.workspace;
+  const items = job.items.map((item) => ({ ...item, scanned: true }));
+  cache.put('wholeJob', job.id, { ...job, items }, cache.tick());
+  await cache.disk.flush();
+
+  await device.launch();
+  await device.sync();
+  expect(device.job(job.id).items).toEqual(job.items);
+});

@@ -18,7 +18,7 @@ export const recordRead = (subject: Subject, id: string): Read => ({
     if (outbox.isCreating(id)) return;
     const asked = cache.tick();
     try {
-      cache.learn(subject, await GET[subject](api, id, cache.get('wholeJob', id)), asked);
+      cache.learn(subject, await GET[subject](api, id, cache.getBaselineJob(id)), asked);
     } catch (error) {
       if (isFinal(failureOf(error))) cache.forget(subject, id, asked);
       throw error;
