@@ -17,7 +17,7 @@ import { MyJobsScreen } from '../screens/jobs/MyJobsScreen';
 import { ReportsScreen } from '../screens/reports/ReportsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TodayScreen } from '../screens/today/TodayScreen';
-import { TabBar } from './bars/TabBar';
+import { TabLayout } from './bars/TabLayout';
 import { rememberSelections } from './rememberSelections';
 import type { TabParams, TabRoute } from './routes';
 import { Scene } from './Scene';
@@ -38,11 +38,12 @@ export function RoleTabs() {
       initialRouteName={tabs[0]?.name}
       backBehavior="fullHistory"
       UNSTABLE_router={rememberSelections}
-      tabBar={(bar) => <TabBar {...bar} tabs={tabs} />}
+      // Changing `tabBarPosition` on rotation would re-insert the screens and reset their scrolling.
+      tabBar={() => null}
+      layout={(layout) => <TabLayout {...layout} tabs={tabs} />}
       screenOptions={({ route }) => ({
         title: t(`navigation.routes.${route.name}`),
         headerShown: false,
-        tabBarPosition: isWide ? 'left' : 'bottom',
         sceneStyle: { paddingBottom: isWide ? bottom : 0 },
       })}
       screenLayout={({ route, children }) => (

@@ -201,3 +201,21 @@ test('the keyboard focus follows a card that the sheet moves to another truck', 
   await button(sheet, 'Save').press('Enter');
   await expect(cardOf(columnOf(page, otherTruck.name), job)).toBeFocused();
 });
+
+test('rotating the tablet keeps the hours that the board is scrolled to', async ({
+  company,
+  openAs,
+}) => {
+  const moveDate = dayFor(company);
+  const job = await company.assignedJob({}, { moveDate });
+  const page = await openAs(company.dispatch, `dispatch?date=${moveDate}`);
+  await expect(cardOf(page, job)).toBeInViewport();
+  const getOffsetFromHour = async () =>
+    (await cardOf(page, job).boundingBox()).y - (await centreOf(gridOf(page).getByText('8 AM'))).y;
+
+  await page.setViewportSize(SIZES.tablet);
+  await expect(page.getByRole('img', { name: 'Ladewell' })).toBeHidden();
+  await page.setViewportSize(SIZES.wide);
+  await expect(page.getByRole('img', { name: 'Ladewell' })).toBeVisible();
+  await expect.poll(getOffsetFromHour).toBeCloseTo(0, -1);
+});

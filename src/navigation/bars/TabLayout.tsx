@@ -1,8 +1,15 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import {
+  useIsFocused,
+  type NavigationHelpers,
+  type NavigationState,
+  type ParamListBase,
+} from '@react-navigation/native';
+import { useEffect, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { can } from '../../../domain/permissions';
+import { Column } from '../../components/primitives/Flex';
 import { SearchSheet } from '../../components/search/SearchSheet';
 import { useDevice } from '../../context/DeviceProvider';
 import { useIsOverlayOpen } from '../../context/OverlayProvider';
@@ -15,7 +22,15 @@ import { Rail } from './Rail';
 import { SEARCH_KEY } from './RailSearch';
 import type { TabItem } from './TabItem';
 
-export function TabBar({ tabs, state, navigation, insets }: BottomTabBarProps & { tabs: Tab[] }) {
+interface TabLayoutProps extends PropsWithChildren {
+  tabs: Tab[];
+  state: NavigationState;
+  navigation: Pick<NavigationHelpers<ParamListBase>, 'navigate'>;
+}
+
+/** The open tab, with a rail beside it or a bar under it. */
+export function TabLayout({ tabs, state, navigation, children }: TabLayoutProps) {
+  const insets = useSafeAreaInsets();
   const { t } = useTranslation();
   const { isWide } = useLayout();
   const search = useDisclosure();
@@ -43,19 +58,19 @@ export function TabBar({ tabs, state, navigation, insets }: BottomTabBarProps & 
   const withSearch = isOffice ? [...items.slice(0, -1), searchItem, ...items.slice(-1)] : items;
 
   return (
-    <>
-      {isWide ? (
+    <Column fill style={isWide && styles.withRail}>
+      {isWide && (
         <Rail
           items={items}
           bottomInset={insets.bottom}
           onSearch={isOffice ? search.open : undefined}
         />
-      ) : (
-        <BottomBar items={withSearch} bottomInset={insets.bottom} />
       )}
+      {children}
+      {!isWide && <BottomBar items={withSearch} bottomInset={insets.bottom} />}
       {isOffice && <SearchShortcut onPress={search.open} />}
       {search.isOpen && <SearchSheet onClose={search.close} />}
-    </>
+    </Column>
   );
 }
 
@@ -70,3 +85,5 @@ function SearchShortcut({ onPress }: { onPress: () => void }) {
   );
   return null;
 }
+
+const styles = StyleSheet.create({ withRail: { flexDirection: 'row' } });
