@@ -64,14 +64,11 @@ export function useVideoBarcodes(
         const video = videoRef.current;
         if (video && isFrameVisible(video)) {
           const crop = videoBehind(video);
-          const bitmap = await createImageBitmap(video);
-          const barcodes = await decode({
-            bitmap,
-            crop,
-            size: shrinkTo(crop, longestSide),
-            formats,
-          });
-          if (watching) report(barcodes, previewOf(video));
+          // A frame can be unreadable while the camera rotates or resumes.
+          const bitmap = await createImageBitmap(video).catch(() => null);
+          const size = shrinkTo(crop, longestSide);
+          const barcodes = bitmap && (await decode({ bitmap, crop, size, formats }));
+          if (watching && barcodes) report(barcodes, previewOf(video));
         }
         await new Promise((resume) => setTimeout(resume, pauseMs));
       }
