@@ -14,6 +14,7 @@ declare module 'react-native' {
     'aria-invalid'?: boolean;
     'aria-level'?: number;
     'aria-pressed'?: boolean;
+    inert?: boolean;
   }
   interface ViewStyle {
     transitionDuration?: string;

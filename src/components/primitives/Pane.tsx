@@ -11,6 +11,7 @@ export const Pane = ({ hidden, style, ...props }: PaneProps) => (
     // Otherwise Fabric flattens a visible pane, and each toggle re-parents its native views.
     collapsable={false}
     aria-hidden={hidden}
+    inert={hidden}
     style={[style ?? styles.fill, hidden && styles.hidden]}
   />
 );
