@@ -41,13 +41,19 @@ export const estimateLineSchema = z.object({
 });
 export type EstimateLine = z.infer<typeof estimateLineSchema>;
 
-const linesSchema = z
-  .array(estimateLineSchema.partial({ id: true }))
-  .max(LIMITS.estimateLines, problem('tooMany', { max: LIMITS.estimateLines }))
-  .refine(
-    (lines) => countItems(lines) <= LIMITS.jobItems,
-    problem('tooManyItems', { max: LIMITS.jobItems }),
-  );
+const createLinesSchema = <LineSchema extends z.ZodType<{ qty: number }>>(lineSchema: LineSchema) =>
+  z
+    .array(lineSchema)
+    .max(LIMITS.estimateLines, problem('tooMany', { max: LIMITS.estimateLines }))
+    .refine(
+      (lines) => countItems(lines) <= LIMITS.jobItems,
+      problem('tooManyItems', { max: LIMITS.jobItems }),
+    );
+
+const linesSchema = createLinesSchema(estimateLineSchema.partial({ id: true }));
+
+/** Checks the number of lines and of items, and not each line. */
+export const inventorySizeSchema = createLinesSchema(z.custom<EstimateLine>());
 
 /** What the price rests on. An estimate keeps its own copy, so later rates never alter it. */
 export const priceTermsSchema = z.object({

@@ -1,7 +1,11 @@
 import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { estimateFieldsSchema, type EstimateLine } from '../../domain/estimates/estimate';
+import {
+  estimateFieldsSchema,
+  inventorySizeSchema,
+  type EstimateLine,
+} from '../../domain/estimates/estimate';
 import { addLine, replaceLine } from '../../domain/estimates/inventory';
 import { useFormat } from '../context/FormatProvider';
 import { useToast } from '../context/ToastProvider';
@@ -17,8 +21,14 @@ export function useEstimateLines(form: EstimateFormHandle) {
   const actions = useMemo(() => {
     /** Gives whether the change was taken. */
     function change(how: (lines: EstimateLine[]) => EstimateLine[]): boolean {
-      const lines = how(getValues('lines'));
-      const refusal = estimateFieldsSchema.shape.lines.safeParse(lines).error?.issues[0];
+      const previousLines = getValues('lines');
+      const lines = how(previousLines);
+      // Parsing 500 unchanged lines would delay each keystroke.
+      const changedLines = lines.filter((line, index) => line !== previousLines[index]);
+      const error =
+        estimateFieldsSchema.shape.lines.safeParse(changedLines).error ??
+        inventorySizeSchema.safeParse(lines).error;
+      const refusal = error?.issues[0];
       if (refusal) {
         const detail = format.problem(refusal.message);
         toast.show({ tone: 'danger', message: t('estimates.inventory.notAdded'), detail });

@@ -53,7 +53,8 @@ export const InventoryCard = memo(function InventoryCard({
   // A room's pill is painted before its tiles and lines.
   const room = useDeferredValue(selectedRoom);
   const inRoom = byRoom.get(room) ?? NO_LINES;
-  // A keystroke is painted before the tiles that it finds.
+  // A keystroke is painted before the tiles that it finds or recounts.
+  const deferredLines = useDeferredValue(inRoom);
   const deferredQuery = useDeferredValue(query);
   const matches = useMemo(
     () => (deferredQuery.trim() ? searchCubeSheet(sheet, deferredQuery) : undefined),
@@ -123,7 +124,7 @@ export const InventoryCard = memo(function InventoryCard({
         <ItemTiles
           key={room}
           {...{ sheet, room, matches }}
-          lines={inRoom}
+          lines={deferredLines}
           onAdd={addOne}
           onAddOwn={addOwn}
         />

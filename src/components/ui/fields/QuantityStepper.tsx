@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
 import { heights, radius } from '../../../constants/tokens';
 import { typography, weights } from '../../../constants/typography';
-import { runAfterPaint } from '../../../hooks/runAfterPaint';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { Row } from '../../primitives/Flex';
 import { Button } from '../Button';
@@ -30,24 +29,19 @@ export function QuantityStepper({
 }: QuantityStepperProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  // Typed text that `value` does not reflect yet, such as an emptied box.
-  const [pendingText, setPendingText] = useState<string | null>(null);
+  // Text on its way to being a quantity, such as an emptied box.
+  const [unfinished, setUnfinished] = useState<string | null>(null);
   const removes = onRemove !== undefined && value <= min;
 
   function change(quantity: number) {
-    setPendingText(null);
+    setUnfinished(null);
     onChange(quantity);
   }
 
   function type(text: string) {
     if (!/^\d*$/.test(text) || Number(text) > max) return;
-    setPendingText(text);
-    if (text === '' || Number(text) < min) return;
-    // The digit is painted before the totals that depend on it.
-    runAfterPaint(() => {
-      onChange(Number(text));
-      setPendingText((latestText) => (latestText === text ? null : latestText));
-    });
+    if (text === '' || Number(text) < min) setUnfinished(text);
+    else change(Number(text));
   }
 
   return (
@@ -66,9 +60,9 @@ export function QuantityStepper({
         inputMode="numeric"
         selectTextOnFocus
         maxFontSizeMultiplier={1.2}
-        value={pendingText ?? String(value)}
+        value={unfinished ?? String(value)}
         onChangeText={type}
-        onBlur={() => setPendingText(null)}
+        onBlur={() => setUnfinished(null)}
         style={styles.number}
       />
       <Button
