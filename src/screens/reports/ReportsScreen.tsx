@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PERIODS, type PeriodName } from '../../../domain/reports/periods';
 import { periodSchema, type Period } from '../../../domain/reports/report';
@@ -44,7 +44,7 @@ export function ReportsScreen() {
         </ScreenHeader>
       }
     >
-      {isInView && <ReportCards key={period.from + period.to} period={period} />}
+      {isInView && <ReportCards key={period.from + period.to} {...period} />}
       {choosing.isOpen && (
         <DateRangeSheet
           title={t('reports.period')}
@@ -63,7 +63,7 @@ export function ReportsScreen() {
   );
 }
 
-function ReportCards({ period }: { period: Period }) {
+const ReportCards = memo(function ReportCards(period: Period) {
   const { isWide } = useLayout();
   const { data, failure, refresh } = useReports(period);
   if (failure) return <ErrorState failure={failure} onRetry={refresh} />;
@@ -87,4 +87,4 @@ function ReportCards({ period }: { period: Period }) {
       </Column>
     </Columns>
   );
-}
+});
