@@ -1,3 +1,4 @@
+import { compareText } from '../compareText';
 import type { Phase } from '../field/entry';
 import type { JobSummary } from '../jobs/job';
 import { jobAllows, statusByAssignment, type JobStatus } from '../jobs/states';
@@ -106,14 +107,16 @@ export const tripsOf = <Job extends Scheduled>(job: Job): Trip<Job>[] =>
     ? [tripOf(job, 'pickup')]
     : [tripOf(job, 'pickup'), tripOf(job, 'delivery')];
 
-const startOf = ({ date, windowStart }: Assignment) => `${date} ${windowStart ?? '24:00'}`;
-
 /** In the order that they set out. Within a day, those with no window come last. */
 export const tripsOfAll = <Job extends Scheduled>(jobs: readonly Job[]): Trip<Job>[] =>
-  jobs.flatMap(tripsOf).sort((a, b) => {
-    const [first, second] = [startOf(a), startOf(b)];
-    return first === second ? a.job.number - b.job.number : first < second ? -1 : 1;
-  });
+  jobs
+    .flatMap(tripsOf)
+    .sort(
+      (a, b) =>
+        compareText(a.date, b.date) ||
+        compareText(a.windowStart ?? '24:00', b.windowStart ?? '24:00') ||
+        a.job.number - b.job.number,
+    );
 
 export const tripsFor = <Job extends Scheduled>(userId: string, jobs: readonly Job[]) =>
   tripsOfAll(jobs).filter((trip) => trip.crewIds.includes(userId));

@@ -1,3 +1,4 @@
+import { compareText } from '../../../domain/compareText';
 import type { EstimateQuery } from '../../../domain/estimates/estimate';
 import type { JobQuery } from '../../../domain/jobs/job';
 import { isOnEitherCrew } from '../../../domain/permissions';
@@ -12,7 +13,6 @@ export type CustomerFilter = { q?: string };
 export type EstimateFilter = Omit<EstimateQuery, 'cursor'>;
 export type JobFilter = Omit<JobQuery, 'cursor'>;
 
-const order = (a: string, b: string) => Number(a > b) - Number(a < b);
 const fits = <Value>(wanted: Value | undefined, value: Value) => (wanted ?? value) === value;
 
 export const customerListing = (query: CustomerFilter): Listing<'customer'> => ({
@@ -21,7 +21,7 @@ export const customerListing = (query: CustomerFilter): Listing<'customer'> => (
   getPage: (api, cursor) => listCustomers(api, { ...query, cursor }),
   admits: () => true,
   searchable: (customer) => customer,
-  compare: (a, b) => order(foldName(a.name), foldName(b.name)),
+  compare: (a, b) => compareText(foldName(a.name), foldName(b.name)),
 });
 
 export const estimateListing = (query: EstimateFilter): Listing<'estimate'> => ({
@@ -31,7 +31,7 @@ export const estimateListing = (query: EstimateFilter): Listing<'estimate'> => (
   admits: ({ status, customerId }) =>
     fits(query.status, status) && fits(query.customerId, customerId),
   searchable: ({ customerName, jobNumber }) => ({ name: customerName, jobNumber }),
-  compare: (a, b) => order(b.createdAt, a.createdAt),
+  compare: (a, b) => compareText(b.createdAt, a.createdAt),
 });
 
 export const jobListing = (query: JobFilter): Listing<'job'> => ({
@@ -48,5 +48,5 @@ export const jobListing = (query: JobFilter): Listing<'job'> => ({
     phone: job.customerPhone,
     jobNumber: job.number,
   }),
-  compare: (a, b) => (order(a.date, b.date) || a.number - b.number) * (query.from ? 1 : -1),
+  compare: (a, b) => (compareText(a.date, b.date) || a.number - b.number) * (query.from ? 1 : -1),
 });

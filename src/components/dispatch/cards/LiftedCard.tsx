@@ -1,3 +1,4 @@
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isConflict } from '../../../../domain/schedule/Schedule';
 import type { Trip } from '../../../../domain/schedule/trips';
@@ -13,11 +14,24 @@ import { WindowInset } from './WindowInset';
 type LiftedCardProps = Pick<BoardProps, 'schedule' | 'words'> & { trip: Trip };
 
 /** The card in hand. It shows the trip as it would be if it were let go now. */
-export function LiftedCard({ trip: lifted, schedule, words }: LiftedCardProps) {
+export function LiftedCard({ schedule, ...card }: LiftedCardProps) {
+  // Rendered after the drop preview, so that no one frame does all the work.
+  const outcome = useDeferredValue(useDropOutcome(schedule));
+  return <LiftedCardContent {...card} outcome={outcome} />;
+}
+
+interface LiftedCardContentProps extends Omit<LiftedCardProps, 'schedule'> {
+  outcome: ReturnType<typeof useDropOutcome>;
+}
+
+const LiftedCardContent = memo(function LiftedCardContent({
+  trip: lifted,
+  words,
+  outcome,
+}: LiftedCardContentProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const styles = useStyles();
-  const outcome = useDropOutcome(schedule);
   const { trip = lifted, warnings = [], problem, needsCrew } = outcome ?? {};
   const crew = needsCrew ? t('dispatch.board.crewNext') : words.crew(trip);
 
@@ -44,7 +58,7 @@ export function LiftedCard({ trip: lifted, schedule, words }: LiftedCardProps) {
       )}
     </Card>
   );
-}
+});
 
 const useStyles = themedStyles(({ colors, shadows }) => ({
   card: { borderColor: colors.brand, backgroundColor: colors.inset, boxShadow: shadows.floating },

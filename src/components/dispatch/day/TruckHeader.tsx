@@ -1,6 +1,5 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { outcomeOf } from '../../../../domain/schedule/drop';
 import type { Schedule } from '../../../../domain/schedule/Schedule';
 import type { TruckDay } from '../../../../domain/schedule/truckDays';
 import { space } from '../../../constants/tokens';
@@ -10,6 +9,7 @@ import { Column, Row } from '../../primitives/Flex';
 import { Text } from '../../primitives/Text';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { useDragState } from '../drag/useDrag';
+import { getDropOutcome } from '../useDropOutcome';
 import type { TruckColumn } from './gridLayout';
 
 const STACKED_UNDER = 216;
@@ -24,7 +24,7 @@ export const TruckHeader = memo(function TruckHeader({
   const styles = useStyles();
   const hoveredLoad = useDragState(({ trip, target }) =>
     trip && target?.kind === 'truck' && target.truckId === column.truck.id
-      ? schedule.loadWith(outcomeOf(schedule, trip, target).trip)
+      ? schedule.loadWith(getDropOutcome(schedule, trip, target).trip)
       : 0,
   );
   return (

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ViewProps } from 'react-native';
 import { searchLines, sectionsOf, type Line } from '../../../../domain/field/lines';
@@ -7,6 +7,7 @@ import { readLabel } from '../../../../domain/jobs/labels';
 import { space } from '../../../constants/tokens';
 import { useFormat } from '../../../context/FormatProvider';
 import { themedStyles } from '../../../hooks/themedStyles';
+import { arePropsEquivalent } from '../../primitives/arePropsEquivalent';
 import { Row } from '../../primitives/Flex';
 import { Caption } from '../../primitives/Text';
 import { Button } from '../../ui/Button';
@@ -24,7 +25,7 @@ interface InventoryPanelProps extends ScanTools, Pick<ViewProps, 'style' | 'chil
   onShowLine: (key: string) => void;
 }
 
-export function InventoryPanel({
+export const InventoryPanel = memo(function InventoryPanel({
   lines,
   onShowLine,
   style,
@@ -106,7 +107,7 @@ export function InventoryPanel({
       </Inset>
     </Card>
   );
-}
+}, arePropsEquivalent);
 
 const useStyles = themedStyles(({ colors }) => ({
   search: { flex: 1 },
