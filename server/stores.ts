@@ -45,6 +45,7 @@ export interface Stores {
   users: UserStore;
 }
 
+/** Statements run in the order of the calls, so independent ones can be sent without waiting. */
 export interface Transaction extends Stores {
   /** Waits until no other transaction holds `name`, then holds it to the end of this one. */
   lock(name: string): Promise<void>;

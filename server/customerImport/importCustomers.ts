@@ -21,16 +21,21 @@ export async function importCustomers(
 
   const total = sorted.customers.length;
   const customers: (CustomerFields & { id: string })[] = [];
+  let pendingInsert = Promise.resolve();
   while (customers.length < total) {
     const batch = sorted.customers
       .slice(customers.length, customers.length + BATCH)
       .map((fields) => ({ id: randomUUID(), ...fields }));
-    await stores.customers.addMany(
+    const insert = stores.customers.addMany(
       batch.map((customer) => ({ ...customer, companyId, createdAt: now, version: 1 })),
     );
+    // Waits for the previous batch only, so that the next is prepared while this one is stored.
+    await Promise.race([pendingInsert, insert]);
+    pendingInsert = insert;
     customers.push(...batch);
     onProgress({ saved: customers.length, total });
   }
+  await pendingInsert;
   if (total >= BATCH) await stores.customers.retune();
   // One more than the feed lists has every device read afresh, so naming the rest would add nothing.
   for (const { id } of customers.slice(0, MOST_CHANGES + 1)) work.changed('customer', id);

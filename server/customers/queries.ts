@@ -114,13 +114,14 @@ export function customerQueries(db: Db): CustomerStore {
 
     async addMany(added) {
       const rows = added.map(searchable);
-      await learnWords(rows);
-      await db.execute(sql`
+      const wordsInsert = learnWords(rows);
+      const customersInsert = db.execute(sql`
         insert into ${customers}
           (id, company_id, name, phone, email, notes, created_at, version, folded_name, phone_digits)
         select * from json_to_recordset(${JSON.stringify(rows)}) as added (
           id uuid, "companyId" uuid, name text, phone text, email text, notes text,
           "createdAt" timestamptz, version integer, "foldedName" text, "phoneDigits" text)`);
+      await Promise.all([wordsInsert, customersInsert]);
     },
 
     async retune() {

@@ -36,8 +36,11 @@ export const createTransactionRunner =
     const deferredCalls: Parameters<ChangeStore['publish']>[] = [];
     const publish: ChangeStore['publish'] = async (...args) => void deferredCalls.push(args);
     try {
-      await client.query('begin');
-      const result = await work({ ...stores, changes: { ...stores.changes, publish } });
+      // BEGIN fails only with its connection, and then so does every statement behind it.
+      const [, result] = await Promise.all([
+        client.query('begin'),
+        work({ ...stores, changes: { ...stores.changes, publish } }),
+      ]);
       const publications = deferredCalls.map((args) => stores.changes.publish(...args));
       await Promise.all([...publications, client.query('commit')]);
       return result;

@@ -46,8 +46,10 @@ async function appendEntries(work: Work, before: Job, entries: readonly Entry[])
     const grew = everListed(job) > everListed(before);
     if (grew) assertItemsFit(job, 'entries');
     const version = before.version + (grew || job.status !== before.status ? 1 : 0);
-    await stores.entries.append(job.id, fresh);
-    job = await saveJob(work, { ...job, version }, milestonesBetween(before, job));
+    [, job] = await Promise.all([
+      stores.entries.append(job.id, fresh),
+      saveJob(work, { ...job, version }, milestonesBetween(before, job)),
+    ]);
     await followUpDocuments(work, before, job);
   }
   return job;

@@ -8,8 +8,8 @@ import type { CompanyWork, Work } from '../writes/work';
 import { loadJob } from './readJobs';
 
 export async function holdJob(work: CompanyWork, id: string): Promise<Job> {
-  await work.hold(id);
-  return loadJob(work.stores, work.companyId, id);
+  const [, job] = await Promise.all([work.hold(id), loadJob(work.stores, work.companyId, id)]);
+  return job;
 }
 
 const STATUS_PROBLEMS = {

@@ -1,3 +1,4 @@
+import isDeepEqual from 'fast-deep-equal';
 import type { User } from '../../../domain/accounts/user';
 import { shiftDate } from '../../../domain/calendar';
 import type { Job, JobSummary } from '../../../domain/jobs/job';
@@ -6,7 +7,6 @@ import { can, canWorkJob } from '../../../domain/permissions';
 import { hasTripBetween } from '../../../domain/schedule/trips';
 import { timestamp, type Clock } from '../environment';
 import { ifPossible } from '../failure';
-import { sameJson } from '../memo';
 import type { Outbox } from '../outbox/Outbox';
 import type { Uploads } from '../outbox/Uploads';
 import { isEntries } from '../outbox/write';
@@ -142,7 +142,7 @@ export class OfflineJobs {
     const { copies, views } = this.parts;
     const job = views.savedJob(jobId);
     const copy = job && { job, ...views.shared };
-    if (copy && !sameJson(copies.get(jobId), copy)) await copies.put(jobId, copy);
+    if (copy && !isDeepEqual(copies.get(jobId), copy)) await copies.put(jobId, copy);
   }
 
   private watchOnly(reads: Read[]): void {
