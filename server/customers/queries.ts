@@ -125,7 +125,9 @@ export function customerQueries(db: Db): CustomerStore {
     },
 
     async retune() {
-      await db.execute(sql`analyze (skip_locked) ${customers}, ${customerWords}`);
+      await db.execute(sql`
+        analyze (skip_locked)
+          ${customers} (id, company_id, email, folded_name, phone_digits), ${customerWords}`);
     },
 
     async update(customer) {

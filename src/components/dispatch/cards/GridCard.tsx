@@ -77,8 +77,10 @@ export const GridCard = memo(function GridCard({ box, ...card }: TripCardProps &
 }, sameCard);
 
 const styles = StyleSheet.create({
-  place: { position: 'absolute' },
-  card: { flex: 1, gap: 0, padding: PADDING, paddingLeft: space.md },
+  // A browser skips the cards above and below the hours in view. That clips a card, so its focus ring is
+  // drawn inside.
+  place: { position: 'absolute', contentVisibility: 'auto' },
+  card: { flex: 1, gap: 0, padding: PADDING, paddingLeft: space.md, outlineOffset: -2 },
   short: { paddingRight: space.xxl },
   name: { flexShrink: 0, paddingTop: space.xxs },
 });

@@ -34,14 +34,9 @@ export const InventoryPanel = memo(function InventoryPanel({
 }: InventoryPanelProps) {
   const { phase, scanner, onErrand } = tools;
   const { t } = useTranslation();
-  const format = useFormat();
   const styles = useStyles();
   const { isCompact } = useWizardLayout();
   const [search, setSearch] = useState('');
-  const rows = sectionsOf(searchLines(lines, search)).flatMap((section) => [
-    section,
-    ...section.lines,
-  ]);
 
   // A keyboard-style scanner types into whichever field has the focus.
   function takeScannedCode() {
@@ -79,35 +74,54 @@ export const InventoryPanel = memo(function InventoryPanel({
         )}
       </Row>
       <Inset fill padding={undefined}>
-        <FlashList
-          data={rows}
-          drawDistance={DRAW_DISTANCE}
-          keyExtractor={(row) => row.key}
-          getItemType={(row) => ('lines' in row ? 'heading' : 'line')}
-          renderItem={({ item: row }) =>
-            'lines' in row ? (
-              <GroupLabel
-                title={t(`pickup.${phase}.${row.key}`)}
-                caption={format.number(row.count)}
-                style={styles.heading}
-              />
-            ) : (
-              <LineRow {...tools} line={row} onOpen={onShowLine} />
-            )
-          }
-          ListEmptyComponent={
-            <Caption align="center" style={styles.empty}>
-              {t(lines.length > 0 ? 'common.fields.noMatches' : `pickup.${phase}.noItems`)}
-            </Caption>
-          }
-          // Or the list would follow a finished line down to its new place.
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
-        />
+        <LineList {...tools} lines={lines} search={search} onShowLine={onShowLine} />
       </Inset>
     </Card>
   );
 }, arePropsEquivalent);
+
+interface LineListProps extends ScanTools, Pick<InventoryPanelProps, 'lines' | 'onShowLine'> {
+  search: string;
+}
+
+const LineList = memo(function LineList({ lines, search, onShowLine, ...tools }: LineListProps) {
+  const { phase } = tools;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const styles = useStyles();
+  const rows = sectionsOf(searchLines(lines, search)).flatMap((section) => [
+    section,
+    ...section.lines,
+  ]);
+
+  return (
+    <FlashList
+      data={rows}
+      drawDistance={DRAW_DISTANCE}
+      keyExtractor={(row) => row.key}
+      getItemType={(row) => ('lines' in row ? 'heading' : 'line')}
+      renderItem={({ item: row }) =>
+        'lines' in row ? (
+          <GroupLabel
+            title={t(`pickup.${phase}.${row.key}`)}
+            caption={format.number(row.count)}
+            style={styles.heading}
+          />
+        ) : (
+          <LineRow {...tools} line={row} onOpen={onShowLine} />
+        )
+      }
+      ListEmptyComponent={
+        <Caption align="center" style={styles.empty}>
+          {t(lines.length > 0 ? 'common.fields.noMatches' : `pickup.${phase}.noItems`)}
+        </Caption>
+      }
+      // Or the list would follow a finished line down to its new place.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+});
 
 const useStyles = themedStyles(({ colors }) => ({
   search: { flex: 1 },

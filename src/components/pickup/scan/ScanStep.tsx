@@ -7,6 +7,7 @@ import { space } from '../../../constants/tokens';
 import { useDevice } from '../../../context/DeviceProvider';
 import { useIsOverlayOpen } from '../../../context/OverlayProvider';
 import { useScanner } from '../../../hooks/useScanner';
+import { useValueAfterPaint } from '../../../hooks/useValueAfterPaint';
 import { Column, Row } from '../../primitives/Flex';
 import { Button } from '../../ui/Button';
 import type { GuidedProps } from '../StepProps';
@@ -40,7 +41,9 @@ export function ScanStep({ lineKey, onShowLine, ...guided }: GuidedProps & Shown
     prepareScanSignals();
   }, [prepareScanSignals]);
 
-  const lines = useMemo(() => linesOf(guide.work.items), [guide]);
+  // The result and the count are painted first, and the list a frame later.
+  const listedItems = useValueAfterPaint(guide.work.items);
+  const lines = useMemo(() => linesOf(listedItems), [listedItems]);
   const openLine = lines.find(({ key }) => key === lineKey);
   // A line goes with its last item, and must not spring open if it comes back.
   useEffect(() => {
