@@ -1,5 +1,4 @@
 import { useState, type PropsWithChildren } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from '../components/ui/states/ErrorBoundary';
 import type { Device } from '../device/Device';
@@ -13,6 +12,7 @@ import { PreferencesProvider } from './PreferencesProvider';
 import { SessionProvider } from './SessionProvider';
 import { ThemeProvider } from './ThemeProvider';
 import { ToastProvider } from './ToastProvider';
+import { TranslationProvider } from './TranslationProvider';
 
 /** Outermost first: each may use those before it. */
 const LAYERS = [
@@ -31,7 +31,7 @@ export function AppProviders({ device, children }: PropsWithChildren<{ device: D
   const [i18n] = useState(createI18n);
   return (
     <DeviceProvider device={device}>
-      <I18nextProvider i18n={i18n}>
+      <TranslationProvider i18n={i18n}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           {LAYERS.reduceRight(
             (inner, Layer) => (
@@ -40,7 +40,7 @@ export function AppProviders({ device, children }: PropsWithChildren<{ device: D
             children,
           )}
         </SafeAreaProvider>
-      </I18nextProvider>
+      </TranslationProvider>
     </DeviceProvider>
   );
 }

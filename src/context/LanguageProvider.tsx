@@ -1,5 +1,4 @@
 import { useEffect, useState, type PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Language } from '../../domain/accounts/user';
 import { usePendingLanguage } from '../hooks/usePendingLanguage';
 import { useSession } from '../hooks/useSession';
@@ -7,6 +6,7 @@ import { languageFor } from '../localization/languages';
 import { loadLanguage } from '../localization/loadLanguage';
 import { useDevice } from './DeviceProvider';
 import { usePreferences } from './PreferencesProvider';
+import { useTranslation } from './TranslationProvider';
 
 /** The account's choice wins once signed in, and the sign-in screen's switch until then. */
 function useChosenLanguage(): Language {
@@ -22,13 +22,12 @@ function useChosenLanguage(): Language {
 }
 
 export function LanguageProvider({ children }: PropsWithChildren) {
-  const { i18n } = useTranslation();
+  const { i18n, language: activeLanguage } = useTranslation();
   const device = useDevice();
   const { status } = useSession();
   const language = useChosenLanguage();
   const [hasLoadFailed, setHasLoadFailed] = useState(false);
   const [hasStarted, setHasStarted] = useState(false);
-  const activeLanguage = i18n.language;
 
   useEffect(() => {
     if (activeLanguage === language) return;

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { PHASES, type Phase } from '../../domain/field/entry';
+import { useTranslation } from '../context/TranslationProvider';
 import { FOR_PRINT } from '../localization/languages';
 
 const PRESET_KEYS = {

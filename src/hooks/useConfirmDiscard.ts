@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../context/DialogProvider';
+import { useTranslation } from '../context/TranslationProvider';
 
 /** Asks before typed text is thrown away. Resolves to true if it may go. */
 export function useConfirmDiscard(): () => Promise<boolean> {

@@ -1,7 +1,7 @@
 import { openURL } from 'expo-linking';
-import { useTranslation } from 'react-i18next';
 import { dialable } from '../../domain/customers/phone';
 import { useToast } from '../context/ToastProvider';
+import { useTranslation } from '../context/TranslationProvider';
 
 /** Hands a phone number or an address to the device's own app for it. */
 export function useContact() {

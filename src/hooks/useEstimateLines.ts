@@ -1,6 +1,5 @@
 import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import {
   estimateFieldsSchema,
   inventorySizeSchema,
@@ -9,6 +8,7 @@ import {
 import { addLine, replaceLine } from '../../domain/estimates/inventory';
 import { useFormat } from '../context/FormatProvider';
 import { useToast } from '../context/ToastProvider';
+import { useTranslation } from '../context/TranslationProvider';
 import type { EstimateFormHandle } from './useEstimateForm';
 
 /** The inventory in the editor, and ways to change it that refuse to pass a limit. */

@@ -1,10 +1,10 @@
 import { createContext, use, type Dispatch, type SetStateAction } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { JobFields } from '../../domain/jobs/edit';
 import type { JobSummary } from '../../domain/jobs/job';
 import { scheduleFieldsOf } from '../../domain/schedule/trips';
 import { useFormat } from '../context/FormatProvider';
 import { useToast, type Toast } from '../context/ToastProvider';
+import { useTranslation } from '../context/TranslationProvider';
 import { jobEdits } from '../sync/edits/jobEdits';
 import { useEditor } from './useEditor';
 

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../context/TranslationProvider';
 import { useTeam, useTrucks } from './useCompany';
 
 /** Names for the ids of people and trucks that records carry. */

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { useDevice } from '../context/DeviceProvider';
 import { useToast } from '../context/ToastProvider';
+import { useTranslation } from '../context/TranslationProvider';
 import type { Picture } from '../device/Device';
 
 /** Lets the user choose an existing photo, and explains a file that is not one. */

@@ -1,10 +1,10 @@
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Fact, Phase } from '../../domain/field/entry';
 import type { Job } from '../../domain/jobs/job';
 import { useDevice } from '../context/DeviceProvider';
 import { useFormat } from '../context/FormatProvider';
 import { useToast } from '../context/ToastProvider';
+import { useTranslation } from '../context/TranslationProvider';
 import type { Picture } from '../device/Device';
 import { useFieldWork } from './useFieldWork';
 

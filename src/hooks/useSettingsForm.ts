@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import type { DefaultValues, FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { useToast } from '../context/ToastProvider';
+import { useTranslation } from '../context/TranslationProvider';
 import { sameJson } from '../sync/memo';
 import { useDraft } from './useDraft';
 import { useServerForm } from './useServerForm';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../context/DialogProvider';
+import { useTranslation } from '../context/TranslationProvider';
 import { useSession } from './useSession';
 import { useSyncStatus } from './useSyncStatus';
 

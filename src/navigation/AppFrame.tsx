@@ -2,13 +2,13 @@ import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation
 import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, KeyboardAvoidingView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Feedback } from '../components/ui/overlays/Feedback';
 import { useAppSlots } from '../context/AppSlots';
 import { useIsOverlayOpen } from '../context/OverlayProvider';
 import { useTheme } from '../context/ThemeProvider';
+import { useTranslation } from '../context/TranslationProvider';
 import { themedStyles } from '../hooks/themedStyles';
 import { useLayout } from '../hooks/useLayout';
 import { useSession } from '../hooks/useSession';

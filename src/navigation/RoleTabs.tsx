@@ -1,11 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused, useNavigationState } from '@react-navigation/native';
 import { useDeferredValue, useEffect, useState, type PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Deferred } from '../components/primitives/Deferred';
 import { Pane } from '../components/primitives/Pane';
 import { PausableUpdates } from '../context/PausableUpdates';
+import { useTranslation } from '../context/TranslationProvider';
 import { useLayout } from '../hooks/useLayout';
 import { useUser } from '../hooks/useSession';
 import { CustomersScreen } from '../screens/customers/CustomersScreen';

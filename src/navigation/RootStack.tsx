@@ -1,11 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Deferred } from '../components/primitives/Deferred';
 import { Pane } from '../components/primitives/Pane';
+import { useTranslation } from '../context/TranslationProvider';
 import { useSession } from '../hooks/useSession';
 import { ForgotScreen } from '../screens/auth/ForgotScreen';
 import { JoinScreen } from '../screens/auth/JoinScreen';

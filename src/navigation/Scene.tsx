@@ -1,8 +1,8 @@
 import type { PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Screen } from '../components/primitives/Screen';
 import { ErrorBoundary } from '../components/ui/states/ErrorBoundary';
 import { NotAllowedState } from '../components/ui/states/ErrorState';
+import { useTranslation } from '../context/TranslationProvider';
 import { useAppNavigation } from './useAppNavigation';
 
 /** Wraps each screen, so that neither a crash nor a forbidden link is a dead end. */

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { Screen } from '../components/primitives/Screen';
 import { Logo } from '../components/ui/Logo';
 import { NotFoundState } from '../components/ui/states/ErrorState';
+import { useTranslation } from '../context/TranslationProvider';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 
 export function NotFoundScreen() {

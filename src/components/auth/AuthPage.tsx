@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { space } from '../../constants/tokens';
+import { useTranslation } from '../../context/TranslationProvider';
 import { themedStyles } from '../../hooks/themedStyles';
 import { useLayout } from '../../hooks/useLayout';
 import { Deferred } from '../primitives/Deferred';

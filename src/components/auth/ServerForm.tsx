@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { serverAddressSchema } from '../../../domain/accounts/server';
 import { useDevice } from '../../context/DeviceProvider';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useServerForm } from '../../hooks/useServerForm';
 import { CameraGate } from '../camera/CameraGate';

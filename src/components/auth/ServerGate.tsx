@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useServerAddress } from '../../hooks/useServerAddress';
 import { Button } from '../ui/Button';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { loginSchema } from '../../../domain/accounts/credentials';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useServerForm } from '../../hooks/useServerForm';
 import { useSession } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/useAppNavigation';

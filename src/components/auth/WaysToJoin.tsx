@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useServerInfo } from '../../hooks/useServerInfo';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { Divider } from '../primitives/Divider';

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useJobsUnderWay } from '../../hooks/useJobsUnderWay';
 import { useSession } from '../../hooks/useSession';
 import { Text } from '../primitives/Text';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { CODE_LENGTH, MIN_PASSWORD_LENGTH } from '../../../domain/accounts/credentials';
+import { useTranslation } from '../../context/TranslationProvider';
 import type { TextFieldProps } from '../ui/fields/TextField';
 
 /** The label, keypad and autofill of each field that the account forms share. Enter submits. */

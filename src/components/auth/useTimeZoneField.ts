@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../context/DeviceProvider';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useTimeZones } from '../../hooks/useServerInfo';
 import { useTimeZone } from '../../hooks/useTimeZone';
 

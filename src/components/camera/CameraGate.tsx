@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useCameraAccess } from '../../hooks/useCameraAccess';
 import { Icon } from '../primitives/Icon';
 import { ScrollArea } from '../primitives/ScrollArea';

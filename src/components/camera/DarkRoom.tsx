@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../context/TranslationProvider';
 import { Column, Row } from '../primitives/Flex';
 import { Caption, Text } from '../primitives/Text';
 import { Button } from '../ui/Button';

@@ -1,9 +1,9 @@
 import { useRef, useState, type PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { radius } from '../../constants/tokens';
 import { useDevice } from '../../context/DeviceProvider';
 import { useToast } from '../../context/ToastProvider';
+import { useTranslation } from '../../context/TranslationProvider';
 import type { CameraHandle, CameraProps, Picture } from '../../device/Device';
 import type { Size } from '../../device/geometry';
 import { themedStyles } from '../../hooks/themedStyles';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
   COLUMN_ROLES,
@@ -6,6 +5,7 @@ import {
   type ImportPreview,
 } from '../../../domain/customerImport/report';
 import { space } from '../../constants/tokens';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useLayout } from '../../hooks/useLayout';
 import { Column, Row } from '../primitives/Flex';
 import { Icon } from '../primitives/Icon';

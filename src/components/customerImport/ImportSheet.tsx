@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ImportProgress, ImportReport } from '../../../domain/customerImport/report';
 import { widths } from '../../constants/tokens';
 import { useFormat } from '../../context/FormatProvider';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useCustomerImport } from '../../hooks/useCustomerImport';
 import { Columns } from '../primitives/Columns';
 import { Button } from '../ui/Button';

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   ENCODINGS,
   type ImportOptions,
@@ -7,6 +6,7 @@ import {
 } from '../../../domain/customerImport/report';
 import { problem } from '../../../domain/problems';
 import { useFormat } from '../../context/FormatProvider';
+import { useTranslation } from '../../context/TranslationProvider';
 import { Caption } from '../primitives/Text';
 import { Avatar } from '../ui/Avatar';
 import { Select } from '../ui/fields/Select';

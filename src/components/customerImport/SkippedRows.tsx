@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { SkippedRow } from '../../../domain/customerImport/report';
 import { problem } from '../../../domain/problems';
 import type { ColorRole } from '../../constants/palette';
 import { useFormat } from '../../context/FormatProvider';
+import { useTranslation } from '../../context/TranslationProvider';
 import { Column } from '../primitives/Flex';
 import { Button } from '../ui/Button';
 import { GroupLabel } from '../ui/GroupLabel';

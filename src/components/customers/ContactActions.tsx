@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { Contact } from '../../../domain/customers/duplicates';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useContact } from '../../hooks/useContact';
 import { Button } from '../ui/Button';
 

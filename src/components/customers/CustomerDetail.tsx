@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import type { Customer } from '../../../domain/customers/customer';
 import { formatPhone } from '../../../domain/customers/phone';
 import { can } from '../../../domain/permissions';
 import { wallClock } from '../../../domain/zones';
 import { useFormat } from '../../context/FormatProvider';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useCustomer } from '../../hooks/useCustomers';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useEstimates } from '../../hooks/useEstimates';

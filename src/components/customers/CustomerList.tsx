@@ -1,9 +1,9 @@
 import { memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { fieldsFromSearch } from '../../../domain/customers/customer';
 import type { Customer } from '../../../domain/customers/customer';
 import { space } from '../../constants/tokens';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useCustomers } from '../../hooks/useCustomers';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useOnceAnswered } from '../../hooks/useOnceAnswered';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { fieldsFromSearch, type Customer } from '../../../domain/customers/customer';
 import { formatPhone } from '../../../domain/customers/phone';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useCustomer, useCustomers } from '../../hooks/useCustomers';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useOnceAnswered } from '../../hooks/useOnceAnswered';

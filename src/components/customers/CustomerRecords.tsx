@@ -1,5 +1,5 @@
 import { Fragment, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/TranslationProvider';
 import type { ListResult } from '../../hooks/results';
 import { Column } from '../primitives/Flex';
 import { Text } from '../primitives/Text';

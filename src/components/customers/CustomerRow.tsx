@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import type { Customer } from '../../../domain/customers/customer';
 import { formatPhone } from '../../../domain/customers/phone';
+import { useTranslation } from '../../context/TranslationProvider';
 import { Column, Row } from '../primitives/Flex';
 import { Caption, Text } from '../primitives/Text';
 import { Avatar } from '../ui/Avatar';

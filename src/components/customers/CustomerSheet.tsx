@@ -1,12 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import {
   customerFieldsSchema,
   type Customer,
   type CustomerChanges,
 } from '../../../domain/customers/customer';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useEditor } from '../../hooks/useEditor';
 import { customerEdits } from '../../sync/edits/customerEdits';
 import { Columns } from '../primitives/Columns';

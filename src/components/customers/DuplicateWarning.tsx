@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import type { Customer } from '../../../domain/customers/customer';
 import type { Contact } from '../../../domain/customers/duplicates';
 import { formatPhone } from '../../../domain/customers/phone';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useLikelyDuplicates } from '../../hooks/useLikelyDuplicates';
 import { Column, Row } from '../primitives/Flex';
 import { Caption, Text } from '../primitives/Text';

@@ -1,5 +1,4 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PHASES, type Phase } from '../../../domain/field/entry';
 import { scheduleProblems, withFields, type JobFields } from '../../../domain/jobs/edit';
 import type { JobSummary } from '../../../domain/jobs/job';
@@ -17,6 +16,7 @@ import {
 } from '../../../domain/schedule/trips';
 import { useFormat } from '../../context/FormatProvider';
 import { useToast } from '../../context/ToastProvider';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useDispatchSchedule } from '../../hooks/useDispatchSchedule';
 import { useMoveJobs } from '../../hooks/useMoveJobs';
 import { useWallClock } from '../../hooks/useToday';

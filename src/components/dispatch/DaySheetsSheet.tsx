@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { truckDays, type TruckDay } from '../../../domain/schedule/truckDays';
 import { useFormat } from '../../context/FormatProvider';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useAttempt } from '../../hooks/useAttempt';
 import { usePrintDaySheets } from '../../hooks/useDispatchCalls';
 import { Icon } from '../primitives/Icon';

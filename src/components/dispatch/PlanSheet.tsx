@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { planDay } from '../../../domain/schedule/plan/planDay';
 import { fieldsFor } from '../../../domain/schedule/trips';
 import { startMinute } from '../../../domain/schedule/workingDay';
 import { useFormat } from '../../context/FormatProvider';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useMoveJobs } from '../../hooks/useMoveJobs';
 import { Column } from '../primitives/Flex';
 import { Button } from '../ui/Button';

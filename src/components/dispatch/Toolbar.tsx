@@ -1,8 +1,8 @@
 import type { PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { shiftDate } from '../../../domain/calendar';
 import { dateSchema } from '../../../domain/values';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useLayout } from '../../hooks/useLayout';
 import { Row } from '../primitives/Flex';
 import { Button } from '../ui/Button';

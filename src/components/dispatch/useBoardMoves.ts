@@ -1,11 +1,11 @@
 import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { jobAllows } from '../../../domain/jobs/states';
 import { isHome, outcomeOf, type DropTarget } from '../../../domain/schedule/drop';
 import type { Schedule } from '../../../domain/schedule/Schedule';
 import { fieldsFor, tripOf, type Trip } from '../../../domain/schedule/trips';
 import { useFormat } from '../../context/FormatProvider';
 import { useToast } from '../../context/ToastProvider';
+import { useTranslation } from '../../context/TranslationProvider';
 import { runAfterPaint } from '../../hooks/runAfterPaint';
 import { useMoveJobs } from '../../hooks/useMoveJobs';
 import { useAppNavigation } from '../../navigation/useAppNavigation';

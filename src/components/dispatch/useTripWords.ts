@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Warning } from '../../../domain/schedule/Schedule';
 import { isUnassigned, type Trip } from '../../../domain/schedule/trips';
 import { useFormat } from '../../context/FormatProvider';
 import type { Toast } from '../../context/ToastProvider';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useNames } from '../../hooks/useNames';
 
 const MOST_LINES = 3;

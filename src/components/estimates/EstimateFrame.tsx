@@ -1,7 +1,7 @@
 import { useRef, type PropsWithChildren, type ReactElement, type RefObject } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, type ScrollView } from 'react-native';
 import { breakpoints, space, widths } from '../../constants/tokens';
+import { useTranslation } from '../../context/TranslationProvider';
 import { themedStyles } from '../../hooks/themedStyles';
 import { getLayoutWidth, useLayout } from '../../hooks/useLayout';
 import { Column, Row } from '../primitives/Flex';

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import type { Company } from '../../../domain/accounts/company';
 import type { Estimate } from '../../../domain/estimates/estimate';
 import { formOf } from '../../../domain/estimates/form';
 import { linesByRoom } from '../../../domain/estimates/inventory';
 import { countItems, volumeOf } from '../../../domain/estimates/price';
 import { useFormat } from '../../context/FormatProvider';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import {
   useEstimateDraft,

@@ -1,8 +1,8 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Estimate } from '../../../domain/estimates/estimate';
 import { useFormat } from '../../context/FormatProvider';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { Column, Row } from '../primitives/Flex';
 import { Caption, Text } from '../primitives/Text';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { Estimate } from '../../../domain/estimates/estimate';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { isBookingPending } from '../../sync/records';
 import { MailState } from '../mail/MailState';

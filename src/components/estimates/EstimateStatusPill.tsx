@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { Estimate } from '../../../domain/estimates/estimate';
+import { useTranslation } from '../../context/TranslationProvider';
 import { isBookingPending } from '../../sync/records';
 import { Pill } from '../ui/Pill';
 import { StatusPill } from '../ui/StatusPill';

@@ -1,7 +1,7 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { WIN_RATE_DAYS } from '../../../domain/estimates/pipeline';
 import { useFormat } from '../../context/FormatProvider';
+import { useTranslation } from '../../context/TranslationProvider';
 import { usePipeline } from '../../hooks/useEstimates';
 import { Row } from '../primitives/Flex';
 import { FigureTile } from '../ui/FigureTile';

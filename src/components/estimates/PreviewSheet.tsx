@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { estimateDocument, estimateFileName } from '../../../documents/estimate';
 import type { Company } from '../../../domain/accounts/company';
 import type { Estimate, EstimateFields } from '../../../domain/estimates/estimate';
 import { wallClock } from '../../../domain/zones';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useCustomer } from '../../hooks/useCustomers';
 import { useToday } from '../../hooks/useToday';
 import { DocumentSheet } from '../ui/overlays/DocumentSheet';

@@ -1,9 +1,9 @@
 import type { PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { PriceTerms } from '../../../domain/estimates/estimate';
 import type { Fee } from '../../../domain/estimates/fees';
 import { priceOf } from '../../../domain/estimates/price';
 import { useFormat } from '../../context/FormatProvider';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useLayout } from '../../hooks/useLayout';
 import { Divider } from '../primitives/Divider';
 import { Column, Row } from '../primitives/Flex';

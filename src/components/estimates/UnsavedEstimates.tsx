@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/FormatProvider';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useCustomer } from '../../hooks/useCustomers';
 import { useUnsavedEstimate, useUnsavedEstimateIds } from '../../hooks/useEstimateDrafts';
 import { NEW_ESTIMATE } from '../../navigation/routes';

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { PACKING_CODES } from '../../../domain/field/condition';
 import { handlingOf } from '../../../domain/field/work';
 import type { Item } from '../../../domain/jobs/item';
 import { LIMITS } from '../../../domain/limits';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useRecordFacts } from '../../hooks/useRecordFacts';
 import { Columns } from '../primitives/Columns';
 import { Column } from '../primitives/Flex';

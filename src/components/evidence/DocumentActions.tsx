@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { signedDocumentOf } from '../../../domain/paperwork/signedDocument';
 import { useDevice } from '../../context/DeviceProvider';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useSignedPaper } from '../../hooks/useDocuments';
 import { Row } from '../primitives/Flex';

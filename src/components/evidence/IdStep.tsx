@@ -1,9 +1,9 @@
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ID_RETENTION_DAYS, idImageOf, type IdSide } from '../../../domain/paperwork/idImages';
 import { nameOnLicence } from '../../../domain/paperwork/licence';
 import { shortTextSchema } from '../../../domain/values';
 import { useDevice } from '../../context/DeviceProvider';
+import { useTranslation } from '../../context/TranslationProvider';
 import type { Picture } from '../../device/Device';
 import { useLayout } from '../../hooks/useLayout';
 import { useRecordFacts, useRecordPicture } from '../../hooks/useRecordFacts';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import type { Item } from '../../../domain/jobs/item';
 import { lossOf } from '../../../domain/paperwork/evidence';
+import { useTranslation } from '../../context/TranslationProvider';
 import { Pill } from '../ui/Pill';
 
 const LOOKS = {

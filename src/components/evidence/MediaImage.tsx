@@ -1,8 +1,8 @@
 import { Image } from 'expo-image';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Media } from '../../../domain/field/media';
 import type { ColorRole } from '../../constants/palette';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useMediaUri, type MediaUri } from '../../hooks/useMediaUri';
 import { Column } from '../primitives/Flex';
 import { Icon, type IconName } from '../primitives/Icon';

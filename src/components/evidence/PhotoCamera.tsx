@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Item } from '../../../domain/jobs/item';
 import { photosFor } from '../../../domain/paperwork/photos';
 import { radius, space } from '../../constants/tokens';
+import { useTranslation } from '../../context/TranslationProvider';
 import { themedStyles } from '../../hooks/themedStyles';
 import { useRecordPicture } from '../../hooks/useRecordFacts';
 import { StillCamera } from '../camera/StillCamera';

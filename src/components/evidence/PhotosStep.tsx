@@ -1,11 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { handlingOf, isPartOf } from '../../../domain/field/work';
 import type { Item } from '../../../domain/jobs/item';
 import { foldText } from '../../../domain/search';
 import { space } from '../../constants/tokens';
+import { useTranslation } from '../../context/TranslationProvider';
 import { Columns } from '../primitives/Columns';
 import { Column } from '../primitives/Flex';
 import { SearchField } from '../ui/fields/SearchField';

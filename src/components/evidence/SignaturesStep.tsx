@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SIGNERS, type Signer } from '../../../domain/field/entry';
 import { signedFact } from '../../../domain/field/signing';
 import type { Job } from '../../../domain/jobs/job';
@@ -8,6 +7,7 @@ import { readSnapshot, type Snapshot } from '../../../domain/paperwork/snapshot'
 import type { Sources } from '../../../domain/paperwork/sources';
 import { snapshotToSign, unsettledBeforeSigning } from '../../../domain/paperwork/toSign';
 import { useToast } from '../../context/ToastProvider';
+import { useTranslation } from '../../context/TranslationProvider';
 import type { Picture } from '../../device/Device';
 import { useRecordPicture } from '../../hooks/useRecordFacts';
 import { usePaperworkSources } from '../../hooks/usePaperworkSources';

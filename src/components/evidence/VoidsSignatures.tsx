@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/TranslationProvider';
 import { Notice } from '../ui/Notice';
 import type { PhaseProps } from './PhaseProps';
 

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { can } from '../../../domain/permissions';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useExports, type CsvSource } from '../../hooks/useExports';
 import { useUser } from '../../hooks/useSession';

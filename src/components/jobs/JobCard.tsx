@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { JobSummary } from '../../../domain/jobs/job';
 import { useFormat } from '../../context/FormatProvider';
+import { useTranslation } from '../../context/TranslationProvider';
 import { Column, Row } from '../primitives/Flex';
 import { Caption, Text } from '../primitives/Text';
 import { Card } from '../ui/Card';

@@ -1,12 +1,12 @@
 import { toByteArray } from 'base64-js';
 import { zipSync } from 'fflate';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 import type { LabelPage } from '../../../domain/labels/face';
 import type { Stock } from '../../../domain/labels/stock';
 import { useTheme } from '../../context/ThemeProvider';
+import { useTranslation } from '../../context/TranslationProvider';
 import type { Sharing } from '../../device/Device';
 import { Caption } from '../primitives/Text';
 import { LabelFace } from './LabelFace';

@@ -1,9 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Item } from '../../../domain/jobs/item';
 import { foldText } from '../../../domain/search';
 import { space } from '../../constants/tokens';
+import { useTranslation } from '../../context/TranslationProvider';
 import { Button } from '../ui/Button';
 import { Checkbox } from '../ui/fields/ChoiceRow';
 import { SearchField } from '../ui/fields/SearchField';

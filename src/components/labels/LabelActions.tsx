@@ -1,9 +1,9 @@
 import { lazy, Suspense, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { labelSheets } from '../../../documents/labelSheets';
 import { labelsOnPage } from '../../../domain/labels/stock';
 import { useDevice } from '../../context/DeviceProvider';
 import { useToast } from '../../context/ToastProvider';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useAttempt } from '../../hooks/useAttempt';
 import { Columns } from '../primitives/Columns';
 import { Column, Row } from '../primitives/Flex';

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Face } from '../../../domain/labels/face';
 import type { Stock } from '../../../domain/labels/stock';
 import { radius } from '../../constants/tokens';
+import { useTranslation } from '../../context/TranslationProvider';
 import { themedStyles } from '../../hooks/themedStyles';
 import { LabelFace } from './LabelFace';
 

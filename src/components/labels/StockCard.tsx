@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { labelsOnPage, STOCK_NAMES, STOCKS } from '../../../domain/labels/stock';
+import { useTranslation } from '../../context/TranslationProvider';
 import { Column, Row } from '../primitives/Flex';
 import { Caption, Text } from '../primitives/Text';
 import { QuantityStepper } from '../ui/fields/QuantityStepper';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { Item } from '../../../domain/jobs/item';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { Column, Row } from '../primitives/Flex';
 import { Caption, Text } from '../primitives/Text';

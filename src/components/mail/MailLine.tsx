@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import type { MailState } from '../../../domain/mail';
 import { useFormat } from '../../context/FormatProvider';
+import { useTranslation } from '../../context/TranslationProvider';
 import { Row } from '../primitives/Flex';
 import { Icon } from '../primitives/Icon';
 import { Caption } from '../primitives/Text';

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useMail } from '../../hooks/useMail';
 import { Caption } from '../primitives/Text';
 import { Inset } from '../ui/Inset';

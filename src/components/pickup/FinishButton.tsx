@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { basisOf } from '../../../domain/field/basis';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useRecordFacts } from '../../hooks/useRecordFacts';
 import { Button } from '../ui/Button';
 import type { GuidedProps } from './StepProps';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { stageOf } from '../../../domain/field/stage';
 import { useFormat } from '../../context/FormatProvider';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useGuide } from '../../hooks/useGuide';
 import { useReopenAfterKill } from '../../hooks/useReopenAfterKill';
 import { DocumentActions } from '../evidence/DocumentActions';

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { openBreak } from '../../../domain/field/breaks';
 import { timeWorked } from '../../../domain/field/hours';
 import { currentPhase } from '../../../domain/field/stage';
 import type { Job } from '../../../domain/jobs/job';
 import { useFormat } from '../../context/FormatProvider';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useNow } from '../../hooks/useNow';
 import { useRecordFacts } from '../../hooks/useRecordFacts';

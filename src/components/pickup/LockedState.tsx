@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useCompany } from '../../hooks/useCompany';
 import { useContact } from '../../hooks/useContact';
 import { Column } from '../primitives/Flex';

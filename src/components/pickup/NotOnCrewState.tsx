@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/TranslationProvider';
 import { EmptyState } from '../ui/states/EmptyState';
 
 /** Replaces a job that the server refuses a crew member, as it does after a reassignment. */

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import type { Phase } from '../../../domain/field/entry';
 import { canRunNow, currentPhase, stageOf } from '../../../domain/field/stage';
 import { storageShortfall } from '../../../domain/field/storage';
 import type { JobSummary } from '../../../domain/jobs/job';
 import { useDevice } from '../../context/DeviceProvider';
 import { useConfirm } from '../../context/DialogProvider';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useUser } from '../../hooks/useSession';
 import { WIZARD_ROUTES } from '../../navigation/routes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { Job } from '../../../domain/jobs/job';
+import { useTranslation } from '../../context/TranslationProvider';
 import { usePendingUploads } from '../../hooks/useFieldWork';
 import { PendingUploadsLink } from '../sync/PendingUploadsLink';
 import { Pill } from '../ui/Pill';

@@ -1,5 +1,4 @@
 import type { PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Phase } from '../../../domain/field/entry';
 import type { Step } from '../../../domain/field/steps';
@@ -7,6 +6,7 @@ import type { Job } from '../../../domain/jobs/job';
 import { getAgreedRoute } from '../../../domain/paperwork/route';
 import { assignmentOf } from '../../../domain/schedule/trips';
 import { space } from '../../constants/tokens';
+import { useTranslation } from '../../context/TranslationProvider';
 import { themedStyles } from '../../hooks/themedStyles';
 import { useContact } from '../../hooks/useContact';
 import { useNames } from '../../hooks/useNames';

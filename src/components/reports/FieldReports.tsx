@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/FormatProvider';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { Caption } from '../primitives/Text';
 import { Figure } from '../ui/Figure';

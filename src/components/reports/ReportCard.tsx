@@ -1,8 +1,8 @@
 import type { PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Period, ReportName, Reports } from '../../../domain/reports/report';
 import { space } from '../../constants/tokens';
+import { useTranslation } from '../../context/TranslationProvider';
 import { ExportButton } from '../exports/ExportButton';
 import type { IconName } from '../primitives/Icon';
 import { Text } from '../primitives/Text';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import type { Answers } from '../../../domain/reports/report';
 import { useFormat } from '../../context/FormatProvider';
+import { useTranslation } from '../../context/TranslationProvider';
 import { Figure } from '../ui/Figure';
 import { RowGroup } from '../ui/RowGroup';
 import { ReportCard, type ReportProps } from './ReportCard';

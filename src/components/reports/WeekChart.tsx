@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Period } from '../../../domain/reports/report';
 import { space } from '../../constants/tokens';
 import { useFormat } from '../../context/FormatProvider';
+import { useTranslation } from '../../context/TranslationProvider';
 import { Divider } from '../primitives/Divider';
 import { Column, Row } from '../primitives/Flex';
 import { Icon } from '../primitives/Icon';

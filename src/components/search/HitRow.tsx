@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { formatPhone } from '../../../domain/customers/phone';
 import { useFormat } from '../../context/FormatProvider';
+import { useTranslation } from '../../context/TranslationProvider';
 import type { Hit } from '../../hooks/useSearchEverywhere';
 import { Caption } from '../primitives/Text';
 import { Avatar } from '../ui/Avatar';

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, Platform, StyleSheet, type TextInputKeyPressEvent } from 'react-native';
 import { radius, space } from '../../constants/tokens';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useLayout } from '../../hooks/useLayout';
 import { useOnceAnswered } from '../../hooks/useOnceAnswered';
 import { useSearchEverywhere, type Hit } from '../../hooks/useSearchEverywhere';

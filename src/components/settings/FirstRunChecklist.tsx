@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { FIRST_JOB_NUMBER, type Company } from '../../../domain/accounts/company';
 import { SET_UP_STEPS, setUpProgress, type SetUpStep } from '../../../domain/accounts/setUp';
 import { can } from '../../../domain/permissions';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useInvitations } from '../../hooks/useAdmin';
 import { useCompany, useTeam, useTrucks } from '../../hooks/useCompany';
 import { useEstimates } from '../../hooks/useEstimates';

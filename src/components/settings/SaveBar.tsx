@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/TranslationProvider';
 import type { Submission } from '../../hooks/useServerForm';
 import { Row } from '../primitives/Flex';
 import { Text } from '../primitives/Text';

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useCompany } from '../../hooks/useCompany';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { Screen } from '../primitives/Screen';

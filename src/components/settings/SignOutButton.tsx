@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useSignOut } from '../../hooks/useSignOut';
 import { Button } from '../ui/Button';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/TranslationProvider';
 import type { EditInput } from '../../sync/edits/define';
 import { compare, without, type FieldName } from '../../sync/edits/fields';
 import type { Outbox } from '../../sync/outbox/Outbox';

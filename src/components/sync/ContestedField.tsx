@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { radius, space } from '../../constants/tokens';
+import { useTranslation } from '../../context/TranslationProvider';
 import { themedStyles } from '../../hooks/themedStyles';
 import type { FieldName } from '../../sync/edits/fields';
 import { Column, Row } from '../primitives/Flex';

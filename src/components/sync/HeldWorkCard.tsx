@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useSelection, useWorkspace } from '../../hooks/useWorkspace';
 import { Button } from '../ui/Button';
 import { ListRow } from '../ui/ListRow';

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useBacklog } from '../../hooks/useBacklog';
 import { useSelection } from '../../hooks/useWorkspace';
 import type { LeftQueue } from '../../sync/outbox/LeftWork';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { space } from '../../constants/tokens';
+import { useTranslation } from '../../context/TranslationProvider';
 import { fieldsIn, without, type FieldName } from '../../sync/edits/fields';
 import { isPatch, kindOf } from '../../sync/edits/kindOf';
 import type { Failure } from '../../sync/failure';

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useBacklog } from '../../hooks/useBacklog';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { Notice } from '../ui/Notice';

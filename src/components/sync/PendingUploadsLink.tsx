@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import type { JobSummary } from '../../../domain/jobs/job';
 import { useToast } from '../../context/ToastProvider';
+import { useTranslation } from '../../context/TranslationProvider';
 import { usePendingUploads } from '../../hooks/useFieldWork';
 import { useSession } from '../../hooks/useSession';
 import { useWorkspace } from '../../hooks/useWorkspace';

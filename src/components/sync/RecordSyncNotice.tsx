@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useSelection, useWorkspace } from '../../hooks/useWorkspace';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { isEdit, type QueuedEdit } from '../../sync/outbox/write';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/TranslationProvider';
 import type { Failure } from '../../sync/failure';
 import type { Backlog, SendQueue } from '../../sync/outbox/backlog';
 import { isEdit, type QueuedEdit, type Write } from '../../sync/outbox/write';

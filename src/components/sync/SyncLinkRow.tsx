@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { ListRow } from '../ui/ListRow';
 import { useSyncHeadline } from './useSyncHeadline';

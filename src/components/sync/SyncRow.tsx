@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Tone } from '../../constants/palette';
+import { useTranslation } from '../../context/TranslationProvider';
 import type { Standing } from '../../sync/outbox/backlog';
 import { Column, Row } from '../primitives/Flex';
 import type { IconName } from '../primitives/Icon';

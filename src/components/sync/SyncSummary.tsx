@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../../context/FormatProvider';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useLayout } from '../../hooks/useLayout';
 import { useSelection } from '../../hooks/useWorkspace';
 import { Column, Row } from '../primitives/Flex';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../context/DeviceProvider';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useSelection } from '../../hooks/useWorkspace';
 import { Notice } from '../ui/Notice';
 import { useSettle } from './useSettle';

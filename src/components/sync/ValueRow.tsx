@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/TranslationProvider';
 import type { FieldName } from '../../sync/edits/fields';
 import { Column } from '../primitives/Flex';
 import { Caption, Text } from '../primitives/Text';

@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/FormatProvider';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useSelection } from '../../hooks/useWorkspace';
 import type { Backlog, JobUploads, WaitingWrite } from '../../sync/outbox/backlog';
 import { ProgressBar } from '../ui/ProgressBar';

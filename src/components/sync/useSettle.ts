@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../context/DialogProvider';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useAttempt } from '../../hooks/useAttempt';
 
 /** Carries out a decision on refused work. Even that needs the disk, so it can fail. */

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { useSessionContext } from '../../context/SessionProvider';
 import { useToast } from '../../context/ToastProvider';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useAttempt } from '../../hooks/useAttempt';
 import type { Action } from '../ui/Button';
 

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { jobFieldsSchema, type JobFields } from '../../../domain/jobs/edit';
 import { useFormat } from '../../context/FormatProvider';
+import { useTranslation } from '../../context/TranslationProvider';
 import { fieldsIn, type FieldName } from '../../sync/edits/fields';
 import { isPatch, kindOf } from '../../sync/edits/kindOf';
 import type { Failure } from '../../sync/failure';

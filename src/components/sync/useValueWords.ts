@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { ESTIMATE_STATUSES, MOVE_TYPES } from '../../../domain/estimates/estimate';
 import { feeSchema } from '../../../domain/estimates/fees';
 import { JOB_STATUSES } from '../../../domain/jobs/states';
 import { useFormat } from '../../context/FormatProvider';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useNames } from '../../hooks/useNames';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { FIELD_TYPES, type FieldName, type FieldType } from '../../sync/edits/fields';

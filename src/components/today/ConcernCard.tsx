@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { listOpenConflicts } from '../../../domain/jobs/agenda';
 import type { TimeOff } from '../../../domain/schedule/timeOff';
@@ -8,6 +7,7 @@ import type { Tone } from '../../constants/palette';
 import { statusLooks } from '../../constants/statusLooks';
 import { space } from '../../constants/tokens';
 import { useFormat } from '../../context/FormatProvider';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useNames } from '../../hooks/useNames';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useClashWords } from '../jobs/ClashNotice';

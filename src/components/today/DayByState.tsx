@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { groupBy } from '../../../domain/groupBy';
 import type { JobStatus } from '../../../domain/jobs/states';
 import { isLate, type Trip } from '../../../domain/schedule/trips';
 import type { WallClock } from '../../../domain/zones';
 import { statusLooks } from '../../constants/statusLooks';
 import { useFormat } from '../../context/FormatProvider';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useNames } from '../../hooks/useNames';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useTripWords } from '../dispatch/useTripWords';

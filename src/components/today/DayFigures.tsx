@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { isDone } from '../../../domain/jobs/agenda';
 import { isToCome, type Trip } from '../../../domain/schedule/trips';
 import { statusLooks } from '../../constants/statusLooks';
 import { useFormat } from '../../context/FormatProvider';
+import { useTranslation } from '../../context/TranslationProvider';
 import { Row } from '../primitives/Flex';
 import { FigureTile } from '../ui/FigureTile';
 

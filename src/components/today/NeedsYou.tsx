@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useMail } from '../../hooks/useMail';
 import type { OfficeDay } from '../../hooks/useOfficeDay';
 import { UndeliveredMail } from '../mail/UndeliveredMail';

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import type { Unanswered } from '../../../domain/today/looseEnds';
 import { wallClock } from '../../../domain/zones';
 import { statusLooks } from '../../constants/statusLooks';
 import { useFormat } from '../../context/FormatProvider';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useTimeZone } from '../../hooks/useTimeZone';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { Text } from '../primitives/Text';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { ScrollView, type ViewProps } from 'react-native';
 import { heights, radius, space } from '../../constants/tokens';
+import { useTranslation } from '../../context/TranslationProvider';
 import { themedStyles } from '../../hooks/themedStyles';
 import type { IconName } from '../primitives/Icon';
 import { Caption } from '../primitives/Text';

@@ -1,7 +1,7 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { useTheme } from '../../context/ThemeProvider';
+import { useTranslation } from '../../context/TranslationProvider';
 import { Row } from '../primitives/Flex';
 import { Text } from '../primitives/Text';
 

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { statusLooks, type Status } from '../../constants/statusLooks';
+import { useTranslation } from '../../context/TranslationProvider';
 import { Pill } from './Pill';
 
 export function StatusPill({ status }: { status: Status }) {

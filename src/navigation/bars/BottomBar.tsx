@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Row } from '../../components/primitives/Flex';
 import { Icon } from '../../components/primitives/Icon';
@@ -6,6 +5,7 @@ import { Text } from '../../components/primitives/Text';
 import { Touchable } from '../../components/primitives/Touchable';
 import { MenuSheet } from '../../components/ui/overlays/MenuSheet';
 import { heights, radius, space } from '../../constants/tokens';
+import { useTranslation } from '../../context/TranslationProvider';
 import { themedStyles } from '../../hooks/themedStyles';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useIsKeyboardOpen } from '../../hooks/useIsKeyboardOpen';

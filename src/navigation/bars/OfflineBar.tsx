@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useSyncNow } from '../../components/sync/useSyncNow';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useLayout } from '../../hooks/useLayout';
 import { useSession } from '../../hooks/useSession';
 import { useSyncStatus } from '../../hooks/useSyncStatus';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Divider } from '../../components/primitives/Divider';
 import { Icon } from '../../components/primitives/Icon';
@@ -6,6 +5,7 @@ import { Text } from '../../components/primitives/Text';
 import { Touchable } from '../../components/primitives/Touchable';
 import { Logo } from '../../components/ui/Logo';
 import { heights, radius, space, widths } from '../../constants/tokens';
+import { useTranslation } from '../../context/TranslationProvider';
 import { themedStyles } from '../../hooks/themedStyles';
 import { RailSearch } from './RailSearch';
 import { SyncIndicator } from './SyncIndicator';

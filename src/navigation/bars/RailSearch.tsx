@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { Icon } from '../../components/primitives/Icon';
 import { Caption, Text } from '../../components/primitives/Text';
 import { Touchable } from '../../components/primitives/Touchable';
 import { heights, radius, space } from '../../constants/tokens';
+import { useTranslation } from '../../context/TranslationProvider';
 import { themedStyles } from '../../hooks/themedStyles';
 
 export const SEARCH_KEY = '/';

@@ -1,11 +1,11 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon } from '../../components/primitives/Icon';
 import { Caption } from '../../components/primitives/Text';
 import { Touchable } from '../../components/primitives/Touchable';
 import { useSyncHeadline } from '../../components/sync/useSyncHeadline';
 import { heights, radius, space } from '../../constants/tokens';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useAppNavigation } from '../useAppNavigation';
 
 export const SyncIndicator = memo(function SyncIndicator() {

@@ -5,7 +5,6 @@ import {
   type ParamListBase,
 } from '@react-navigation/native';
 import { useEffect, type PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { can } from '../../../domain/permissions';
@@ -13,6 +12,7 @@ import { Column } from '../../components/primitives/Flex';
 import { SearchSheet } from '../../components/search/SearchSheet';
 import { useDevice } from '../../context/DeviceProvider';
 import { useIsOverlayOpen } from '../../context/OverlayProvider';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useLayout } from '../../hooks/useLayout';
 import { useUser } from '../../hooks/useSession';

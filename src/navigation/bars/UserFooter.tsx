@@ -1,11 +1,11 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column } from '../../components/primitives/Flex';
 import { Caption, Text } from '../../components/primitives/Text';
 import { Touchable } from '../../components/primitives/Touchable';
 import { Avatar } from '../../components/ui/Avatar';
 import { radius, space } from '../../constants/tokens';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useUser } from '../../hooks/useSession';
 import { useAppNavigation } from '../useAppNavigation';
 

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { newCompanySchema } from '../../../domain/accounts/company';
 import { AuthForm } from '../../components/auth/AuthForm';
 import { AuthPage } from '../../components/auth/AuthPage';
@@ -7,6 +6,7 @@ import { Button } from '../../components/ui/Button';
 import { FormTextField } from '../../components/ui/fields/FormFields';
 import { FormSelect } from '../../components/ui/fields/FormSelect';
 import { useDevice } from '../../context/DeviceProvider';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useAccount } from '../../hooks/useAccount';
 import { useServerForm } from '../../hooks/useServerForm';
 import { useSession } from '../../hooks/useSession';

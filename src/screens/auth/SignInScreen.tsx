@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { AuthPage } from '../../components/auth/AuthPage';
 import { ServerGate } from '../../components/auth/ServerGate';
 import { SignInForm } from '../../components/auth/SignInForm';
@@ -6,6 +5,7 @@ import { WaysToJoin } from '../../components/auth/WaysToJoin';
 import { WorkUnderWay } from '../../components/auth/WorkUnderWay';
 import { Notice } from '../../components/ui/Notice';
 import { useAppSlots } from '../../context/AppSlots';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useSession } from '../../hooks/useSession';
 
 export function SignInScreen() {

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { loginSchema, mailedCodeSchema } from '../../../domain/accounts/credentials';
 import { AuthForm } from '../../components/auth/AuthForm';
 import { AuthPage } from '../../components/auth/AuthPage';
 import { BackToSignIn } from '../../components/auth/BackToSignIn';
 import { leadsTo, useCredentialFields } from '../../components/auth/useCredentialFields';
 import { FormTextField } from '../../components/ui/fields/FormFields';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useAccount } from '../../hooks/useAccount';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useServerForm } from '../../hooks/useServerForm';

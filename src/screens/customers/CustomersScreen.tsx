@@ -1,9 +1,9 @@
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CustomerDetail } from '../../components/customers/CustomerDetail';
 import { CustomerList } from '../../components/customers/CustomerList';
 import { SplitView } from '../../components/ui/SplitView';
 import { EmptyState } from '../../components/ui/states/EmptyState';
+import { useTranslation } from '../../context/TranslationProvider';
 import type { TabScreenProps } from '../../navigation/routes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Estimate } from '../../../domain/estimates/estimate';
 import { estimateAllows } from '../../../domain/estimates/states';
 import { can } from '../../../domain/permissions';
@@ -7,6 +6,7 @@ import { EstimateEditor } from '../../components/estimates/editor/EstimateEditor
 import { EstimateRecord } from '../../components/estimates/EstimateRecord';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { RecordView } from '../../components/ui/states/RecordView';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useCompany } from '../../hooks/useCompany';
 import { useEstimateDraft, useNewEstimate } from '../../hooks/useEstimateDrafts';
 import { useEstimate } from '../../hooks/useEstimates';

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ESTIMATE_STATUSES, type EstimateStatus } from '../../../domain/estimates/estimate';
 import { can } from '../../../domain/permissions';
 import { EstimateRow } from '../../components/estimates/EstimateRow';
@@ -14,6 +13,7 @@ import { FilterPills } from '../../components/ui/FilterPills';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { EmptyState } from '../../components/ui/states/EmptyState';
 import { PagedList } from '../../components/ui/states/PagedList';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useEstimates } from '../../hooks/useEstimates';
 import { useLayout } from '../../hooks/useLayout';
 import { useUser } from '../../hooks/useSession';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Job } from '../../../domain/jobs/job';
 import { LabelActions } from '../../components/labels/LabelActions';
 import { StockCard } from '../../components/labels/StockCard';
@@ -9,6 +8,7 @@ import { Columns } from '../../components/primitives/Columns';
 import { Screen } from '../../components/primitives/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { RecordView } from '../../components/ui/states/RecordView';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useJob } from '../../hooks/useJobs';
 import { useLayout } from '../../hooks/useLayout';
 import { useUser } from '../../hooks/useSession';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { stageOf } from '../../../domain/field/stage';
 import { STEPS_OF } from '../../../domain/field/steps';
 import type { Job } from '../../../domain/jobs/job';
@@ -9,6 +8,7 @@ import { NotOnCrewState } from '../../components/pickup/NotOnCrewState';
 import { Wizard } from '../../components/pickup/Wizard';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { RecordView } from '../../components/ui/states/RecordView';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useJob } from '../../hooks/useJobs';
 import { useSession, useUser } from '../../hooks/useSession';
 import type { RootScreenProps } from '../../navigation/routes';

@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import { memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PERIODS, type PeriodName } from '../../../domain/reports/periods';
 import { periodSchema, type Period } from '../../../domain/reports/report';
 import { Columns } from '../../components/primitives/Columns';
@@ -14,6 +13,7 @@ import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { ErrorState } from '../../components/ui/states/ErrorState';
 import { DetailBones, Skeleton } from '../../components/ui/states/Skeleton';
 import { useFormat } from '../../context/FormatProvider';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useLayout } from '../../hooks/useLayout';
 import { useReports } from '../../hooks/useReports';

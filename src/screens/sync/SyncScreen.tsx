@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/primitives/Screen';
 import { HeldWorkCard } from '../../components/sync/HeldWorkCard';
 import { LeftWorkCards } from '../../components/sync/LeftWorkCards';
@@ -6,6 +5,7 @@ import { OwnBacklog } from '../../components/sync/OwnBacklog';
 import { SyncSummary } from '../../components/sync/SyncSummary';
 import { UnreadableNotice } from '../../components/sync/UnreadableNotice';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { useTranslation } from '../../context/TranslationProvider';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 

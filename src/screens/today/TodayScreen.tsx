@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Columns } from '../../components/primitives/Columns';
 import { Deferred } from '../../components/primitives/Deferred';
 import { Screen } from '../../components/primitives/Screen';
@@ -10,6 +9,7 @@ import { NeedsYou } from '../../components/today/NeedsYou';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { RecordView } from '../../components/ui/states/RecordView';
 import { useFormat } from '../../context/FormatProvider';
+import { useTranslation } from '../../context/TranslationProvider';
 import { useOfficeDay } from '../../hooks/useOfficeDay';
 
 export function TodayScreen() {

@@ -1,10 +1,10 @@
 import { memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../../../domain/limits';
 import { crewOfTruck } from '../../../../domain/schedule/drop';
 import { isConflict } from '../../../../domain/schedule/Schedule';
 import { rankCrewCandidates } from '../../../../domain/schedule/suggestions';
 import { foldText } from '../../../../domain/search';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useStableCallback } from '../../../hooks/useStableCallback';
 import { Column } from '../../primitives/Flex';
 import { Button } from '../../ui/Button';

@@ -1,8 +1,8 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { isConflict, type Schedule } from '../../../../domain/schedule/Schedule';
 import type { Assignment, Trip } from '../../../../domain/schedule/trips';
 import { useFormat } from '../../../context/FormatProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useStableCallback } from '../../../hooks/useStableCallback';
 import { Column } from '../../primitives/Flex';
 import { Radio, type ToggleProps } from '../../ui/fields/ChoiceRow';

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { toMinutes } from '../../../../domain/calendar';
 import { isToCome, type Assignment, type Trip } from '../../../../domain/schedule/trips';
 import { windowFrom } from '../../../../domain/schedule/workingDay';
 import { dateSchema } from '../../../../domain/values';
 import { useFormat } from '../../../context/FormatProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { Columns } from '../../primitives/Columns';
 import { DateField, TimeField } from '../../ui/fields/DateTimeField';
 

@@ -1,8 +1,8 @@
 import { memo, useDeferredValue } from 'react';
-import { useTranslation } from 'react-i18next';
 import { isConflict } from '../../../../domain/schedule/Schedule';
 import type { Trip } from '../../../../domain/schedule/trips';
 import { useFormat } from '../../../context/FormatProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { Caption, Text } from '../../primitives/Text';
 import { Card } from '../../ui/Card';

@@ -1,9 +1,9 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { isUnassigned } from '../../../../domain/schedule/trips';
 import { space } from '../../../constants/tokens';
 import { useFormat } from '../../../context/FormatProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { Column, Row } from '../../primitives/Flex';
 import { Icon } from '../../primitives/Icon';
 import { Caption, Text } from '../../primitives/Text';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { summarizeRoute } from '../../../../domain/jobs/routeSummary';
 import type { Trip } from '../../../../domain/schedule/trips';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { Caption } from '../../primitives/Text';
 import { RouteLine } from '../../ui/RouteLine';
 

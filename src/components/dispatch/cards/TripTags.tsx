@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import type { Trip } from '../../../../domain/schedule/trips';
 import { statusLooks } from '../../../constants/statusLooks';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { Row } from '../../primitives/Flex';
 import { Caption, Text } from '../../primitives/Text';
 import { IconTile } from '../../ui/IconTile';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { truckDays } from '../../../../domain/schedule/truckDays';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { Column } from '../../primitives/Flex';
 import { ScrollArea } from '../../primitives/ScrollArea';
 import { Caption } from '../../primitives/Text';

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { dayTotals } from '../../../../domain/schedule/dayTotals';
 import { isLate, isUnassigned } from '../../../../domain/schedule/trips';
 import { can } from '../../../../domain/permissions';
 import { useFormat } from '../../../context/FormatProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useUser } from '../../../hooks/useSession';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';

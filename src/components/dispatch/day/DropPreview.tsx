@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { isConflict, type Schedule } from '../../../../domain/schedule/Schedule';
 import { stintOf } from '../../../../domain/schedule/truckDays';
 import { useTheme } from '../../../context/ThemeProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { Caption } from '../../primitives/Text';
 import { DropSlot } from '../drag/DropSlot';
 import { useDropOutcome } from '../useDropOutcome';

@@ -1,10 +1,10 @@
 import { startTransition, useEffect, useEffectEvent, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { droppedStart } from '../../../../domain/schedule/drop';
 import type { TruckDay } from '../../../../domain/schedule/truckDays';
 import { startMinute, WORKING_DAY } from '../../../../domain/schedule/workingDay';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { Row } from '../../primitives/Flex';
 import { cardProps, type BoardProps } from '../cards/cardProps';

@@ -1,9 +1,9 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Schedule } from '../../../../domain/schedule/Schedule';
 import type { TruckDay } from '../../../../domain/schedule/truckDays';
 import { space } from '../../../constants/tokens';
 import { useFormat } from '../../../context/FormatProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { Column, Row } from '../../primitives/Flex';
 import { Text } from '../../primitives/Text';

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import type { Trip } from '../../../../domain/schedule/trips';
 import { space } from '../../../constants/tokens';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { Icon } from '../../primitives/Icon';
 import { Caption } from '../../primitives/Text';
 import { EmptyState } from '../../ui/states/EmptyState';

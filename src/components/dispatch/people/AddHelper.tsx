@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { createUniqueNameSchema } from '../../../../domain/accounts/uniqueName';
 import { newHelperSchema } from '../../../../domain/accounts/user';
 import { useToast } from '../../../context/ToastProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useTeam } from '../../../hooks/useCompany';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useAddHelper } from '../../../hooks/useDispatchCalls';

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { comingTripsOf } from '../../../../domain/schedule/release';
 import { covers, newTimeOffSchema, type TimeOff } from '../../../../domain/schedule/timeOff';
 import { useFormat } from '../../../context/FormatProvider';
 import { useToast } from '../../../context/ToastProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useAttempt } from '../../../hooks/useAttempt';
 import {
   useAddTimeOff,

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { comingTripsOf } from '../../../../domain/schedule/release';
 import { useFormat } from '../../../context/FormatProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useListComingJobs } from '../../../hooks/useDispatchCalls';
 import { useTripWords } from '../useTripWords';
 

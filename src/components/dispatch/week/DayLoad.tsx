@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { dayTotals } from '../../../../domain/schedule/dayTotals';
 import { useFormat } from '../../../context/FormatProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useLayout } from '../../../hooks/useLayout';
 import { Column, Row } from '../../primitives/Flex';
 import { Text } from '../../primitives/Text';

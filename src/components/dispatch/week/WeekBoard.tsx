@@ -1,10 +1,10 @@
 import { useState, useTransition } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View, type NativeScrollEvent } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { weekOf } from '../../../../domain/calendar';
 import { radius, space } from '../../../constants/tokens';
 import { useFormat } from '../../../context/FormatProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { Row } from '../../primitives/Flex';
 import { ScrollArea } from '../../primitives/ScrollArea';

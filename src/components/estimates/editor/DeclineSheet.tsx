@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../../../domain/limits';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { Row } from '../../primitives/Flex';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { Estimate } from '../../../../domain/estimates/estimate';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useConfirmDiscard } from '../../../hooks/useConfirmDiscard';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import type { Unsaved } from '../../../hooks/useEstimateForm';

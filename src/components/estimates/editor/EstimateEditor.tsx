@@ -1,5 +1,4 @@
 import { useCallback, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import type { Company } from '../../../../domain/accounts/company';
 import type { Estimate, EstimateFields } from '../../../../domain/estimates/estimate';
@@ -8,6 +7,7 @@ import { changedSinceSent } from '../../../../domain/estimates/states';
 import { useConfirm } from '../../../context/DialogProvider';
 import { useFormat } from '../../../context/FormatProvider';
 import { useToast } from '../../../context/ToastProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useAttempt } from '../../../hooks/useAttempt';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useNewEstimate } from '../../../hooks/useEstimateDrafts';

@@ -1,9 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useFieldArray, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { typedFeesOf, typedFeesSchema } from '../../../../domain/estimates/form';
 import { LIMITS } from '../../../../domain/limits';
 import { useFormat } from '../../../context/FormatProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import type { EstimateFormHandle } from '../../../hooks/useEstimateForm';
 import { FOR_PRINT } from '../../../localization/languages';
 import { Row } from '../../primitives/Flex';

@@ -1,5 +1,4 @@
 import { memo, useDeferredValue, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import type { CubeItem } from '../../../../domain/cubeSheet/cubeSheet';
 import { searchCubeSheet } from '../../../../domain/cubeSheet/lookUp';
@@ -7,6 +6,7 @@ import type { EstimateLine } from '../../../../domain/estimates/estimate';
 import { linesByRoom } from '../../../../domain/estimates/inventory';
 import { countItems } from '../../../../domain/estimates/price';
 import { useDevice } from '../../../context/DeviceProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useCubeSheet } from '../../../hooks/useCubeSheet';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import type { EstimateFormHandle } from '../../../hooks/useEstimateForm';

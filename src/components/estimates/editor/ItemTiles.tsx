@@ -1,5 +1,4 @@
 import { memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { CubeItem, CubeRoom } from '../../../../domain/cubeSheet/cubeSheet';
 import { itemsOfferedIn } from '../../../../domain/cubeSheet/lookUp';
@@ -7,6 +6,7 @@ import type { EstimateLine } from '../../../../domain/estimates/estimate';
 import { countItems } from '../../../../domain/estimates/price';
 import { radius, space } from '../../../constants/tokens';
 import { useFormat } from '../../../context/FormatProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { Column, Row } from '../../primitives/Flex';
 import { Icon } from '../../primitives/Icon';

@@ -1,8 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { EstimateLine } from '../../../../domain/estimates/estimate';
 import { typedLineSchema } from '../../../../domain/estimates/form';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { Columns } from '../../primitives/Columns';
 import { Button } from '../../ui/Button';
 import { FormTextField } from '../../ui/fields/FormFields';

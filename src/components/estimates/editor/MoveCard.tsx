@@ -1,9 +1,9 @@
 import { memo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { MOVE_TYPES } from '../../../../domain/estimates/estimate';
 import { space } from '../../../constants/tokens';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import type { EstimateControl } from '../../../hooks/useEstimateForm';
 import { useToday } from '../../../hooks/useToday';

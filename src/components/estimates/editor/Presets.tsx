@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import type { CubeRoom } from '../../../../domain/cubeSheet/cubeSheet';
 import { PRESET_BEDROOMS, presetLines } from '../../../../domain/cubeSheet/presets';
 import type { EstimateLine } from '../../../../domain/estimates/estimate';
@@ -6,6 +5,7 @@ import { volumeOf } from '../../../../domain/estimates/price';
 import { space } from '../../../constants/tokens';
 import { useDevice } from '../../../context/DeviceProvider';
 import { useFormat } from '../../../context/FormatProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { Column } from '../../primitives/Flex';
 import { Caption } from '../../primitives/Text';
 import { GroupLabel } from '../../ui/GroupLabel';

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Rates } from '../../../../domain/accounts/company';
 import {
   suggestedTerms,
@@ -11,6 +10,7 @@ import {
 import { priceOf, volumeOf, weightOf } from '../../../../domain/estimates/price';
 import { sumOfFees } from '../../../../domain/estimates/fees';
 import { useFormat } from '../../../context/FormatProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import {
   usePriceForm,
   type EstimateControl,

@@ -1,11 +1,11 @@
 import { memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { EstimateLine } from '../../../../domain/estimates/estimate';
 import { countItems, volumeOf } from '../../../../domain/estimates/price';
 import { LIMITS } from '../../../../domain/limits';
 import { heights, space } from '../../../constants/tokens';
 import { useFormat } from '../../../context/FormatProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import type { LineActions } from '../../../hooks/useEstimateLines';
 import { Column, Row } from '../../primitives/Flex';
 import { Text } from '../../primitives/Text';

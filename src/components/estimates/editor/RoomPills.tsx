@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { anotherRoomLike, roomNamed } from '../../../../domain/estimates/inventory';
 import { LIMITS } from '../../../../domain/limits';
 import { radius } from '../../../constants/tokens';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { Column, Row } from '../../primitives/Flex';
 import { Button } from '../../ui/Button';

@@ -1,10 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { estimateSendingSchema, type EstimateFields } from '../../../../domain/estimates/estimate';
 import { priceOf } from '../../../../domain/estimates/price';
 import { useFormat } from '../../../context/FormatProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useAttempt } from '../../../hooks/useAttempt';
 import { useCustomer } from '../../../hooks/useCustomers';
 import { useEditor } from '../../../hooks/useEditor';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Pace } from '../../../../domain/estimates/rates';
 import {
@@ -8,6 +7,7 @@ import {
 } from '../../../../domain/estimates/suggestions';
 import { space } from '../../../constants/tokens';
 import { useFormat } from '../../../context/FormatProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useTrucks } from '../../../hooks/useCompany';
 import { Column, Row } from '../../primitives/Flex';
 import { Caption } from '../../primitives/Text';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import type { Item } from '../../../../domain/jobs/item';
 import type { Job } from '../../../../domain/jobs/job';
 import { photosFor } from '../../../../domain/paperwork/photos';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { Text } from '../../primitives/Text';
 import { Card } from '../../ui/Card';
 import { GroupLabel } from '../../ui/GroupLabel';

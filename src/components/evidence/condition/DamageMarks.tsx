@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { DAMAGE_CODES, exceptionCode, LOCATIONS } from '../../../../domain/field/condition';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { Row } from '../../primitives/Flex';
 import { Button } from '../../ui/Button';
 import { ListRow } from '../../ui/ListRow';

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import type { Condition, Exception } from '../../../../domain/field/condition';
 import {
   conditionInWords,
   exceptionInWords,
   type Vocabulary,
 } from '../../../../domain/paperwork/conditionWords';
+import { useTranslation } from '../../../context/TranslationProvider';
 
 /** A condition in the screen's language. */
 export function useConditionWords() {

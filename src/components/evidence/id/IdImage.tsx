@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Media } from '../../../../domain/field/media';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { Caption } from '../../primitives/Text';
 import { Button } from '../../ui/Button';
 import { IconTile } from '../../ui/IconTile';

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Media } from '../../../../domain/field/media';
 import type { IdSide } from '../../../../domain/paperwork/idImages';
 import { radius, space } from '../../../constants/tokens';
+import { useTranslation } from '../../../context/TranslationProvider';
 import type { Picture } from '../../../device/Device';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { usePhotoPicker } from '../../../hooks/usePhotoPicker';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import type { Job } from '../../../../domain/jobs/job';
 import { agreedTotal } from '../../../../domain/paperwork/charges';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { SectionCard } from '../../ui/SectionCard';
 import { ChargeFigures } from '../paperwork/ChargeFigures';
 

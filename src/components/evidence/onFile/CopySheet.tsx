@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { copyAddress, copyRequestSchema } from '../../../../domain/paperwork/signedDocument';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useMailCopy } from '../../../hooks/useDocuments';
 import { useServerForm } from '../../../hooks/useServerForm';
 import { FormTextField } from '../../ui/fields/FormFields';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import type { Job } from '../../../../domain/jobs/job';
 import {
   COPY_MAIL,
@@ -8,6 +7,7 @@ import {
 } from '../../../../domain/paperwork/signedDocument';
 import { can } from '../../../../domain/permissions';
 import { useFormat } from '../../../context/FormatProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { usePrinterTrouble } from '../../../hooks/useDocuments';
 import { useMail } from '../../../hooks/useMail';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import type { Job } from '../../../../domain/jobs/job';
 import { signedDocumentsOf } from '../../../../domain/paperwork/signedDocument';
 import { can } from '../../../../domain/permissions';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useUser } from '../../../hooks/useSession';
 import { SectionCard } from '../../ui/SectionCard';
 import { EvidenceFileButtons } from './EvidenceFileButtons';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import type { Job } from '../../../../domain/jobs/job';
 import { lossesFirst, lossOf } from '../../../../domain/paperwork/evidence';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useAttempt } from '../../../hooks/useAttempt';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useEvidenceFile } from '../../../hooks/useDocuments';

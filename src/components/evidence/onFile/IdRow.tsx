@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import type { Job } from '../../../../domain/jobs/job';
 import {
   ID_RETENTION_DAYS,
@@ -10,6 +9,7 @@ import {
 import { canOpenMedia } from '../../../../domain/permissions';
 import { wallClock } from '../../../../domain/zones';
 import { useFormat } from '../../../context/FormatProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useUser } from '../../../hooks/useSession';
 import { useTimeZone } from '../../../hooks/useTimeZone';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { PHASES, type Phase } from '../../../../domain/field/entry';
 import type { Media } from '../../../../domain/field/media';
@@ -6,6 +5,7 @@ import { handlingOf } from '../../../../domain/field/work';
 import type { Item } from '../../../../domain/jobs/item';
 import type { Job } from '../../../../domain/jobs/job';
 import { photosFor } from '../../../../domain/paperwork/photos';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useAbsenceReasons } from '../../../hooks/useAbsenceReasons';
 import { Column, Row } from '../../primitives/Flex';
 import { Caption, Text } from '../../primitives/Text';

@@ -1,11 +1,11 @@
 import { Fragment, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PHASES } from '../../../../domain/field/entry';
 import type { Media } from '../../../../domain/field/media';
 import type { Job } from '../../../../domain/jobs/job';
 import { hasEvidence, lossesFirst } from '../../../../domain/paperwork/evidence';
 import { photosFor } from '../../../../domain/paperwork/photos';
 import { canOpenMedia } from '../../../../domain/permissions';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useUser } from '../../../hooks/useSession';
 import { Divider } from '../../primitives/Divider';
 import { Caption } from '../../primitives/Text';

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { PHASES } from '../../../../domain/field/entry';
 import type { Job } from '../../../../domain/jobs/job';
 import { standingSignatures } from '../../../../domain/paperwork/signedDocument';
 import { canOpenMedia } from '../../../../domain/permissions';
 import { useFormat } from '../../../context/FormatProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useUser } from '../../../hooks/useSession';
 import { Column, Row } from '../../primitives/Flex';
 import { Caption, Text } from '../../primitives/Text';

@@ -1,5 +1,4 @@
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import type { Job } from '../../../../domain/jobs/job';
 import type { SignedDocument } from '../../../../domain/paperwork/signedDocument';
@@ -7,6 +6,7 @@ import { readSnapshot } from '../../../../domain/paperwork/snapshot';
 import { canOpenMedia } from '../../../../domain/permissions';
 import { space } from '../../../constants/tokens';
 import { useFormat } from '../../../context/FormatProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import type { PrintableDocument } from '../../../device/Device';
 import { useAttempt } from '../../../hooks/useAttempt';
 import { useSignedPaper } from '../../../hooks/useDocuments';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { unsignedPage } from '../../../../documents/signedDocument';
 import type { Job } from '../../../../domain/jobs/job';
 import { billOfLading } from '../../../../domain/paperwork/billOfLading';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { usePaperworkSources } from '../../../hooks/usePaperworkSources';
 import { ListRow } from '../../ui/ListRow';

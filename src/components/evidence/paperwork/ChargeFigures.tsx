@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import type { Job } from '../../../../domain/jobs/job';
 import { agreedTotal, ceilingAtDelivery, chargesFor } from '../../../../domain/paperwork/charges';
 import { useFormat } from '../../../context/FormatProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { Text } from '../../primitives/Text';
 import { ListRow } from '../../ui/ListRow';
 import { RowGroup } from '../../ui/RowGroup';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { handlingOf } from '../../../../domain/field/work';
 import type { Job } from '../../../../domain/jobs/job';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useAbsenceReasons } from '../../../hooks/useAbsenceReasons';
 import { Text } from '../../primitives/Text';
 import { ListRow } from '../../ui/ListRow';

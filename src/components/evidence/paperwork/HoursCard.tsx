@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { timeWorked, typedHoursSchema } from '../../../../domain/field/hours';
 import type { Job } from '../../../../domain/jobs/job';
 import { useFormat } from '../../../context/FormatProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useDraft } from '../../../hooks/useDraft';
 import { useRecordFacts } from '../../../hooks/useRecordFacts';
 import { Columns } from '../../primitives/Columns';

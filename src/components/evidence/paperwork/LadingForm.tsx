@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   appliesTo,
   ladingFormSchema,
@@ -8,6 +7,7 @@ import {
 } from '../../../../domain/paperwork/ladingForm';
 import type { Sources } from '../../../../domain/paperwork/sources';
 import { valuationOf } from '../../../../domain/paperwork/valuation';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useRecordFacts } from '../../../hooks/useRecordFacts';
 import { Columns } from '../../primitives/Columns';
 import { ScrollArea } from '../../primitives/ScrollArea';

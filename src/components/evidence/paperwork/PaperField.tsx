@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useLayout } from '../../../hooks/useLayout';
 import { Icon } from '../../primitives/Icon';
 import { SelfSavingField, type SelfSavingFieldProps } from '../SelfSavingField';

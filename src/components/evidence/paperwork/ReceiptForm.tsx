@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Job } from '../../../../domain/jobs/job';
 import { ladingFormSchema } from '../../../../domain/paperwork/ladingForm';
 import { copyAddress } from '../../../../domain/paperwork/signedDocument';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { ScrollArea } from '../../primitives/ScrollArea';
 import { SectionCard } from '../../ui/SectionCard';
 import { VoidsSignatures } from '../VoidsSignatures';

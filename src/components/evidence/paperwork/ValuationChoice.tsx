@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import type { Job } from '../../../../domain/jobs/job';
 import { valuationOf, VALUATIONS } from '../../../../domain/paperwork/valuation';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useCompany } from '../../../hooks/useCompany';
 import { useRecordFacts } from '../../../hooks/useRecordFacts';
 import { RadioGroup } from '../../ui/fields/RadioGroup';

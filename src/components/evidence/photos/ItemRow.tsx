@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { hasDamage } from '../../../../domain/field/condition';
 import type { Phase } from '../../../../domain/field/entry';
 import { handlingOf } from '../../../../domain/field/work';
 import type { Item } from '../../../../domain/jobs/item';
 import { heights, space } from '../../../constants/tokens';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { Button } from '../../ui/Button';
 import { Inset } from '../../ui/Inset';
 import { ListRow } from '../../ui/ListRow';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import type { Media } from '../../../../domain/field/media';
 import type { Item } from '../../../../domain/jobs/item';
 import { photosFor } from '../../../../domain/paperwork/photos';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useRecordFacts } from '../../../hooks/useRecordFacts';
 import { PhotoCamera } from '../PhotoCamera';

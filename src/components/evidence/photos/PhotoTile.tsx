@@ -1,9 +1,9 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useTranslation } from 'react-i18next';
 import type { Media } from '../../../../domain/field/media';
 import { radius, space } from '../../../constants/tokens';
 import { useFormat } from '../../../context/FormatProvider';
 import { useTheme } from '../../../context/ThemeProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { Icon } from '../../primitives/Icon';
 import { Caption, Text } from '../../primitives/Text';

@@ -1,8 +1,8 @@
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Media } from '../../../../domain/field/media';
 import { useConfirm } from '../../../context/DialogProvider';
 import { useFormat } from '../../../context/FormatProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useNames } from '../../../hooks/useNames';
 import { DarkRoom } from '../../camera/DarkRoom';
 import { Text } from '../../primitives/Text';

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { isAccountedFor } from '../../../../domain/field/handling';
 import { workOf } from '../../../../domain/field/work';
 import type { LadingField } from '../../../../domain/paperwork/ladingForm';
@@ -7,6 +6,7 @@ import { standingSignatures } from '../../../../domain/paperwork/signedDocument'
 import type { Unsettled } from '../../../../domain/paperwork/toSign';
 import { valuationOf } from '../../../../domain/paperwork/valuation';
 import { useFormat } from '../../../context/FormatProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import type { StepProps } from '../../pickup/StepProps';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { hasDamage } from '../../../../domain/field/condition';
 import { workOf, type WorkItem } from '../../../../domain/field/work';
 import { agreedTotal, chargesFor } from '../../../../domain/paperwork/charges';
 import { useFormat } from '../../../context/FormatProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { FactStrip } from '../../ui/FactStrip';
 import { SectionCard } from '../../ui/SectionCard';
 import type { PhaseProps } from '../PhaseProps';

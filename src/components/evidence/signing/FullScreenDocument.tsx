@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { Snapshot } from '../../../../domain/paperwork/snapshot';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { Column } from '../../primitives/Flex';
 import { Button } from '../../ui/Button';
 import { FullScreen } from '../../ui/overlays/FullScreen';

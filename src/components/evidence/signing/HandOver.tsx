@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Snapshot } from '../../../../domain/paperwork/snapshot';
+import { useTranslation } from '../../../context/TranslationProvider';
 import type { Picture } from '../../../device/Device';
 import type { Point } from '../../../device/geometry';
 import { useConfirmDiscard } from '../../../hooks/useConfirmDiscard';

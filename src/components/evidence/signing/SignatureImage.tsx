@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { EntryOf } from '../../../../domain/field/entry';
 import type { Job } from '../../../../domain/jobs/job';
 import { inkOf } from '../../../../domain/paperwork/signedDocument';
 import { radius, space } from '../../../constants/tokens';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { Column } from '../../primitives/Flex';
 import { MediaImage } from '../MediaImage';

@@ -1,11 +1,11 @@
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isSignature } from '../../../../domain/paperwork/ink';
 import { radius, space } from '../../../constants/tokens';
 import { useDevice } from '../../../context/DeviceProvider';
 import { useTheme } from '../../../context/ThemeProvider';
 import { useToast } from '../../../context/ToastProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import type { Picture, SignaturePadHandle } from '../../../device/Device';
 import type { Point } from '../../../device/geometry';
 import { themedStyles } from '../../../hooks/themedStyles';

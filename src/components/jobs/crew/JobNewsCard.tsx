@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useJobNews } from '../../../hooks/useJobNews';
 import { Inset } from '../../ui/Inset';
 import { SectionCard } from '../../ui/SectionCard';

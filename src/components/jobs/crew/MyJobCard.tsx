@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { canRunNow, currentPhase } from '../../../../domain/field/stage';
 import type { JobSummary } from '../../../../domain/jobs/job';
@@ -7,6 +6,7 @@ import { getAgreedRoute } from '../../../../domain/paperwork/route';
 import type { Trip } from '../../../../domain/schedule/trips';
 import { radius, space } from '../../../constants/tokens';
 import { useFormat } from '../../../context/FormatProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useContact } from '../../../hooks/useContact';
 import { useReadyOffline } from '../../../hooks/useFieldWork';
 import { useJobNews } from '../../../hooks/useJobNews';

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Agenda } from '../../../../domain/jobs/agenda';
 import { useFormat } from '../../../context/FormatProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import type { MyTrips } from '../../../hooks/useMyTrips';
 import { useToday } from '../../../hooks/useToday';
 import { Screen } from '../../primitives/Screen';

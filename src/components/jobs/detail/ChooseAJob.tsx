@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { EmptyState } from '../../ui/states/EmptyState';
 
 export function ChooseAJob() {

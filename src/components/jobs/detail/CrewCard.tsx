@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { isDone, listOpenConflicts } from '../../../../domain/jobs/agenda';
 import { can } from '../../../../domain/permissions';
 import { isToCome, isUnassigned, type Trip } from '../../../../domain/schedule/trips';
 import { useFormat } from '../../../context/FormatProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useTrucks } from '../../../hooks/useCompany';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useNames } from '../../../hooks/useNames';

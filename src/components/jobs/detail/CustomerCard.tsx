@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { formatPhone } from '../../../../domain/customers/phone';
 import type { Job } from '../../../../domain/jobs/job';
 import { can } from '../../../../domain/permissions';
 import { useFormat } from '../../../context/FormatProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useCustomer } from '../../../hooks/useCustomers';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useUser } from '../../../hooks/useSession';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Closing } from '../../../../domain/jobs/forms';
 import type { Job } from '../../../../domain/jobs/job';
 import { jobAllows } from '../../../../domain/jobs/states';
 import { can } from '../../../../domain/permissions';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useUser } from '../../../hooks/useSession';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { ContactActions } from '../../customers/ContactActions';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { canRunNow } from '../../../../domain/field/stage';
 import { tripsOf } from '../../../../domain/schedule/trips';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useJob } from '../../../hooks/useJobs';
 import { useLayout } from '../../../hooks/useLayout';
 import { useUser } from '../../../hooks/useSession';

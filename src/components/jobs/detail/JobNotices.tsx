@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import type { Job } from '../../../../domain/jobs/job';
 import type { EventOf } from '../../../../domain/jobs/timeline';
 import { canWorkJob } from '../../../../domain/permissions';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useUser } from '../../../hooks/useSession';
 import { RecordSyncNotice } from '../../sync/RecordSyncNotice';
 import { Notice } from '../../ui/Notice';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import type { Job } from '../../../../domain/jobs/job';
 import { notesOf } from '../../../../domain/jobs/notes';
 import { can } from '../../../../domain/permissions';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useUser } from '../../../hooks/useSession';
 import { Row } from '../../primitives/Flex';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import type { ViewProps } from 'react-native';
 import type { Job } from '../../../../domain/jobs/job';
 import { getAgreedRoute } from '../../../../domain/paperwork/route';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { RouteStops } from '../../ui/RouteStops';
 import { SectionCard } from '../../ui/SectionCard';
 

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { closingFormSchemas, type Closing } from '../../../../domain/jobs/forms';
 import type { JobSummary } from '../../../../domain/jobs/job';
 import { statusLooks } from '../../../constants/statusLooks';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useServerForm } from '../../../hooks/useServerForm';
 import { jobEdits } from '../../../sync/edits/jobEdits';
 import { Row } from '../../primitives/Flex';

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { MOVE_TYPES } from '../../../../domain/estimates/estimate';
 import { isEditable, withFields } from '../../../../domain/jobs/edit';
@@ -11,6 +10,7 @@ import {
 } from '../../../../domain/jobs/forms';
 import { dateSchema } from '../../../../domain/values';
 import { space } from '../../../constants/tokens';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useServerForm } from '../../../hooks/useServerForm';
 import { jobEdits } from '../../../sync/edits/jobEdits';
 import { Columns } from '../../primitives/Columns';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { JobStatus } from '../../../../domain/jobs/states';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { Notice } from '../../ui/Notice';
 
 /** Says what a job's status keeps from being changed, and why. */

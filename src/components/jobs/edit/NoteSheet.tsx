@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { newNoteSchema } from '../../../../domain/jobs/notes';
 import { useDevice } from '../../../context/DeviceProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useServerForm } from '../../../hooks/useServerForm';
 import { jobEdits } from '../../../sync/edits/jobEdits';
 import { FormTextField } from '../../ui/fields/FormFields';

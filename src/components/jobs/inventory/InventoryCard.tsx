@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { isEditable } from '../../../../domain/jobs/edit';
 import type { Job } from '../../../../domain/jobs/job';
 import { can } from '../../../../domain/permissions';
 import { useFormat } from '../../../context/FormatProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useUser } from '../../../hooks/useSession';
 import { Row } from '../../primitives/Flex';

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { hasDamage } from '../../../../domain/field/condition';
 import type { Item } from '../../../../domain/jobs/item';
 import { useFormat } from '../../../context/FormatProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useAbsenceReasons } from '../../../hooks/useAbsenceReasons';
 import { Caption } from '../../primitives/Text';
 import { ListRow } from '../../ui/ListRow';

@@ -1,6 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { groupBy } from '../../../../domain/groupBy';
 import { isEditable } from '../../../../domain/jobs/edit';
@@ -9,6 +8,7 @@ import { can } from '../../../../domain/permissions';
 import { foldText } from '../../../../domain/search';
 import { space } from '../../../constants/tokens';
 import { useFormat } from '../../../context/FormatProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useUser } from '../../../hooks/useSession';
 import { Divider } from '../../primitives/Divider';
 import { Button } from '../../ui/Button';

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { searchCubeSheet } from '../../../../domain/cubeSheet/lookUp';
 import { itemFormSchema } from '../../../../domain/jobs/forms';
 import type { Item } from '../../../../domain/jobs/item';
 import { itemIdFrom } from '../../../../domain/jobs/labels';
 import { useDevice } from '../../../context/DeviceProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useAttempt } from '../../../hooks/useAttempt';
 import { useCubeSheet } from '../../../hooks/useCubeSheet';
 import { useServerForm } from '../../../hooks/useServerForm';

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { customRangeSchema, RANGE_PRESETS } from '../../../../domain/jobs/dateRanges';
 import { JOB_STATUSES, type JobStatus } from '../../../../domain/jobs/states';
 import { statusLooks } from '../../../constants/statusLooks';
 import { useFormat } from '../../../context/FormatProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { Row } from '../../primitives/Flex';
 import { Chip } from '../../ui/Chip';

@@ -1,9 +1,9 @@
 import { memo, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { toMinutes } from '../../../../domain/calendar';
 import { groupBy } from '../../../../domain/groupBy';
 import type { JobSummary } from '../../../../domain/jobs/job';
 import { useFormat } from '../../../context/FormatProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useJobs } from '../../../hooks/useJobs';
 import { useOnceAnswered } from '../../../hooks/useOnceAnswered';
 import { ExportButton } from '../../exports/ExportButton';

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import type { FiledEntry } from '../../../../domain/field/entry';
 import { groupBy } from '../../../../domain/groupBy';
 import type { Job } from '../../../../domain/jobs/job';
 import { useFormat } from '../../../context/FormatProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useNames } from '../../../hooks/useNames';
 import { useConditionWords } from '../../evidence/condition/useConditionWords';
 import { Column, Row } from '../../primitives/Flex';

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { reviewDecisionSchema, type ReviewDecision } from '../../../../domain/field/review';
 import {
   causesOfReview,
   entriesUnderReview,
   withVerdict,
 } from '../../../../domain/jobs/reviewCase';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useAttempt } from '../../../hooks/useAttempt';
 import { jobEdits } from '../../../sync/edits/jobEdits';
 import { Text } from '../../primitives/Text';

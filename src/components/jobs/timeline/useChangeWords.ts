@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { jobFieldsSchema, type JobFields } from '../../../../domain/jobs/edit';
 import type { FieldChange } from '../../../../domain/jobs/timeline';
 import { useFormat } from '../../../context/FormatProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useValueWords } from '../../sync/useValueWords';
 
 const isField = (field: string): field is keyof JobFields => field in jobFieldsSchema.shape;

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { groupBy } from '../../../../domain/groupBy';
 import type { FieldChange, TimelineEvent } from '../../../../domain/jobs/timeline';
 import { useFormat } from '../../../context/FormatProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useNames } from '../../../hooks/useNames';
 import { useChangeWords } from './useChangeWords';
 

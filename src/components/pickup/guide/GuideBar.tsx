@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { nextTask } from '../../../../domain/field/guide';
 import { linesOf } from '../../../../domain/field/lines';
 import { radius, space } from '../../../constants/tokens';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useLayout } from '../../../hooks/useLayout';

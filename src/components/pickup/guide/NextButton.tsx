@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { backAtWork } from '../../../../domain/field/breaks';
 import type { Task } from '../../../../domain/field/guide';
 import type { Line } from '../../../../domain/field/lines';
 import { stepAfter } from '../../../../domain/field/steps';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useRecordFacts } from '../../../hooks/useRecordFacts';
 import { Button, type ButtonProps } from '../../ui/Button';
 import { FinishButton } from '../FinishButton';

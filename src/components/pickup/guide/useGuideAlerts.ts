@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useToast, type Toast } from '../../../context/ToastProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useJobNews } from '../../../hooks/useJobNews';
 import type { GuidedProps } from '../StepProps';
 

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { linesOf } from '../../../../domain/field/lines';
 import type { WorkItem } from '../../../../domain/field/work';
+import { useTranslation } from '../../../context/TranslationProvider';
 
 const LINES_NAMED = 3;
 

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import type { Advice } from '../../../../domain/field/advice';
 import type { Blocker } from '../../../../domain/field/finishRule';
 import type { Task } from '../../../../domain/field/guide';
 import { assignmentOf } from '../../../../domain/schedule/trips';
 import { useFormat } from '../../../context/FormatProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useNames } from '../../../hooks/useNames';
 import type { GuidedProps } from '../StepProps';
 import { useLineList } from './useLineList';

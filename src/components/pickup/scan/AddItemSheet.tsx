@@ -1,10 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { newItemFormSchema, suggestItems } from '../../../../domain/field/scanForms';
 import type { Tag } from '../../../../domain/field/scanning';
 import type { Job } from '../../../../domain/jobs/job';
 import { LIMITS } from '../../../../domain/limits';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useCubeSheet } from '../../../hooks/useCubeSheet';
 import type { Scanner } from '../../../hooks/useScanner';
 import { Columns } from '../../primitives/Columns';

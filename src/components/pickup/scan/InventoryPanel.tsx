@@ -1,11 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import { memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ViewProps } from 'react-native';
 import { searchLines, sectionsOf, type Line } from '../../../../domain/field/lines';
 import { readLabel } from '../../../../domain/jobs/labels';
 import { space } from '../../../constants/tokens';
 import { useFormat } from '../../../context/FormatProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { arePropsEquivalent } from '../../primitives/arePropsEquivalent';
 import { Row } from '../../primitives/Flex';

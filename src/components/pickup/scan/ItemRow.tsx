@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { stateOfItem } from '../../../../domain/field/lines';
 import { absentFacts, withdrawnFacts } from '../../../../domain/field/scanning';
 import type { WorkItem } from '../../../../domain/field/work';
 import { useConfirm } from '../../../context/DialogProvider';
 import { useFormat } from '../../../context/FormatProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useAbsenceReasons } from '../../../hooks/useAbsenceReasons';
 import { Column } from '../../primitives/Flex';
 import { Caption, Text } from '../../primitives/Text';

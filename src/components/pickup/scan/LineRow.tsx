@@ -1,11 +1,11 @@
 import isDeepEqual from 'fast-deep-equal';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import { stateOfLine, type Line } from '../../../../domain/field/lines';
 import { useConfirm } from '../../../context/DialogProvider';
 import { useFormat } from '../../../context/FormatProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { Text } from '../../primitives/Text';
 import { ListRow } from '../../ui/ListRow';
 import { CheckRow } from './CheckRow';

@@ -1,9 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { Line } from '../../../../domain/field/lines';
 import { space } from '../../../constants/tokens';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { Button } from '../../ui/Button';
 import { Inset } from '../../ui/Inset';
 import { Sheet } from '../../ui/overlays/Sheet';

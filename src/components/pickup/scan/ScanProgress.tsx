@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../context/FormatProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { VoidsSignatures } from '../../evidence/VoidsSignatures';
 import { Column, Row } from '../../primitives/Flex';
 import { Figure } from '../../ui/Figure';

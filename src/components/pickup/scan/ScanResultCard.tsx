@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { radius, space } from '../../../constants/tokens';
 import { useTheme } from '../../../context/ThemeProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { themedStyles } from '../../../hooks/themedStyles';
 import type { ScanResult } from '../../../hooks/useScanner';
 import { Column, Row } from '../../primitives/Flex';

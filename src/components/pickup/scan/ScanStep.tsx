@@ -1,11 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { linesOf } from '../../../../domain/field/lines';
 import { space } from '../../../constants/tokens';
 import { useDevice } from '../../../context/DeviceProvider';
 import { useIsOverlayOpen } from '../../../context/OverlayProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useScanner } from '../../../hooks/useScanner';
 import { useValueAfterPaint } from '../../../hooks/useValueAfterPaint';
 import { Column, Row } from '../../primitives/Flex';

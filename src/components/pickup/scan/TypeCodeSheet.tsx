@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MAX_LABEL_LENGTH } from '../../../../domain/field/entry';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { Button } from '../../ui/Button';
 import { TextField } from '../../ui/fields/TextField';
 import { Sheet } from '../../ui/overlays/Sheet';

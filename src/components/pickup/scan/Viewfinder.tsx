@@ -1,8 +1,8 @@
 import { useState, type PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { radius, space } from '../../../constants/tokens';
 import { useDevice } from '../../../context/DeviceProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import type { Rect, Size } from '../../../device/geometry';
 import { themedStyles } from '../../../hooks/themedStyles';
 import type { ScanResult } from '../../../hooks/useScanner';

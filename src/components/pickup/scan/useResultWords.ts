@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { Phase } from '../../../../domain/field/entry';
+import { useTranslation } from '../../../context/TranslationProvider';
 import type { ScanResult } from '../../../hooks/useScanner';
 import { useConditionWords } from '../../evidence/condition/useConditionWords';
 

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { assignmentOf } from '../../../../domain/schedule/trips';
 import { useFormat } from '../../../context/FormatProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useNames } from '../../../hooks/useNames';
 import { useToday } from '../../../hooks/useToday';
 import { ContactActions } from '../../customers/ContactActions';

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { IdStep } from '../../evidence/IdStep';
 import { PaperworkStep } from '../../evidence/PaperworkStep';
 import { PhotosStep } from '../../evidence/PhotosStep';

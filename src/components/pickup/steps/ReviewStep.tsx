@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../context/FormatProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { Row } from '../../primitives/Flex';
 import { ScrollArea } from '../../primitives/ScrollArea';
 import { FigureTile } from '../../ui/FigureTile';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { groupBy } from '../../../../domain/groupBy';
 import { useFormat } from '../../../context/FormatProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useSession } from '../../../hooks/useSession';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { Caption } from '../../primitives/Text';

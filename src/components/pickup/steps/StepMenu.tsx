@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { STEPS_OF } from '../../../../domain/field/steps';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { Row } from '../../primitives/Flex';
 import { Chip } from '../../ui/Chip';

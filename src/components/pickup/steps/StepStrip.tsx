@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { heights, radius, space } from '../../../constants/tokens';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { Caption } from '../../primitives/Text';
 import { Touchable } from '../../primitives/Touchable';

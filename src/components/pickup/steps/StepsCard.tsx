@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import type { ViewProps } from 'react-native';
 import { useFormat } from '../../../context/FormatProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { Column } from '../../primitives/Flex';
 import { Caption } from '../../primitives/Text';
 import { ChecklistCard } from '../../ui/ChecklistCard';

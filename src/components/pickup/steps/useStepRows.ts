@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import type { Step } from '../../../../domain/field/steps';
 import { useFormat } from '../../../context/FormatProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import type { ChecklistStep } from '../../ui/ChecklistCard';
 import type { GuidedProps } from '../StepProps';
 import { stepTitleKey } from './stepTitleKey';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { Company } from '../../../../domain/accounts/company';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useChangeCompany } from '../../../hooks/useAdmin';
 import { useCompany } from '../../../hooks/useCompany';
 import { useSettingsForm } from '../../../hooks/useSettingsForm';

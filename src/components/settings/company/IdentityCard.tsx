@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useTimeZoneField } from '../../auth/useTimeZoneField';
 import { Columns } from '../../primitives/Columns';
 import { FormTextField } from '../../ui/fields/FormFields';

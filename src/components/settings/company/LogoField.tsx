@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Image } from 'react-native';
 import { radius } from '../../../constants/tokens';
 import { useDevice } from '../../../context/DeviceProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { Column, Row } from '../../primitives/Flex';
 import { Button } from '../../ui/Button';

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import QRCode from 'react-native-qrcode-svg';
 import { radius } from '../../../constants/tokens';
 import { useDevice } from '../../../context/DeviceProvider';
 import { useTheme } from '../../../context/ThemeProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useServerInfo } from '../../../hooks/useServerInfo';
 import { Column } from '../../primitives/Flex';
 import { Caption, Text } from '../../primitives/Text';

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   typedItemSchema,
   withEntry,
@@ -7,6 +6,7 @@ import {
   type CubeRoom,
 } from '../../../../domain/cubeSheet/cubeSheet';
 import { useDevice } from '../../../context/DeviceProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useServerForm } from '../../../hooks/useServerForm';
 import { Columns } from '../../primitives/Columns';
 import { FormCheckbox, FormTextField } from '../../ui/fields/FormFields';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import type { CubeItem, CubeRoom } from '../../../../domain/cubeSheet/cubeSheet';
 import { useFormat } from '../../../context/FormatProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { Caption } from '../../primitives/Text';
 import { Button } from '../../ui/Button';
 import { ListRow } from '../../ui/ListRow';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { typedRoomSchema, type CubeRoom } from '../../../../domain/cubeSheet/cubeSheet';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useServerForm } from '../../../hooks/useServerForm';
 import { FormCheckbox, FormTextField } from '../../ui/fields/FormFields';
 import { FormSheet } from '../../ui/overlays/FormSheet';

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   withEntry,
   type CubeItem,
@@ -8,6 +7,7 @@ import {
 } from '../../../../domain/cubeSheet/cubeSheet';
 import { searchCubeSheet } from '../../../../domain/cubeSheet/lookUp';
 import { useDevice } from '../../../context/DeviceProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useChangeCubeSheet, useCubeSheet } from '../../../hooks/useCubeSheet';
 import { SearchField } from '../../ui/fields/SearchField';
 import { FilterPills } from '../../ui/FilterPills';

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { StandingButton } from '../StandingButton';
 
 interface RemoveEntryButtonProps {

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
 import { topicOf, type AuditEntry } from '../../../../domain/accounts/audit';
 import { useFormat } from '../../../context/FormatProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AUDIT_TOPICS, type AuditTopic } from '../../../../domain/accounts/audit';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useAuditLog } from '../../../hooks/useAuditLog';
 import { useRefreshOnReturn } from '../../../hooks/useRefreshOnReturn';
 import { Screen } from '../../primitives/Screen';

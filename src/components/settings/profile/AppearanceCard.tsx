@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { LANGUAGES, type Language } from '../../../../domain/accounts/user';
 import { THEME_CHOICES, usePreferences } from '../../../context/PreferencesProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useAttempt } from '../../../hooks/useAttempt';
 import { useDraft } from '../../../hooks/useDraft';
 import { LANGUAGE_DRAFT_KEY } from '../../../hooks/usePendingLanguage';
-import { LANGUAGE_NAMES, languageFor } from '../../../localization/languages';
+import { LANGUAGE_NAMES } from '../../../localization/languages';
 import { RadioGroup } from '../../ui/fields/RadioGroup';
 import { SectionCard } from '../../ui/SectionCard';
 
@@ -15,7 +15,7 @@ const THEME_ICONS = {
 } as const;
 
 export function AppearanceCard() {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useTranslation();
   const { preferences, setPreferences } = usePreferences();
   const languageDraft = useDraft<Language>(LANGUAGE_DRAFT_KEY);
   const { attempt } = useAttempt();
@@ -36,7 +36,7 @@ export function AppearanceCard() {
         label={t('settings.profile.language')}
         hint={t('settings.profile.languageHint')}
         options={LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))}
-        value={languageFor(i18n.language)}
+        value={language}
         onChange={languageDraft.save}
       />
     </SectionCard>

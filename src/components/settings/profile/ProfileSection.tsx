@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { profileSchema } from '../../../../domain/accounts/user';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useAccount } from '../../../hooks/useAccount';
 import { useUser } from '../../../hooks/useSession';
 import { useSettingsForm } from '../../../hooks/useSettingsForm';

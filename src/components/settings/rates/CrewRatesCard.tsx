@@ -1,6 +1,6 @@
 import { useFieldArray, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../../../domain/limits';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { Caption } from '../../primitives/Text';
 import { FormTextField } from '../../ui/fields/FormFields';
 import { RemovableFields } from '../../ui/fields/RemovableFields';

@@ -1,9 +1,9 @@
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { Pace } from '../../../../domain/estimates/rates';
 import { typedRatesSchema } from '../../../../domain/estimates/ratesForm';
 import { suggestCrewSize, suggestHours } from '../../../../domain/estimates/suggestions';
 import { useFormat } from '../../../context/FormatProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { Columns } from '../../primitives/Columns';
 import { Caption } from '../../primitives/Text';
 import { FormTextField } from '../../ui/fields/FormFields';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import type { Rates } from '../../../../domain/accounts/company';
 import { typedRatesOf, typedRatesSchema } from '../../../../domain/estimates/ratesForm';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useChangeRates } from '../../../hooks/useAdmin';
 import { useCompany } from '../../../hooks/useCompany';
 import { useSettingsForm } from '../../../hooks/useSettingsForm';

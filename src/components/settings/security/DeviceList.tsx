@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import type { DeviceSession } from '../../../../domain/accounts/session';
 import { heights } from '../../../constants/tokens';
 import { useFormat } from '../../../context/FormatProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useAttempt } from '../../../hooks/useAttempt';
 import { useDeviceSessions, useEndSession } from '../../../hooks/useDeviceSessions';
 import { Button } from '../../ui/Button';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { passwordChangeSchema } from '../../../../domain/accounts/credentials';
 import { useToast } from '../../../context/ToastProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useChangePassword } from '../../../hooks/useAccount';
 import { useServerForm } from '../../../hooks/useServerForm';
 import { leadsTo, useCredentialFields } from '../../auth/useCredentialFields';

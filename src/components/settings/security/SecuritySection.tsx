@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useDeviceSessions } from '../../../hooks/useDeviceSessions';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useRefreshOnReturn } from '../../../hooks/useRefreshOnReturn';

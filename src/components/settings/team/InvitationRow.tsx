@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Invitation } from '../../../../domain/accounts/invitation';
 import { useConfirm } from '../../../context/DialogProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useInvite, useWithdrawInvitation } from '../../../hooks/useAdmin';
 import { useAttempt } from '../../../hooks/useAttempt';
 import { MailLine } from '../../mail/MailLine';

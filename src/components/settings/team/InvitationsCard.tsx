@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useInvitations } from '../../../hooks/useAdmin';
 import { RowGroup } from '../../ui/RowGroup';
 import { SectionCard } from '../../ui/SectionCard';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { inviteSchema } from '../../../../domain/accounts/credentials';
 import { useToast } from '../../../context/ToastProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useInvite } from '../../../hooks/useAdmin';
 import { useServerForm } from '../../../hooks/useServerForm';
 import { useCredentialFields } from '../../auth/useCredentialFields';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { Teammate } from '../../../../domain/accounts/user';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useLayout } from '../../../hooks/useLayout';
 import { useUser } from '../../../hooks/useSession';
 import type { IconName } from '../../primitives/Icon';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Teammate } from '../../../../domain/accounts/user';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useInvitations } from '../../../hooks/useAdmin';
 import { useTeam } from '../../../hooks/useCompany';
 import { useDisclosure } from '../../../hooks/useDisclosure';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { profileSchema, roleSchema, type Teammate } from '../../../../domain/accounts/user';
 import { can } from '../../../../domain/permissions';
 import { useConfirm } from '../../../context/DialogProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useChangeTeammate } from '../../../hooks/useAdmin';
 import { useServerForm } from '../../../hooks/useServerForm';
 import { useUser } from '../../../hooks/useSession';

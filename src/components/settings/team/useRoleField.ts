@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { ROLES } from '../../../../domain/permissions';
+import { useTranslation } from '../../../context/TranslationProvider';
 
 export function useRoleField() {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import type { Truck } from '../../../../domain/accounts/truck';
 import { useFormat } from '../../../context/FormatProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import type { IconName } from '../../primitives/Icon';
 import { ListRow } from '../../ui/ListRow';
 import { RowGroup } from '../../ui/RowGroup';

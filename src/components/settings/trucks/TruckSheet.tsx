@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { truckFieldsSchema, type Truck } from '../../../../domain/accounts/truck';
 import { createUniqueNameSchema } from '../../../../domain/accounts/uniqueName';
 import { typedNumber } from '../../../../domain/typedNumber';
 import { useDevice } from '../../../context/DeviceProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useAddTruck, useChangeTruck } from '../../../hooks/useAdmin';
 import { useTrucks } from '../../../hooks/useCompany';
 import { useServerForm } from '../../../hooks/useServerForm';

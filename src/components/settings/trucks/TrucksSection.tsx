@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Truck } from '../../../../domain/accounts/truck';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useTrucks } from '../../../hooks/useCompany';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import type { Action } from '../../ui/Button';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDevice } from '../../../context/DeviceProvider';
 import { useFormat } from '../../../context/FormatProvider';
 import { useTheme } from '../../../context/ThemeProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import type { DateTimeInputProps } from '../../../device/Device';
 import { Icon } from '../../primitives/Icon';
 import { Field, useFieldBoxStyles, type FieldProps } from './Field';

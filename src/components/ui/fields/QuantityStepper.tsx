@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
 import { heights, radius } from '../../../constants/tokens';
 import { typography, weights } from '../../../constants/typography';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { Row } from '../../primitives/Flex';
 import { Button } from '../Button';

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { LIMITS } from '../../../../domain/limits';
 import { useTheme } from '../../../context/ThemeProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { Icon } from '../../primitives/Icon';
 import { TextField, type TextFieldProps } from './TextField';
 

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { OptionSheet } from '../overlays/OptionSheet';
 import type { ChoiceProps } from './Option';

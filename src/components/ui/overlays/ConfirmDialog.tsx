@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { radius, space, widths } from '../../../constants/tokens';
 import type { OpenQuestion } from '../../../context/DialogProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { Row } from '../../primitives/Flex';
 import { Text } from '../../primitives/Text';

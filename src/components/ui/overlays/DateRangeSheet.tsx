@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { useToday } from '../../../hooks/useToday';
 import { Columns } from '../../primitives/Columns';
 import { Row } from '../../primitives/Flex';

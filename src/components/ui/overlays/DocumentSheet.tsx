@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../../context/DeviceProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import type { PrintableDocument } from '../../../device/Device';
 import { useAttempt } from '../../../hooks/useAttempt';
 import { Button } from '../Button';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../context/TranslationProvider';
 import type { Submission } from '../../../hooks/useServerForm';
 import { Button } from '../Button';
 import { FailureNotice } from '../FailureNotice';

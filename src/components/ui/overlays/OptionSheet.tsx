@@ -1,9 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { foldText } from '../../../../domain/search';
 import { space } from '../../../constants/tokens';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { Divider } from '../../primitives/Divider';
 import { Column } from '../../primitives/Flex';
 import { Radio } from '../fields/ChoiceRow';

@@ -6,9 +6,9 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { motion, radius, space } from '../../../constants/tokens';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { useConfirmDiscard } from '../../../hooks/useConfirmDiscard';
 import { Row } from '../../primitives/Flex';

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { toneIcons } from '../../../constants/statusLooks';
 import { radius, space, widths } from '../../../constants/tokens';
 import { useToast, type Toast } from '../../../context/ToastProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { useLayout } from '../../../hooks/useLayout';
 import { Column } from '../../primitives/Flex';

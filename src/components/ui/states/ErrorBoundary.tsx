@@ -1,6 +1,6 @@
 import { hide as hideSplash } from 'expo-splash-screen';
 import { Component, type PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { Screen } from '../../primitives/Screen';
 import { Button, type Action } from '../Button';
 import { EmptyState } from './EmptyState';

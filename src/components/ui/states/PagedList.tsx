@@ -1,9 +1,9 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ComponentType, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { space, type Space } from '../../../constants/tokens';
 import { useTheme } from '../../../context/ThemeProvider';
+import { useTranslation } from '../../../context/TranslationProvider';
 import type { ListResult } from '../../../hooks/results';
 import { useValueAfterPaint } from '../../../hooks/useValueAfterPaint';
 import { createTokenStyles } from '../../primitives/createTokenStyles';

@@ -1,5 +1,4 @@
 import { useEffect, type PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View, type DimensionValue } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -8,6 +7,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { radius, space } from '../../../constants/tokens';
+import { useTranslation } from '../../../context/TranslationProvider';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { Columns } from '../../primitives/Columns';
 import { Row } from '../../primitives/Flex';
