@@ -1,7 +1,7 @@
 import type { ListedItem } from '../jobs/item';
 import { conditionKey } from './condition';
 import type { EntryOf } from './entry';
-import { NOT_SCANNED, UNHANDLED } from './handling';
+import { getScanFields, NOT_SCANNED, UNHANDLED } from './handling';
 import { workItem, type WorkItem } from './work';
 
 type ItemEntry = EntryOf<
@@ -42,10 +42,7 @@ export class Tally {
       case 'item_added':
       case 'scanned':
         return change(item, !item.scanned, {
-          scanned: true,
-          scannedAt: entry.at,
-          scannedBy: entry.userId,
-          scanMethod: entry.method,
+          ...getScanFields(entry),
           absentReason: null,
           removed: item.removed && !item.addedOnSite,
         });

@@ -125,11 +125,13 @@ function statusReached(pickup: PhaseRecord, delivery: PhaseRecord): JobStatus {
   return pickup.arrivedAt ? 'in_progress' : 'booked';
 }
 
+export const getStoredMedia = (job: Job): Media[] => job.media.filter((file) => file.uploaded);
+
 /** Recovers what the fold was given from a job that it produced. */
 export const fieldFileOf = (job: Job): FieldFile => ({
   listed: [...job.items, ...job.removedItems].filter((item) => !item.addedOnSite),
   entries: job.entries,
-  stored: job.media.filter((file) => file.uploaded),
+  stored: getStoredMedia(job),
 });
 
 export function withEntries(job: Job, more: readonly FiledEntry[]): Job {

@@ -22,6 +22,13 @@ export type Handling = z.infer<typeof handlingSchema>;
 
 export const NOT_SCANNED = { scanned: false, scannedAt: null, scannedBy: null, scanMethod: null };
 
+export const getScanFields = (scan: { at: string; userId: string; method: ScanMethod }) => ({
+  scanned: true,
+  scannedAt: scan.at,
+  scannedBy: scan.userId,
+  scanMethod: scan.method,
+});
+
 export const UNHANDLED: Handling = {
   ...NOT_SCANNED,
   absentReason: null,

@@ -26,18 +26,21 @@ export function stateOfItem({ scanned, absentReason }: WorkItem): ScanState {
 export const stateOfLine = (line: Line): ScanState =>
   STATES.find((state) => line[state].length > 0) ?? 'scanned';
 
-const lineKeyOf = ({ name, room }: Pick<WorkItem, 'name' | 'room'>) => `${room}\n${name}`;
+function createLine({ name, room }: WorkItem): Line {
+  const key = `${room}\n${name}`;
+  return { key, name, room, items: [], scanned: [], absent: [], left: [], lastScannedAt: '' };
+}
 
 /** In the inventory's order. */
 export function linesOf(items: readonly WorkItem[]): Line[] {
   const lines = new Map<string, Line>();
+  let line: Line | undefined;
   for (const item of items) {
-    const key = lineKeyOf(item);
-    let line = lines.get(key);
-    if (!line) {
-      const { name, room } = item;
-      line = { key, name, room, items: [], scanned: [], absent: [], left: [], lastScannedAt: '' };
-      lines.set(key, line);
+    // A line's items are usually adjacent, which saves most of the lookups.
+    if (line?.name !== item.name || line.room !== item.room) {
+      const emptyLine = createLine(item);
+      line = lines.get(emptyLine.key) ?? emptyLine;
+      lines.set(line.key, line);
     }
     line.items.push(item);
     line[stateOfItem(item)].push(item);

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { fieldFileOf, withEntries } from '../field/foldJob';
+import { applyScans } from '../field/applyScans';
+import { getStoredMedia, withEntries } from '../field/foldJob';
 import type { Media } from '../field/media';
 import { filter, idSchema } from '../values';
 import { entriesReceiptSchema, jobSchema, type Job } from './job';
@@ -47,8 +48,7 @@ export function createJobDelta(job: Job, baseline: JobBaseline): JobDelta | unde
   if (baseline.lastEntryId !== undefined && knownCount === 0) return undefined;
 
   const { items, removedItems, pickup, delivery, review, entries, media, ...fields } = job;
-  const storedMedia = media.filter((file) => file.uploaded);
-  return { ...fields, newEntries: entries.slice(knownCount), storedMedia };
+  return { ...fields, newEntries: entries.slice(knownCount), storedMedia: getStoredMedia(job) };
 }
 
 const joinStorageKeys = (media: readonly Media[]) =>
@@ -60,9 +60,9 @@ export function resolveJob(reply: Job | JobDelta, knownJob: Job | undefined): Jo
   if (!knownJob) throw new Error(`Received a delta for job ${reply.id} without a knownJob.`);
 
   const { newEntries, storedMedia, ...fields } = reply;
-  const job = { ...knownJob, ...fields };
-  const isFoldCurrent =
-    newEntries.length === 0 &&
-    joinStorageKeys(storedMedia) === joinStorageKeys(fieldFileOf(job).stored);
-  return isFoldCurrent ? job : withEntries({ ...job, media: storedMedia }, newEntries);
+  const isMediaCurrent = joinStorageKeys(storedMedia) === joinStorageKeys(getStoredMedia(knownJob));
+  const scannedJob = isMediaCurrent ? applyScans(knownJob, newEntries) : undefined;
+  return scannedJob
+    ? { ...scannedJob, ...fields }
+    : withEntries({ ...knownJob, ...fields, media: storedMedia }, newEntries);
 }

@@ -1,4 +1,5 @@
 import type { User } from '../../domain/accounts/user';
+import { applyScans } from '../../domain/field/applyScans';
 import type { Entry, HoldReason } from '../../domain/field/entry';
 import { withEntries } from '../../domain/field/foldJob';
 import type { EntriesReceipt, Job } from '../../domain/jobs/job';
@@ -37,10 +38,12 @@ async function appendEntries(work: Work, before: Job, entries: readonly Entry[])
     receivedAt: now,
     verdict: null,
   };
-  let job = withEntries(
-    before,
-    entries.map((entry) => ({ ...entry, ...filing, heldFor: holdReason(user, before, entry) })),
-  );
+  const filedEntries = entries.map((entry) => ({
+    ...entry,
+    ...filing,
+    heldFor: holdReason(user, before, entry),
+  }));
+  let job = applyScans(before, filedEntries) ?? withEntries(before, filedEntries);
   const fresh = job.entries.slice(before.entries.length);
   if (fresh.length > 0) {
     const grew = everListed(job) > everListed(before);

@@ -1,5 +1,6 @@
 import type { User } from '../../domain/accounts/user';
-import { asUnsent } from '../../domain/field/entry';
+import { applyScans } from '../../domain/field/applyScans';
+import { asUnsent, type FiledEntry } from '../../domain/field/entry';
 import { withEntries } from '../../domain/field/foldJob';
 import type { Job } from '../../domain/jobs/job';
 import { matchesSearch, searchTerms } from '../../domain/search';
@@ -8,7 +9,7 @@ import { kindOf } from './edits/kindOf';
 import type { JobCopy } from './field/jobCopy';
 import { Memo, sameItems } from './memo';
 import type { Outbox } from './outbox/Outbox';
-import { isEdit, isEntries, type Write } from './outbox/write';
+import { isEdit, isEntries, type QueuedEntries, type Write } from './outbox/write';
 import type { ListRead } from './reads/listRead';
 import type { ReadCache } from './reads/ReadCache';
 import { companyRead, teamRead, trucksRead } from './reads/values';
@@ -140,15 +141,20 @@ export class Views {
       const job = edited(id);
       const writes = this.writesOn(id).filter(isEntries);
       if (!job || writes.length === 0) return job;
-      return memo.get(id, [job, ...writes], () => {
-        // Delivered entries stay in the outbox until the job's copy is updated.
-        const filedIds = new Set(job.entries.map((entry) => entry.id));
-        const unsentEntries = writes
-          .flatMap((write) => write.entries)
-          .filter((entry) => !filedIds.has(entry.id))
-          .map((entry) => asUnsent(entry, this.user.id));
-        return unsentEntries.length > 0 ? withEntries(job, unsentEntries) : job;
+      const inputs = [job, ...writes];
+      return memo.get(id, inputs, (previous, previousInputs) => {
+        // With no signal the writes only accumulate, so each scan extends the previous result.
+        const canExtend =
+          previous && sameItems(previousInputs, inputs.slice(0, previousInputs.length));
+        const scannedJob = canExtend
+          ? applyScans(previous, this.getEntries(writes.slice(previousInputs.length - 1)))
+          : applyScans(job, this.getEntries(writes));
+        return scannedJob ?? withEntries(job, this.getEntries(writes));
       });
     };
+  }
+
+  private getEntries(writes: readonly QueuedEntries[]): FiledEntry[] {
+    return writes.flatMap(({ entries }) => entries.map((entry) => asUnsent(entry, this.user.id)));
   }
 }

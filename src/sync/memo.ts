@@ -8,10 +8,14 @@ export const sameJson = (a: unknown, b: unknown): boolean =>
 export class Memo<Result> {
   private readonly last = new Map<string, { inputs: unknown[]; result: Result }>();
 
-  get(key: string, inputs: unknown[], compute: (previous?: Result) => Result): Result {
+  get(
+    key: string,
+    inputs: unknown[],
+    compute: (previous: Result | undefined, previousInputs: unknown[]) => Result,
+  ): Result {
     const last = this.last.get(key);
     if (last && sameItems(last.inputs, inputs)) return last.result;
-    const result = compute(last?.result);
+    const result = compute(last?.result, last?.inputs ?? []);
     this.last.set(key, { inputs, result });
     return result;
   }

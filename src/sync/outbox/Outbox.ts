@@ -4,6 +4,7 @@ import { isPatch, kindOf } from '../edits/kindOf';
 import type { Failure } from '../failure';
 import { sameJson } from '../memo';
 import { Shelf, type Locker } from '../storage/Shelf';
+import { indexWrites, type WriteIndex } from './indexWrites';
 import { Lineage } from './Lineage';
 import {
   isCreate,
@@ -27,7 +28,7 @@ export class Outbox {
   readonly lineage: Lineage;
   /** Writes that the server has. Their files stay until their outcome is stored too. */
   private readonly delivered = new Set<string>();
-  private index?: { of: readonly Write[]; byRecord: Map<string, Write[]> };
+  private index?: WriteIndex;
   private lastPlace = 0;
 
   constructor(private readonly locker: Locker) {
@@ -35,31 +36,18 @@ export class Outbox {
     this.lineage = new Lineage(locker);
   }
 
-  get unsent(): Write[] {
-    return this.shelf.all.filter(({ id }) => !this.delivered.has(id));
+  get unsent(): readonly Write[] {
+    return this.getIndex().unsent;
   }
 
   /** What is laid over each record on screen. */
   get drawn(): ReadonlyMap<string, readonly Write[]> {
-    const { all } = this.shelf;
-    if (this.index?.of === all) return this.index.byRecord;
-    const byRecord = new Map<string, Write[]>();
-    for (const write of all.filter(isDrawn)) {
-      if (isEdit(write) && this.delivered.has(write.id)) continue;
-      const earlier = byRecord.get(write.recordId);
-      if (earlier) earlier.push(write);
-      else byRecord.set(write.recordId, [write]);
-    }
-    this.index = { of: all, byRecord };
-    return byRecord;
+    return this.getIndex().drawnByRecord;
   }
 
   /** Each edit, and the first of each job's entries, which stands for them all. */
-  get heads(): Write[] {
-    const jobs = new Set<string>();
-    return this.unsent.filter(
-      (write) => isEdit(write) || (!jobs.has(write.recordId) && jobs.add(write.recordId)),
-    );
+  get heads(): readonly Write[] {
+    return this.getIndex().heads;
   }
 
   get deliveredEntryIds(): string[] {
@@ -164,6 +152,12 @@ export class Outbox {
     if (write && this.canDiscard(write)) {
       await this.remove(this.withItsBatch(write).map(idOf).reverse());
     }
+  }
+
+  private getIndex(): WriteIndex {
+    const { all } = this.shelf;
+    if (this.index?.all !== all) this.index = indexWrites(all, this.delivered);
+    return this.index;
   }
 
   private listDelivered(): Write[] {
