@@ -93,6 +93,12 @@ export function customerQueries(db: Db): CustomerStore {
       return [...leaders, ...others];
     },
 
+    async hasMatch(companyId, search) {
+      // With LIMIT 1, PostgreSQL would expect an early match and scan the whole table for it.
+      const condition = and(eq(customers.companyId, companyId), customerMatches(search));
+      return (await db.$count(customers, condition)) > 0;
+    },
+
     async findWords(companyId, spellings) {
       const { rows } = await wordsAmong.execute({ companyId, spellings });
       return rows.map((row) => row.spelling);

@@ -14,6 +14,7 @@ export interface CustomerStore {
     search: CustomerTerms | undefined,
     slice: Slice<CustomerKey>,
   ): Promise<Customer[]>;
+  hasMatch(companyId: string, search: CustomerTerms): Promise<boolean>;
   /** Returns the `spellings` that are a word of some customer's name. */
   findWords(companyId: string, spellings: string[]): Promise<string[]>;
   /** Returns the `spellings` that such a word starts with. */

@@ -1,28 +1,38 @@
-import { gzipSync } from 'node:zlib';
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import type { Context, TypedResponse } from 'hono';
 import { accepts } from 'hono/accepts';
 
-// Levels above 3 take twice the CPU time for about 10% fewer bytes.
-const GZIP_OPTIONS = { level: 3 };
+/**
+ * In order of preference. Brotli at quality 1 is both faster and smaller than gzip, which Android
+ * needs. Higher levels of either take twice the CPU time for about 10% fewer bytes.
+ */
+const ENCODERS = Object.entries({
+  br: (json: string) =>
+    brotliCompressSync(json, { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } }),
+  gzip: (json: string) => gzipSync(json, { level: 3 }),
+});
 // A shorter reply fits in TCP's initial window, so compressing it saves no round trip.
 const MIN_COMPRESSED_LENGTH = 8_000;
+
+const acceptsEncoding = (c: Context, encoding: string): boolean =>
+  accepts(c, { header: 'Accept-Encoding', supports: [encoding], default: 'identity' }) === encoding;
 
 /**
  * Like `c.json`, for large replies that crews fetch over a weak signal. Hono's `compress`
  * middleware goes through web streams, which cost more CPU and memory than the rest of a request.
  */
-export function sendCompressedJson<Body>(c: Context, body: Body) {
-  const json = JSON.stringify(body);
-  const encoding = accepts(c, {
-    header: 'Accept-Encoding',
-    supports: ['gzip'],
-    default: 'identity',
-  });
+export const sendCompressedJson = <Body>(c: Context, body: Body) =>
+  sendSerializedJson<Body>(c, compressBody(c, JSON.stringify(body)));
+
+/** Returns `json` in the best encoding that the client accepts, and sets the headers for it. */
+export function compressBody(c: Context, json: string): string | Buffer<ArrayBuffer> {
   c.header('Vary', 'Accept-Encoding');
-  if (encoding !== 'gzip' || json.length < MIN_COMPRESSED_LENGTH)
-    return sendSerializedJson<Body>(c, json);
-  c.header('Content-Encoding', 'gzip');
-  return sendSerializedJson<Body>(c, gzipSync(json, GZIP_OPTIONS));
+  if (json.length < MIN_COMPRESSED_LENGTH) return json;
+  const encoder = ENCODERS.find(([encoding]) => acceptsEncoding(c, encoding));
+  if (!encoder) return json;
+  const [encoding, compress] = encoder;
+  c.header('Content-Encoding', encoding);
+  return compress(json);
 }
 
 /** Like `c.json`, for a `Body` that is already serialized. */

@@ -26,13 +26,21 @@ const summarySelection = {
   customerPhone: customers.phone,
 };
 
-export const selectSummaries = (db: Db) =>
+const summaryJson: SQL<JobSummary> = selectAsJson(summarySelection);
+
+const selectFromJobs = <Summary>(db: Db, summary: SQL<Summary>) =>
   db
-    .select({ summary: selectAsJson(summarySelection).as('summary') })
+    .select({ summary: summary.as('summary') })
     .from(jobs)
     .innerJoin(customers, eq(customers.id, jobs.customerId));
 
-export const unwrapSummaries = async (rows: Promise<{ summary: JobSummary }[]>) =>
+export const selectSummaries = (db: Db) => selectFromJobs(db, summaryJson);
+
+/** As text, which the driver does not parse. */
+export const selectSerializedSummaries = (db: Db) =>
+  selectFromJobs(db, sql<string>`${summaryJson}::text`);
+
+export const unwrapSummaries = async <Summary>(rows: Promise<{ summary: Summary }[]>) =>
   (await rows).map((row) => row.summary);
 
 const unfoldedSelection = {

@@ -3,9 +3,10 @@ import { JOB_STATUSES, jobAllows } from '../../domain/jobs/states';
 import type { Db } from '../db/drizzle';
 import { selectAsJson } from '../db/jsonRows';
 import { jobs } from '../db/schema/jobs';
-import { selectSummaries, unwrapSummaries } from '../jobs/selections';
+import { selectSerializedSummaries, selectSummaries, unwrapSummaries } from '../jobs/selections';
 import type { ScheduleStore } from './store';
 
+const BY_DATE = [jobs.date, jobs.number];
 const OPEN = JOB_STATUSES.filter((status) => jobAllows(status, 'planDelivery'));
 
 export function isOnEitherCrew(userId: string | Placeholder) {
@@ -45,8 +46,10 @@ const SLOT_COLUMNS = {
 };
 
 export function scheduleQueries(db: Db): ScheduleStore {
-  const selectByDate = () => selectSummaries(db).orderBy(jobs.date, jobs.number);
-  const jobsInRange = selectByDate().where(inRange).prepare('schedule_jobs');
+  const jobsInRange = selectSerializedSummaries(db)
+    .where(inRange)
+    .orderBy(...BY_DATE)
+    .prepare('schedule_jobs');
   const slotsInRange = db
     .select({ slot: selectAsJson(SLOT_COLUMNS) })
     .from(jobs)
@@ -54,20 +57,23 @@ export function scheduleQueries(db: Db): ScheduleStore {
     .prepare('schedule_slots');
 
   return {
-    jobs: (companyId, range) => unwrapSummaries(jobsInRange.execute({ companyId, ...range })),
+    listSerializedJobs: (companyId, range) =>
+      unwrapSummaries(jobsInRange.execute({ companyId, ...range })),
     async findSlots(companyId, range, resourceIds) {
       const rows = await slotsInRange.execute({ companyId, resourceIds, ...range });
       return rows.map((row) => row.slot);
     },
     openJobsWith: (companyId, id) =>
       unwrapSummaries(
-        selectByDate().where(
-          and(
-            eq(jobs.companyId, companyId),
-            inArray(jobs.status, OPEN),
-            or(eq(jobs.truckId, id), eq(jobs.deliveryTruckId, id), isOnEitherCrew(id)),
+        selectSummaries(db)
+          .orderBy(...BY_DATE)
+          .where(
+            and(
+              eq(jobs.companyId, companyId),
+              inArray(jobs.status, OPEN),
+              or(eq(jobs.truckId, id), eq(jobs.deliveryTruckId, id), isOnEitherCrew(id)),
+            ),
           ),
-        ),
       ),
   };
 }

@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { jobSummarySchema } from '../../domain/jobs/job';
+import { jobSummarySchema, type JobSummary } from '../../domain/jobs/job';
 import { scheduleQuerySchema } from '../../domain/schedule/query';
-import { idSchema, pageOf } from '../../domain/values';
-import { sendCompressedJson } from '../http/compressedJson';
+import { idSchema, pageOf, type Page } from '../../domain/values';
+import { compressBody, sendSerializedJson } from '../http/compressedJson';
 import { forStaff } from '../http/guards';
 import { answers, router, viewOf } from '../http/router';
 import { listComingJobs } from './comingJobs';
@@ -20,8 +20,9 @@ scheduleRoutes.openapi(
   },
   async (c) => {
     const { stores, user } = viewOf(c);
-    const items = await stores.schedule.jobs(user.companyId, c.req.valid('query'));
-    return sendCompressedJson(c, { items, nextCursor: null });
+    const items = await stores.schedule.listSerializedJobs(user.companyId, c.req.valid('query'));
+    const json = `{"items":[${items.join()}],"nextCursor":null}`;
+    return sendSerializedJson<Page<JobSummary>>(c, compressBody(c, json));
   },
 );
 

@@ -1,4 +1,4 @@
-import { and, count, eq, lte, or, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, eq, or, sql, type Column, type SQL } from 'drizzle-orm';
 import { mustStartWord, type CustomerTerms } from '../../domain/search';
 import { contains, given, startsWith, type Db } from '../db/drizzle';
 import { customers } from '../db/schema/sales';
@@ -21,19 +21,14 @@ const SAMPLE_SIZE = 200;
 const MIN_COMMON_MATCH_COUNT = 0.05 * SAMPLE_SIZE;
 
 /** Estimates from the customers with the lowest ids, which are random. */
-async function isCommonSearch(db: Db, companyId: string, terms: CustomerTerms): Promise<boolean> {
+function selectIsCommon(db: Db, companyId: string, terms: CustomerTerms): SQL {
   const sample = db
     .select({ isMatch: sql`${customerMatches(terms)}`.as('is_match') })
     .from(customers)
     .where(eq(customers.companyId, companyId))
     .orderBy(customers.id)
-    .limit(SAMPLE_SIZE)
-    .as('sample');
-  const [row] = await db
-    .select({ matchCount: count() })
-    .from(sample)
-    .where(sql`${sample.isMatch}`);
-  return row !== undefined && row.matchCount >= MIN_COMMON_MATCH_COUNT;
+    .limit(SAMPLE_SIZE);
+  return sql`(select count(*) >= ${MIN_COMMON_MATCH_COUNT} from ${sample} as sample where is_match)`;
 }
 
 /**
@@ -52,18 +47,25 @@ export async function buildCustomerCondition(
       .from(customers)
       .where(and(eq(customers.companyId, companyId), customerMatches(terms)));
 
-  // A few customers: look up their rows.
   const found = selectMatchingIds()
     .limit(MAX_LISTED_IDS + 1)
     .as('found');
-  const [few] = await db
-    .select({ ids: sql<string | null>`array_agg(${found.id})::text` })
-    .from(found)
-    .having(lte(count(), MAX_LISTED_IDS));
-  if (few) return few.ids === null ? null : sql`${customerId} = any(${few.ids}::uuid[])`;
+  const areFew = sql<boolean>`count(*) <= ${MAX_LISTED_IDS}`;
+  const [matches] = await db
+    .select({
+      areFew,
+      ids: sql<string | null>`case when ${areFew} then array_agg(${found.id})::text end`,
+      // PostgreSQL evaluates a subquery only if its result is needed.
+      isCommon: sql<boolean>`not ${areFew} and ${selectIsCommon(db, companyId, terms)}`,
+    })
+    .from(found);
 
+  // A few customers: look up their rows.
+  if (matches?.areFew) {
+    return matches.ids === null ? null : sql`${customerId} = any(${matches.ids}::uuid[])`;
+  }
   // Otherwise scan the list in sort order. `coalesce` keeps the planner from turning IN into a join.
-  return (await isCommonSearch(db, companyId, terms))
+  return matches?.isCommon
     ? sql`(select ${customerMatches(terms)} from ${customers} where ${customers.id} = ${customerId})`
     : sql`coalesce(${customerId} in ${selectMatchingIds()}, false)`;
 }

@@ -38,12 +38,12 @@ export const searched =
 /** The search with the names that each word nearly spells. Nothing if it is somebody's as it is. */
 async function corrected(view: View, typed: CustomerTerms) {
   if (typed.emailStart || typed.words.length > MOST_WORDS_CORRECTED) return undefined;
-  const [exactMatches, words] = await Promise.all([
-    view.stores.customers.list(view.user.companyId, typed, { after: undefined, limit: 1 }),
+  const [hasExactMatch, words] = await Promise.all([
+    view.stores.customers.hasMatch(view.user.companyId, typed),
     Promise.all(typed.words.map((spellings) => addKnownSpellings(view, spellings))),
   ]);
   const hasCorrection = words.flat().length > typed.words.length;
-  return hasCorrection && exactMatches.length === 0 ? { words } : undefined;
+  return hasCorrection && !hasExactMatch ? { words } : undefined;
 }
 
 async function addKnownSpellings({ stores, user }: View, spellings: string[]): Promise<string[]> {

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { refused } from '../support/client';
 import { newCompany } from '../support/company';
@@ -72,6 +73,34 @@ onBothStores('customers', (server) => {
       }
     }
   });
+
+  test.each([
+    ['most', 0],
+    ['a small share', 20_000],
+  ])(
+    'a name of 450 customers, who are %s of all, finds only their records',
+    async (_, otherCount) => {
+      const { service, addCustomer, bookedJob } = await newCompany(server);
+      const customer = await addCustomer({ name: 'Ann Lee' });
+      await server.stores.customers.addMany(
+        [...Array(449).fill('Pat Lee'), ...Array(otherCount).fill('Sam Roe')].map((name) => ({
+          ...customer,
+          name,
+          id: randomUUID(),
+        })),
+      );
+      await bookedJob({ customerId: customer.id });
+      await bookedJob({ customerId: (await addCustomer({ name: 'Sam Roe' })).id });
+
+      for (const list of ['jobs', 'estimates']) {
+        const { items } = await service.get(`/${list}?q=lee`);
+        expect(
+          items.map((row) => row.customerName),
+          list,
+        ).toEqual(['Ann Lee']);
+      }
+    },
+  );
 
   test.each([30, 50, 70])(
     'a search pages through %i names that start with it, then the rest',

@@ -68,6 +68,20 @@ onBothStores('the protocol', (server) => {
     });
   });
 
+  test.each([
+    ['gzip, deflate, br', 'br'],
+    ['gzip', 'gzip'],
+    ['gzip, br;q=0', 'gzip'],
+    ['identity', null],
+  ])('a large job is sent to a client that accepts %s as %s', async (accepted, expected) => {
+    const { dispatch, bookedJob } = await newCompany(server);
+    const { id } = await bookedJob({ lines: [{ name: 'Box', qty: 50, cuFtEach: 3 }] });
+    const headers = { 'Accept-Encoding': accepted };
+    const reply = await dispatch.send('GET', `/jobs/${id}`, undefined, headers);
+    expect(reply.headers.get('Content-Encoding')).toBe(expected);
+    expect(reply.body.items).toHaveLength(50);
+  });
+
   test('health and the OpenAPI document need no session', async () => {
     const nobody = clientFor(server.url);
     expect(await nobody.get('/health')).toMatchObject({ status: 'ok', database: 'ok' });

@@ -5,6 +5,8 @@ export function clientFor(url, token = undefined) {
     const response = await fetch(url + path, {
       method,
       headers: {
+        // As browsers do. Over plain HTTP, Node offers only gzip.
+        'Accept-Encoding': 'gzip, br',
         ...(token && { Authorization: `Bearer ${token}` }),
         ...(asJson && { 'Content-Type': 'application/json' }),
         ...headers,

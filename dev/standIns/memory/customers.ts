@@ -23,6 +23,8 @@ export function customerStore({ customers, jobs }: Tables): CustomerStore {
       const slice = { after: after && ranked(after), limit };
       return sliceOf(rows, (row) => ranked([foldName(row.name), row.id]), 1, slice).map(joined);
     },
+    hasMatch: async (companyId, customer) =>
+      all(companyId).some((row) => matchesSearch({ customer }, row)),
     async findWords(companyId, spellings) {
       const words = listWords(companyId);
       return spellings.filter((spelling) => words.includes(spelling));

@@ -30,7 +30,8 @@ export function scheduleStore(tables: Tables): ScheduleStore {
     summaries(companyId, (row) => hasTripBetween(row, from, to));
 
   return {
-    jobs: inRange,
+    listSerializedJobs: async (companyId, range) =>
+      (await inRange(companyId, range)).map((job) => JSON.stringify(job)),
     async findSlots(companyId, range, resourceIds) {
       const jobs = await inRange(companyId, range);
       return jobs.filter((job) => listResourceIds(job).some((id) => resourceIds.includes(id)));
