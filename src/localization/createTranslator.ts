@@ -1,15 +1,19 @@
 import type { i18n as I18n, TFunction } from 'i18next';
 import type { Language } from '../../domain/accounts/user';
 
-/** Returns `t` for one language. A text without options is resolved once, since most have none. */
+const MAX_CACHED_TEXTS = 5_000;
+
+/** Returns `t` for one language. It is memoized, since a render mostly repeats the last one's texts. */
 export function createTranslator(i18n: I18n, language: Language): TFunction {
-  const textsByKey = new Map<unknown, unknown>();
+  const cache = new Map<string, unknown>();
   return new Proxy(i18n.getFixedT(language), {
-    apply(translate, receiver, args: unknown[]) {
-      if (args.length > 1) return Reflect.apply(translate, receiver, args);
-      const [key] = args;
-      if (!textsByKey.has(key)) textsByKey.set(key, Reflect.apply(translate, receiver, args));
-      return textsByKey.get(key);
+    apply(translate, receiver, args) {
+      const cacheKey = JSON.stringify(args);
+      if (!cache.has(cacheKey)) {
+        if (cache.size === MAX_CACHED_TEXTS) cache.clear();
+        cache.set(cacheKey, Reflect.apply(translate, receiver, args));
+      }
+      return cache.get(cacheKey);
     },
   });
 }

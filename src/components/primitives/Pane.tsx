@@ -1,4 +1,5 @@
 import { Platform, StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { clearTextSelection } from './clearTextSelection';
 
 interface PaneProps extends ViewProps {
   /** Out of sight, touch and the tab order, but still laid out, so it keeps its scroll position. */
@@ -8,6 +9,7 @@ interface PaneProps extends ViewProps {
 export const Pane = ({ hidden, style, ...props }: PaneProps) => (
   <View
     {...props}
+    ref={hidden ? clearTextSelection : undefined}
     // Otherwise Fabric flattens a visible pane, and each toggle re-parents its native views.
     collapsable={false}
     aria-hidden={hidden}

@@ -60,6 +60,8 @@ const MemoizedTouchable = memo(function MemoizedTouchable({
 const useStyles = themedStyles(({ colors }) => ({
   base: {
     outlineColor: colors.focus,
+    // Otherwise a click leaves a text caret in the label, which is slow to drop once it is hidden.
+    userSelect: 'none',
     transitionProperty: 'transform',
     transitionDuration: `${motion.pressMs}ms`,
   },

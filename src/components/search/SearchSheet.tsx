@@ -7,6 +7,7 @@ import { useOnceAnswered } from '../../hooks/useOnceAnswered';
 import { useSearchEverywhere, type Hit } from '../../hooks/useSearchEverywhere';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { Subject } from '../../sync/records';
+import { Deferred } from '../primitives/Deferred';
 import { Caption } from '../primitives/Text';
 import { SearchField } from '../ui/fields/SearchField';
 import type { Focusable } from '../ui/fields/TextField';
@@ -122,40 +123,42 @@ export function SearchSheet({ onClose }: { onClose: () => void }) {
       }
       onClose={onClose}
     >
-      <FlatList
-        ref={list}
-        data={lines}
-        keyExtractor={({ subject, hit }) => hit?.record.id ?? subject}
-        renderItem={({ item: line, index }) => {
-          const row = {
-            selected: index === active,
-            chevron: false,
-            style: styles.row,
-            onPress: () => choose(line),
-          };
-          return (
-            <>
-              {line.subject !== lines[index - 1]?.subject && (
-                <GroupLabel title={t(`search.groups.${line.subject}`)} style={styles.group} />
-              )}
-              {line.hit ? (
-                <HitRow hit={line.hit} {...row} />
-              ) : (
-                <ListRow
-                  leading={<IconTile tone="neutral" icon="ellipsis-horizontal" round />}
-                  title={t(`search.more.${line.subject}`)}
-                  {...row}
-                />
-              )}
-            </>
-          );
-        }}
-        ListEmptyComponent={withoutLines()}
-        initialNumToRender={3 * (FIRST_FEW + 1)}
-        onScrollToIndexFailed={() => list.current?.scrollToEnd()}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.lines}
-      />
+      <Deferred>
+        <FlatList
+          ref={list}
+          data={lines}
+          keyExtractor={({ subject, hit }) => hit?.record.id ?? subject}
+          renderItem={({ item: line, index }) => {
+            const row = {
+              selected: index === active,
+              chevron: false,
+              style: styles.row,
+              onPress: () => choose(line),
+            };
+            return (
+              <>
+                {line.subject !== lines[index - 1]?.subject && (
+                  <GroupLabel title={t(`search.groups.${line.subject}`)} style={styles.group} />
+                )}
+                {line.hit ? (
+                  <HitRow hit={line.hit} {...row} />
+                ) : (
+                  <ListRow
+                    leading={<IconTile tone="neutral" icon="ellipsis-horizontal" round />}
+                    title={t(`search.more.${line.subject}`)}
+                    {...row}
+                  />
+                )}
+              </>
+            );
+          }}
+          ListEmptyComponent={withoutLines()}
+          initialNumToRender={3 * (FIRST_FEW + 1)}
+          onScrollToIndexFailed={() => list.current?.scrollToEnd()}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.lines}
+        />
+      </Deferred>
     </Sheet>
   );
 }
