@@ -1,6 +1,7 @@
 import type { Company } from '../domain/accounts/company';
 import type { Job } from '../domain/jobs/job';
 import { printed } from '../domain/paperwork/printed';
+import { getAgreedRoute } from '../domain/paperwork/route';
 import type { Trip } from '../domain/schedule/trips';
 import { html, type Html } from './html';
 import { facts, page, typed } from './page';
@@ -39,9 +40,10 @@ function stop({ job, split, phase, ...trip }: Trip<Job>, nameOf: DaySheets['name
   const { windowStart, windowEnd } = trip;
   const window = windowStart && windowEnd ? printed.window(windowStart, windowEnd) : 'No window';
   const crew = trip.crewIds.map((id) => (id === trip.leadId ? `${nameOf(id)} (lead)` : nameOf(id)));
+  const route = getAgreedRoute(job);
   const places = {
-    pickup: { label: 'Pick up at', value: job.origin, note: job.originAccess },
-    delivery: { label: 'Deliver to', value: job.dest, note: job.destAccess },
+    pickup: { label: 'Pick up at', value: route.origin, note: job.originAccess },
+    delivery: { label: 'Deliver to', value: route.dest, note: job.destAccess },
   };
   return html`<div class="trip whole">
     <h3>${window} · Job #${job.number}${split && `, ${phase} only`}</h3>

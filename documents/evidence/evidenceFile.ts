@@ -2,6 +2,7 @@ import { PHASES } from '../../domain/field/entry';
 import type { Item } from '../../domain/jobs/item';
 import { hasEvidence, lossesFirst, lossOf, unsignedNotes } from '../../domain/paperwork/evidence';
 import { printed } from '../../domain/paperwork/printed';
+import { getAgreedRoute } from '../../domain/paperwork/route';
 import { DOCUMENT_TITLES, signedDocumentOf } from '../../domain/paperwork/signedDocument';
 import { valuationInWords } from '../../domain/paperwork/valuation';
 import { html, type Html } from '../html';
@@ -96,10 +97,11 @@ function summary(sources: EvidenceSources): Html {
           <p>${typed(words)}</p>`
       : [];
   });
+  const route = getAgreedRoute(job);
   const stated = facts([
     { label: 'Customer', value: job.customerName },
-    { label: 'From', value: job.origin },
-    { label: 'To', value: job.dest },
+    { label: 'From', value: route.origin },
+    { label: 'To', value: route.dest },
     { label: 'Pickup finished', value: at(job.pickup.finishedAt) },
     { label: 'Delivery finished', value: at(job.delivery.finishedAt) },
     { label: 'Valuation', value: valuationInWords(job) },

@@ -50,6 +50,8 @@ export function foldJob(job: Booking, { listed, entries, stored }: FieldFile) {
     scannedCount: items.filter((item) => item.scanned).length,
     totalCuFt: sumExactly(items.map((item) => (item.notPickedUpReason === null ? item.cuFt : 0))),
     pickup: pickup.record,
+    correctedOrigin: pickup.record.formFields.origin ?? null,
+    correctedDest: pickup.record.formFields.dest ?? null,
     arrivedAt: pickup.record.arrivedAt,
     signed: pickup.record.customerSigId !== null && pickup.record.crewSigId !== null,
     pickedUpAt: pickup.record.finishedAt,

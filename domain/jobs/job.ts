@@ -22,6 +22,9 @@ export const jobSummarySchema = z
     estimateId: z.string(),
     origin: z.string(),
     dest: z.string(),
+    /** Null unless the crew corrected the address on the bill of lading. */
+    correctedOrigin: z.string().nullable(),
+    correctedDest: z.string().nullable(),
     date: z.string(),
     windowStart: z.string().nullable(),
     windowEnd: z.string().nullable(),

@@ -1,7 +1,7 @@
-import type { Job } from '../jobs/job';
+import type { JobSummary } from '../jobs/job';
 
 /** The job's addresses, with any correction made on the bill of lading. */
-export const getAgreedRoute = ({ origin, dest, pickup }: Job): Pick<Job, 'origin' | 'dest'> => ({
-  origin: pickup.formFields.origin ?? origin,
-  dest: pickup.formFields.dest ?? dest,
+export const getAgreedRoute = (job: JobSummary): Pick<JobSummary, 'origin' | 'dest'> => ({
+  origin: job.correctedOrigin ?? job.origin,
+  dest: job.correctedDest ?? job.dest,
 });

@@ -2,6 +2,7 @@ import { OWN_ID_HEADER } from '../../domain/customerImport/report';
 import type { EstimateQuery } from '../../domain/estimates/estimate';
 import { countItems } from '../../domain/estimates/price';
 import type { JobQuery } from '../../domain/jobs/job';
+import { getAgreedRoute } from '../../domain/paperwork/route';
 import type { Page, PageQuery } from '../../domain/values';
 import { wallClock } from '../../domain/zones';
 import { readCompany } from '../companies/readCompany';
@@ -103,8 +104,8 @@ export async function* jobsCsv(view: View, query: JobQuery = {}) {
       'Move date': (row) => row.date,
       'Window start': (row) => row.windowStart,
       'Window end': (row) => row.windowEnd,
-      Origin: (row) => row.origin,
-      Destination: (row) => row.dest,
+      Origin: (row) => getAgreedRoute(row).origin,
+      Destination: (row) => getAgreedRoute(row).dest,
       Truck: (row) => name(row.truckId),
       Crew: (row) => crew(row.crewIds),
       'Delivery date': (row) => row.deliveryDate,

@@ -29,3 +29,21 @@ test("each truck's sheet holds its own trips, with typed text kept as text", () 
   expect(first).not.toContain('9 Oak Ave');
   expect(second).toMatch(/Truck 2.*No window.*delivery only.*9 Oak Ave.*Rosa \(lead\).*2 hours/s);
 });
+
+test('a delivery goes to the address that the crew corrected at the pickup', () => {
+  const job = jobOn(1042, {
+    dest: '9 Oak Ave',
+    correctedDest: '7 Birch Rd',
+    notes: '',
+    itemCount: 1,
+  });
+  const html = daySheets({
+    company: startingCompany({ name: 'Prairie Van Lines', timeZone: 'America/Chicago' }),
+    date: DAY,
+    trucks: [{ name: 'Truck 1', trips: tripsOf(job) }],
+    nameOf: (id) => id,
+  });
+
+  expect(html).toMatch(/Deliver to.*7 Birch Rd/s);
+  expect(html).not.toContain('9 Oak Ave');
+});

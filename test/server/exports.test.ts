@@ -37,6 +37,17 @@ onBothStores('exports', (server) => {
     ]);
   });
 
+  test('an address that the crew corrected replaces the booked one', async () => {
+    const { admin, crew, assignedJob } = await newCompany(server);
+    const job = await assignedJob();
+    const correction = { type: 'form_field', field: 'dest', value: '7 Birch Rd' };
+    await tabletFor(crew, job).arrive().record(correction).send();
+
+    expect(csvRows(await admin.get('/jobs/export'))).toMatchObject([
+      { Origin: job.origin, Destination: '7 Birch Rd' },
+    ]);
+  });
+
   test('a list longer than a page is exported whole', async () => {
     const { admin } = await newCompany(server);
     const phones = Array.from({ length: 600 }, (_, n) => String(3125550000 + n));

@@ -67,6 +67,8 @@ export const jobs = pgTable(
     itemCount: integer().notNull(),
     scannedCount: integer().notNull(),
     totalCuFt: exactNumber().notNull(),
+    correctedOrigin: text(),
+    correctedDest: text(),
     arrivedAt: instant(),
     signed: boolean().notNull(),
     pickedUpAt: instant(),

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { PHASES, type Phase } from '../../../domain/field/entry';
 import { scheduleProblems, withFields, type JobFields } from '../../../domain/jobs/edit';
 import type { JobSummary } from '../../../domain/jobs/job';
+import { getAgreedRoute } from '../../../domain/paperwork/route';
 import { NOBODY } from '../../../domain/schedule/drop';
 import { isConflict } from '../../../domain/schedule/Schedule';
 import { separateDelivery, withSomeWindow } from '../../../domain/schedule/suggestions';
@@ -92,6 +93,7 @@ export function AssignSheet({
     if (await moveJobs([{ job: opened, fields }], news)) onClose();
   }
 
+  const route = getAgreedRoute(job);
   const before = tripOf(opened, phase);
   const canUnassign =
     before.split === split &&
@@ -146,7 +148,7 @@ export function AssignSheet({
         </>
       }
     >
-      <Caption selectable>{`${job.origin} → ${job.dest}`}</Caption>
+      <Caption selectable>{`${route.origin} → ${route.dest}`}</Caption>
       {isOver(trip) ? (
         <Notice tone="transit" message={t('dispatch.assign.pickedUp')} />
       ) : (

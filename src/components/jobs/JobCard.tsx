@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import type { JobSummary } from '../../../domain/jobs/job';
+import { getAgreedRoute } from '../../../domain/paperwork/route';
 import { useFormat } from '../../context/FormatProvider';
 import { useTranslation } from '../../context/TranslationProvider';
 import { Column, Row } from '../primitives/Flex';
@@ -39,6 +40,7 @@ export function JobCard({
 }: JobCardProps) {
   const { t } = useTranslation();
   const format = useFormat();
+  const route = getAgreedRoute(job);
   const when = showDate ? format.date(job.date) : job.windowStart && format.time(job.windowStart);
   const clashes = job.conflicts.length > 0 && job.status !== 'delivered';
 
@@ -56,7 +58,7 @@ export function JobCard({
             </Caption>
           ) : null}
         </Row>
-        <RouteLine origin={job.origin} destination={job.dest} />
+        <RouteLine origin={route.origin} destination={route.dest} />
       </Column>
       {(job.needsReview || clashes) && (
         <Row wrap gap="sm">

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { summarizeRoute } from '../../../../domain/jobs/routeSummary';
+import { getAgreedRoute } from '../../../../domain/paperwork/route';
 import { isToCome } from '../../../../domain/schedule/trips';
 import type { ColorRole } from '../../../constants/palette';
 import { space } from '../../../constants/tokens';
@@ -25,7 +26,7 @@ export function CardDetails({
   narrow,
 }: TripCardProps & { narrow: boolean }) {
   const format = useFormat();
-  const { origin, destination } = summarizeRoute(trip.job);
+  const { origin, destination } = summarizeRoute(getAgreedRoute(trip.job));
   const line = (text: string, color: ColorRole) => (
     <Text
       key={text}

@@ -12,7 +12,6 @@ import { useReadyOffline } from '../../../hooks/useFieldWork';
 import { useJobNews } from '../../../hooks/useJobNews';
 import { useNames } from '../../../hooks/useNames';
 import { useUser } from '../../../hooks/useSession';
-import { useSelection } from '../../../hooks/useWorkspace';
 import { StartFieldWorkButton } from '../../pickup/StartFieldWorkButton';
 import { Row } from '../../primitives/Flex';
 import { Icon } from '../../primitives/Icon';
@@ -42,11 +41,7 @@ export function MyJobCard({ trip, selected, onOpen }: MyJobCardProps) {
   const { call } = useContact();
   const { job, windowStart, windowEnd } = trip;
   const phase = trip.split ? trip.phase : currentPhase(job);
-  // A job summary has only the booked addresses.
-  const route = useSelection(({ views }) => {
-    const fullJob = views.record.job(job.id);
-    return fullJob ? getAgreedRoute(fullJob) : job;
-  });
+  const route = getAgreedRoute(job);
   const mates = trip.crewIds
     .filter((id) => id !== user.id)
     .flatMap((id) => names.person(id).split(' ', 1));
