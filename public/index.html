@@ -39,6 +39,10 @@
         opacity: 0;
         cursor: pointer;
       }
+      /* Makes the browser follow each ListCell's `reading-order`. */
+      div:has(> [data-list-cell]) {
+        reading-flow: source-order;
+      }
       /* With no specificity, so that a control which draws its own ring overrides it. */
       :where(:focus-visible) {
         outline: 2px solid light-dark(#2563eb, #60a5fa);

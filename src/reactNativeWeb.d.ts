@@ -16,10 +16,14 @@ declare module 'react-native' {
     'aria-pressed'?: boolean;
     inert?: boolean;
   }
+  interface ViewProps {
+    dataSet?: Record<string, boolean>;
+  }
   interface ViewStyle {
     transitionDuration?: string;
     transitionProperty?: string;
     contentVisibility?: 'auto' | 'hidden';
+    readingOrder?: string;
     willChange?: 'transform';
   }
 }

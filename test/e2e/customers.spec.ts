@@ -13,6 +13,27 @@ async function downloaded(page, name) {
   return { url: download.url(), bytes: await readFile(await download.path()) };
 }
 
+test('Tab follows a list from top to bottom after its rows were recycled', async ({
+  company,
+  openAs,
+}) => {
+  const names = ['Ann Abel', 'Bo Birch', 'Cy Cole', 'Di Dunn'];
+  for (const name of names) await company.addCustomer({ name });
+  const page = await openAs(company.service, 'customers');
+  const screen = screenOf(page);
+  const rows = screen.getByRole('button', { name: /\(\d{3}\)/ });
+  await screen.getByRole('searchbox').fill('dunn');
+  await expect(rows).toHaveCount(1);
+  await screen.getByRole('searchbox').clear();
+  await expect(rows).toHaveCount(names.length);
+
+  await rows.filter({ hasText: names[0] }).focus();
+  for (const name of names.slice(1)) {
+    await page.keyboard.press('Tab');
+    await expect(rows.filter({ hasText: name })).toBeFocused();
+  }
+});
+
 test('an agent is warned of a duplicate, adds and edits a customer, and finds anything by /', async ({
   company,
   openAs,

@@ -8,6 +8,7 @@ import { space } from '../../constants/tokens';
 import { useTranslation } from '../../context/TranslationProvider';
 import { Columns } from '../primitives/Columns';
 import { Column } from '../primitives/Flex';
+import { ListCell } from '../primitives/ListCell';
 import { SearchField } from '../ui/fields/SearchField';
 import { FilterPills } from '../ui/FilterPills';
 import { GroupLabel } from '../ui/GroupLabel';
@@ -91,6 +92,7 @@ export function PhotosStep({ job, phase }: StepProps) {
       <FlashList
         data={sought ? lists[filter].filter(matches) : lists[filter]}
         keyExtractor={(item) => item.id}
+        CellRendererComponent={ListCell}
         renderItem={({ item }) => (
           <ItemRow item={item} phase={phase} onCondition={setNoting} onCamera={setShooting} />
         )}

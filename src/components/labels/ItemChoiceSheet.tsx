@@ -4,6 +4,7 @@ import type { Item } from '../../../domain/jobs/item';
 import { foldText } from '../../../domain/search';
 import { space } from '../../constants/tokens';
 import { useTranslation } from '../../context/TranslationProvider';
+import { ListCell } from '../primitives/ListCell';
 import { Button } from '../ui/Button';
 import { Checkbox } from '../ui/fields/ChoiceRow';
 import { SearchField } from '../ui/fields/SearchField';
@@ -52,6 +53,7 @@ export function ItemChoiceSheet({
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ padding: space.sm }}
         ListEmptyComponent={<EmptyState icon="search-outline" title={t('labels.noMatch')} />}
+        CellRendererComponent={ListCell}
         renderItem={({ item: { id, number, name, room } }) => (
           <Checkbox
             label={t('labels.item', { number, name })}

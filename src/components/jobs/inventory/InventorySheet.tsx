@@ -11,6 +11,7 @@ import { useFormat } from '../../../context/FormatProvider';
 import { useTranslation } from '../../../context/TranslationProvider';
 import { useUser } from '../../../hooks/useSession';
 import { Divider } from '../../primitives/Divider';
+import { ListCell } from '../../primitives/ListCell';
 import { Button } from '../../ui/Button';
 import { SearchField } from '../../ui/fields/SearchField';
 import { GroupLabel } from '../../ui/GroupLabel';
@@ -64,6 +65,7 @@ export function InventorySheet({ job, onClose }: JobSheetProps) {
         key={sought}
         data={items}
         keyExtractor={({ id }) => id}
+        CellRendererComponent={ListCell}
         renderItem={({ item, index }) => (
           <>
             {item.room === items[index - 1]?.room ? (

@@ -12,6 +12,7 @@ import { useTranslation } from '../../../context/TranslationProvider';
 import { useAbsenceReasons } from '../../../hooks/useAbsenceReasons';
 import { useRecordFacts } from '../../../hooks/useRecordFacts';
 import { Column, Row } from '../../primitives/Flex';
+import { ListCell } from '../../primitives/ListCell';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 import { Checkbox } from '../../ui/fields/ChoiceRow';
@@ -121,6 +122,7 @@ export function AbsentSheet({
           data={offered}
           keyExtractor={({ id }) => id}
           ListHeaderComponent={form}
+          CellRendererComponent={ListCell}
           renderItem={({ item }) => (
             <Checkbox
               label={item.name}

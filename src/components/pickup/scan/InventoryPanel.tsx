@@ -9,6 +9,7 @@ import { useTranslation } from '../../../context/TranslationProvider';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { arePropsEquivalent } from '../../primitives/arePropsEquivalent';
 import { Row } from '../../primitives/Flex';
+import { ListCell } from '../../primitives/ListCell';
 import { Caption } from '../../primitives/Text';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -100,6 +101,7 @@ const LineList = memo(function LineList({ lines, search, onShowLine, ...tools }:
       drawDistance={DRAW_DISTANCE}
       keyExtractor={(row) => row.key}
       getItemType={(row) => ('lines' in row ? 'heading' : 'line')}
+      CellRendererComponent={ListCell}
       renderItem={({ item: row }) =>
         'lines' in row ? (
           <GroupLabel

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { Line } from '../../../../domain/field/lines';
 import { space } from '../../../constants/tokens';
 import { useTranslation } from '../../../context/TranslationProvider';
+import { ListCell } from '../../primitives/ListCell';
 import { Button } from '../../ui/Button';
 import { Inset } from '../../ui/Inset';
 import { Sheet } from '../../ui/overlays/Sheet';
@@ -64,6 +65,7 @@ export function LineSheet({ line, onClose, children, ...tools }: LineSheetProps)
         <FlashList
           data={rows}
           keyExtractor={({ id }) => id}
+          CellRendererComponent={ListCell}
           renderItem={({ item }) => <ItemRow {...tools} item={item} />}
         />
       </Inset>

@@ -6,6 +6,7 @@ import { space } from '../../../constants/tokens';
 import { useTranslation } from '../../../context/TranslationProvider';
 import { Divider } from '../../primitives/Divider';
 import { Column } from '../../primitives/Flex';
+import { ListCell } from '../../primitives/ListCell';
 import { Radio } from '../fields/ChoiceRow';
 import type { ChoiceProps } from '../fields/Option';
 import { RadioGroup } from '../fields/RadioGroup';
@@ -69,6 +70,7 @@ function SearchedOptions<Value>({
           key={sought}
           data={matches}
           keyExtractor={(option) => String(option.value)}
+          CellRendererComponent={ListCell}
           renderItem={({ item }) => (
             <Radio {...item} value={item.value === value} onChange={() => onChange(item.value)} />
           )}

@@ -1,14 +1,14 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { memo, useEffect, useRef, useState, type ComponentType, type ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View, type ViewProps } from 'react-native';
+import { useEffect, useRef, useState, type ComponentType, type ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { space, type Space } from '../../../constants/tokens';
 import { useTheme } from '../../../context/ThemeProvider';
 import { useTranslation } from '../../../context/TranslationProvider';
 import type { ListResult } from '../../../hooks/results';
 import { useValueAfterPaint } from '../../../hooks/useValueAfterPaint';
-import { arePropsEquivalent } from '../../primitives/arePropsEquivalent';
 import { createTokenStyles } from '../../primitives/createTokenStyles';
 import { Column } from '../../primitives/Flex';
+import { ListCell } from '../../primitives/ListCell';
 import { ErrorState } from './ErrorState';
 import { CardBones, Skeleton } from './Skeleton';
 
@@ -29,11 +29,6 @@ interface PagedListProps<Item> extends Pick<FlashListProps<Item>, 'getItemType'>
 const SKELETON_ROWS = 5;
 /** FlashList's default on phones. Its web default renders twice as many rows off screen. */
 export const DRAW_DISTANCE = 250;
-
-/** FlashList renders every cell again for a new `renderItem`. Most of them come out the same. */
-const Cell = memo(function Cell(props: ViewProps) {
-  return <View {...props} />;
-}, arePropsEquivalent);
 
 export function PagedList<Item extends { id: string }>({
   list,
@@ -78,8 +73,8 @@ export function PagedList<Item extends { id: string }>({
       data={items}
       keyExtractor={(item) => item.id}
       getItemType={getItemType}
-      CellRendererComponent={Cell}
       drawDistance={DRAW_DISTANCE}
+      CellRendererComponent={ListCell}
       renderItem={({ item, index }) => (
         <View style={rowSpacings[gap]}>{renderItem(item, items[index - 1])}</View>
       )}
