@@ -2,17 +2,12 @@ import type { ListedItem } from '../jobs/item';
 import { conditionKey } from './condition';
 import type { EntryOf } from './entry';
 import { getScanFields, NOT_SCANNED, UNHANDLED } from './handling';
+import type { RetractionType } from './seenScans';
 import { workItem, type WorkItem } from './work';
 
-type ItemEntry = EntryOf<
-  | 'scanned'
-  | 'unscanned'
-  | 'item_added'
-  | 'item_withdrawn'
-  | 'not_picked_up'
-  | 'missing'
-  | 'condition'
->;
+type Scan = EntryOf<'scanned' | 'item_added'>;
+type Retraction = EntryOf<RetractionType>;
+type ItemEntry = Scan | Retraction | EntryOf<'condition'>;
 
 /** The fold's working copy of the inventory. */
 export class Tally {
@@ -21,6 +16,7 @@ export class Tally {
   private readonly byId = new Map<string, WorkItem>();
   private readonly byLabel = new Map<string, WorkItem>();
   private readonly numbers = new Set<number>();
+  private readonly standingScans = new Map<WorkItem, Scan[]>();
 
   constructor(listed: readonly ListedItem[]) {
     for (const item of listed) this.enter(workItem(item, false, UNHANDLED));
@@ -41,20 +37,23 @@ export class Tally {
     switch (entry.type) {
       case 'item_added':
       case 'scanned':
+        this.standingScans.set(item, (this.standingScans.get(item) ?? []).concat(entry));
         return change(item, !item.scanned, {
           ...getScanFields(entry),
           absentReason: null,
           removed: item.removed && !item.addedOnSite,
         });
       case 'unscanned':
-        return change(item, item.scanned, NOT_SCANNED);
+        return this.retractScans(item, entry) && change(item, item.scanned, NOT_SCANNED);
       case 'item_withdrawn': {
+        if (!this.retractScans(item, entry)) return false;
         // An add that turned out to be a scan of a listed item is undone as a scan.
         const removed = item.removed || item.addedOnSite;
         return change(item, item.scanned || removed !== item.removed, { ...NOT_SCANNED, removed });
       }
       case 'not_picked_up':
       case 'missing':
+        if (entry.reason !== null && !this.retractScans(item, entry)) return false;
         return change(item, item.absentReason !== entry.reason, {
           ...NOT_SCANNED,
           absentReason: entry.reason,
@@ -64,6 +63,15 @@ export class Tally {
           condition: entry.condition,
         });
     }
+  }
+
+  /** Returns false if the item stays counted, by a scan that `entry`'s device had not seen. */
+  private retractScans(item: WorkItem, { seenScanIds }: Retraction): boolean {
+    const scans = this.standingScans.get(item) ?? [];
+    const unseenScans = seenScanIds ? scans.filter((scan) => !seenScanIds.includes(scan.id)) : [];
+    this.standingScans.set(item, unseenScans);
+    if (unseenScans[0]) Object.assign(item, getScanFields(unseenScans[0]));
+    return unseenScans.length === 0;
   }
 
   private add(entry: EntryOf<'item_added'>): WorkItem {

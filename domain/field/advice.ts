@@ -46,6 +46,19 @@ function changedSinceArrival({ job, phase, record: { arrivedAt } }: Situation): 
   );
 }
 
+/** Unlabelled items whose written number another tablet or the office had taken meanwhile. */
+function listRenumberedItems({ job, items }: Situation): WorkItem[] {
+  const addedItems = items.filter((item) => item.addedOnSite);
+  if (addedItems.length === 0) return [];
+  const writtenNumbers = new Map<string, number>();
+  for (const entry of job.entries) {
+    if (entry.type === 'item_added' && entry.method === 'manual') {
+      writtenNumbers.set(entry.itemId, entry.number);
+    }
+  }
+  return addedItems.filter(({ id, number }) => (writtenNumbers.get(id) ?? number) !== number);
+}
+
 /** Each gives whether it applies, or the items that it applies to. */
 const CHECKS = {
   officeChange: changedSinceArrival,
@@ -54,6 +67,7 @@ const CHECKS = {
       toHundredths(job.quote.totalCuFt) * (100 + OVER_ESTIMATE_PCT) &&
     !record.formFields.revisedTotal,
   overCapacity: ({ job, truckCapacity }) => truckCapacity !== null && job.totalCuFt > truckCapacity,
+  renumbered: listRenumberedItems,
   missingItems: ({ items }) => items.filter((item) => item.absentReason !== null),
   damageWithoutPhoto: ({ items }) =>
     withoutPhoto(items).filter((item) => hasDamage(item.condition)),
@@ -72,13 +86,14 @@ const CHECKED_AT: Record<Phase, readonly Advice[]> = {
     'officeChange',
     'overEstimate',
     'overCapacity',
+    'renumbered',
     'damageWithoutPhoto',
     'highValueWithoutPhoto',
     'idNameDiffers',
     'noPhoto',
     'idBack',
   ],
-  delivery: ['officeChange', 'missingItems', 'damageWithoutPhoto'],
+  delivery: ['officeChange', 'missingItems', 'renumbered', 'damageWithoutPhoto'],
 };
 
 /** What is worth a look but never blocks Finish, the weightiest first. */

@@ -53,6 +53,11 @@ const fact = <Type extends string, Shape extends z.ZodRawShape>(type: Type, shap
   z.object({ type: z.literal(type), ...stampSchema.shape, ...shape });
 
 const ofItem = { itemId: itemIdSchema };
+const retraction = {
+  ...ofItem,
+  /** The item's scans that the device knew of. Any other scan stands. If omitted, none does. */
+  seenScanIds: z.array(idSchema).optional(),
+};
 const method = z.enum(SCAN_METHODS);
 export const absentReasonSchema = requiredText(LIMITS.noteLength);
 const reason = absentReasonSchema.nullable();
@@ -62,7 +67,7 @@ export const entrySchema = z
   .discriminatedUnion('type', [
     fact('arrived', {}),
     fact('scanned', { ...ofItem, method }),
-    fact('unscanned', ofItem),
+    fact('unscanned', retraction),
     // The item is in the crew's hands, so adding it also scans it.
     fact('item_added', {
       ...ofItem,
@@ -71,9 +76,9 @@ export const entrySchema = z
       number: counterSchema,
       method,
     }),
-    fact('item_withdrawn', ofItem),
-    fact('not_picked_up', { ...ofItem, reason }),
-    fact('missing', { ...ofItem, reason }),
+    fact('item_withdrawn', retraction),
+    fact('not_picked_up', { ...retraction, reason }),
+    fact('missing', { ...retraction, reason }),
     fact('condition', { ...ofItem, condition: conditionSchema.nullable() }),
     fact('photo', { mediaId: idSchema, itemId: itemIdSchema.nullable() }),
     fact('photo_removed', { mediaId: idSchema }),

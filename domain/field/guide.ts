@@ -26,6 +26,7 @@ const STEP_OF: Record<TaskKind, Step> = {
   items: 'scan',
   missingItems: 'scan',
   overCapacity: 'scan',
+  renumbered: 'scan',
   photos: 'photos',
   noPhoto: 'photos',
   damageWithoutPhoto: 'photos',
@@ -93,8 +94,12 @@ export function guideFor(job: Job, phase: Phase, truckCapacity: number | null): 
   const advised = (kind: Pressing) =>
     advice.flatMap((each) => (each.kind === kind ? task(kind, each.items) : []));
 
+  const isSignatureVoided = mustSignAgain(job, phase);
   const pastPaperwork =
-    record.formCheckedAt !== null || record.hours !== null || counts.signatures > 0;
+    record.formCheckedAt !== null ||
+    record.hours !== null ||
+    counts.signatures > 0 ||
+    isSignatureVoided;
   const toDo: ToDo[] = [
     ...(openBreak(record) ? [task('endBreak')] : []),
     ...blockers,
@@ -124,7 +129,7 @@ export function guideFor(job: Job, phase: Phase, truckCapacity: number | null): 
       done: isDone(step),
       blocks: blockers.some((blocker) => blocker.step === step),
     })),
-    mustSignAgain: mustSignAgain(job, phase),
+    mustSignAgain: isSignatureVoided,
   };
 }
 

@@ -3,6 +3,7 @@ import sharp from 'sharp';
 import { basisOf } from '../../domain/field/basis';
 import { asUnsent } from '../../domain/field/entry';
 import { withEntries } from '../../domain/field/foldJob';
+import { addSeenScanIds } from '../../domain/field/seenScans';
 import { signedFact } from '../../domain/field/signing';
 import { workOf } from '../../domain/field/work';
 import { nextItemNumber } from '../../domain/jobs/item';
@@ -32,7 +33,7 @@ export function tabletFor(person, job) {
         at: new Date().toISOString(),
         seenVersion: tablet.job.version,
       };
-      const entries = facts.map((fact) =>
+      const entries = addSeenScanIds(tablet.job, tablet.phase, facts).map((fact) =>
         asUnsent({ ...stamp, id: randomUUID(), seq: ++seq, ...fact }, person.id),
       );
       tablet.unsent.push(...entries);

@@ -70,6 +70,13 @@ export const pickupTasks = {
     detail: '{{volume}} is more than {{truck}} holds. Call dispatch.',
     action: 'See items',
   },
+  renumbered: {
+    problem_one: '{{count}} added item has a new number',
+    problem_other: '{{count}} added items have new numbers',
+    item: '{{name}} is now {{number}}',
+    detail: '{{list}}. Correct the number written by hand.',
+    action: 'See items',
+  },
   missingItems: {
     problem_one: '{{count}} item was loaded and is missing',
     problem_other: '{{count}} items were loaded and are missing',

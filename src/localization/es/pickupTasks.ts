@@ -71,6 +71,13 @@ export const pickupTasks: Translation['pickup']['tasks'] = {
     detail: '{{volume}} es más de lo que cabe en {{truck}}. Llame a despacho.',
     action: 'Ver artículos',
   },
+  renumbered: {
+    problem_one: '{{count}} artículo agregado tiene un número nuevo',
+    problem_other: '{{count}} artículos agregados tienen números nuevos',
+    item: '{{name}} ahora es el {{number}}',
+    detail: '{{list}}. Corrija el número escrito a mano.',
+    action: 'Ver artículos',
+  },
   missingItems: {
     problem_one: 'Falta {{count}} artículo que sí se cargó',
     problem_other: 'Faltan {{count}} artículos que sí se cargaron',

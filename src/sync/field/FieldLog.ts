@@ -7,6 +7,7 @@ import {
   type Phase,
 } from '../../../domain/field/entry';
 import { fileNamedBy } from '../../../domain/field/foldMedia';
+import { addSeenScanIds } from '../../../domain/field/seenScans';
 import type { EntriesReceipt, Job } from '../../../domain/jobs/job';
 import { withinItemLimit } from '../edits/jobEdits';
 import { timestamp, type Clock } from '../environment';
@@ -54,7 +55,7 @@ export class FieldLog {
     const seenVersion = Math.max(job.version, job.scopeVersion);
     const stamp = { phase, at, deviceId: this.deviceId, seenVersion };
     const { entries } = entryBatchSchema.parse({
-      entries: facts.map((fact) => ({
+      entries: addSeenScanIds(job, phase, facts).map((fact) => ({
         ...fact,
         ...stamp,
         id: this.locker.device.newId(),

@@ -79,6 +79,32 @@ describe('the fold', () => {
       expect(items.filter((item) => item.scanned && item.notPickedUpReason)).toEqual([]);
     }));
 
+  test('keeps a scan that the other tablet had not seen, whatever that one recorded', () =>
+    forAll(aPhase, someActs, fc.boolean(), (phase, theirs, scannedFirst) => {
+      const { job, first, second } = twoTablets(phase);
+      const logs = [first.scan().unsent, play(second, theirs).unsent];
+      const pooled = received(job, (scannedFirst ? logs : logs.reverse()).flat());
+      const { items } = workOf(pooled, phase);
+      expect(items.filter((item) => !item.addedOnSite && !item.scanned)).toEqual([]);
+    }));
+
+  test('keeps an added tag when a second, unaware add of it is undone', () => {
+    const { job, first, second } = twoTablets('pickup');
+    first.add('Lamp', { label: 'TAG-1' });
+    const itemId = second.add('Lamp', { label: 'TAG-1' }).job.items.at(-1).id;
+    second.record({ type: 'item_withdrawn', itemId });
+    const { items } = received(job, [...first.unsent, ...second.unsent]);
+    expect(items.at(-1)).toMatchObject({ label: 'TAG-1', scanned: true });
+  });
+
+  test('lets a tablet undo the scans of others that it has seen', () => {
+    const { job, first, second } = twoTablets('pickup');
+    const logs = [first, second].map((tablet) => tablet.add('Lamp', { label: 'TAG-1' }).unsent);
+    first.job = received(job, logs.flat());
+    first.record({ type: 'unscanned', itemId: first.job.items.at(-1).id });
+    expect(first.job.scannedCount).toBe(0);
+  });
+
   test('takes no order from clocks', () =>
     forAll(someActs, (acts) => {
       const job = assignedJob();

@@ -8,7 +8,16 @@ import { stageOf } from '../../../domain/field/stage';
 import { STEPS_OF } from '../../../domain/field/steps';
 import { storageShortfall } from '../../../domain/field/storage';
 import { workOf } from '../../../domain/field/work';
-import { aPhase, assignedJob, getReady, play, someActs, tabletAt, tabletOn } from './onSite';
+import {
+  aPhase,
+  assignedJob,
+  getReady,
+  play,
+  received,
+  someActs,
+  tabletAt,
+  tabletOn,
+} from './onSite';
 
 const guideOf = ({ job, phase }, capacity = null) => guideFor(job, phase, capacity);
 const adviceOf = (tablet, capacity = null) =>
@@ -137,4 +146,20 @@ test('an item that was not picked up does not count as photographed', () => {
   photographEach(tablet, { items });
   tablet.recordAll(absentFacts(items.slice(0, 1), 'pickup', 'Sold'));
   expect(guideOf(tablet).counts).toMatchObject({ items: 3, absent: 1, photographed: 2, photos: 3 });
+});
+
+test('an unlabelled item whose number another tablet took is pointed out', () => {
+  const job = assignedJob();
+  const logs = ['Bike', 'Mirror'].map(
+    (name) => tabletOn(job).add(name, { method: 'manual' }).unsent,
+  );
+  const { advice } = guideFor(received(job, logs.flat()), 'pickup', null);
+  expect(advice.find(({ kind }) => kind === 'renumbered').items).toMatchObject([
+    { name: 'Mirror', number: 5 },
+  ]);
+});
+
+test('after a change voids the signatures, signing again is next', () => {
+  const tablet = getReady(tabletOn()).add('Vase', { cuFt: 1 });
+  expect(nextTask(guideOf(tablet), 'scan').kind).toBe('customerSignature');
 });

@@ -25,6 +25,7 @@ const ICONS: Record<Blocker | Advice, IconName> = {
   officeChange: 'business-outline',
   overEstimate: 'pricetag-outline',
   overCapacity: 'truck-outline',
+  renumbered: 'pencil-outline',
   damageWithoutPhoto: 'bandage-outline',
   highValueWithoutPhoto: 'diamond-outline',
   noPhoto: 'camera-outline',

@@ -8,6 +8,8 @@ import { useNames } from '../../../hooks/useNames';
 import type { GuidedProps } from '../StepProps';
 import { useLineList } from './useLineList';
 
+const MAX_NAMED_ITEMS = 5;
+
 /** Puts the guide's tasks into words. */
 export function useTaskWords({ job, phase, guide }: GuidedProps) {
   const { t } = useTranslation();
@@ -49,6 +51,14 @@ export function useTaskWords({ job, phase, guide }: GuidedProps) {
           volume,
           truck: names.truck(assignmentOf(job, phase).truckId),
         });
+      case 'renumbered': {
+        const parts: string[] = items
+          .slice(0, MAX_NAMED_ITEMS)
+          .map(({ name, number }) => t('pickup.tasks.renumbered.item', { name, number }));
+        const otherCount = items.length - parts.length;
+        if (otherCount > 0) parts.push(t('common.list.more', { number: otherCount }));
+        return t('pickup.tasks.renumbered.detail', { list: parts.join(' · ') });
+      }
       default:
         return t(`pickup.tasks.${kind}.detail`);
     }

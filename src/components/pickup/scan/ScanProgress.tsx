@@ -19,8 +19,8 @@ export function ScanProgress({
   const format = useFormat();
   const words = useTaskWords(guided);
   const { counts, advice } = guided.guide;
-  // Review would be too late to learn that it will not all fit.
-  const overload = advice.find(({ kind }) => kind === 'overCapacity');
+  // By Review, the goods that these concern are on the truck.
+  const warnings = advice.filter(({ kind }) => kind === 'overCapacity' || kind === 'renumbered');
 
   return (
     <Column gap="sm">
@@ -44,9 +44,14 @@ export function ScanProgress({
         </Column>
         {children}
       </Row>
-      {overload && (
-        <Notice tone="warning" title={words.problem(overload)} message={words.detail(overload)} />
-      )}
+      {warnings.map((task) => (
+        <Notice
+          key={task.kind}
+          tone="warning"
+          title={words.problem(task)}
+          message={words.detail(task)}
+        />
+      ))}
       <VoidsSignatures job={guided.job} phase={guided.phase} />
     </Column>
   );
