@@ -21,6 +21,6 @@ export function dialable(phone: string): string {
 export const phoneKey = (phone: string): string =>
   digitsOf(dialable(phone)).replace(/^1(?=\d{10}$)/, '');
 
-/** Groups an unbroken North American number for display. Any other is returned as it is. */
+/** Groups a North American number for display. Any other text is returned as it is. */
 export const formatPhone = (phone: string): string =>
-  phone.replace(/^(?:\+?1)?([2-9]\d\d)(\d{3})(\d{4})$/, '($1) $2-$3');
+  phone.replace(/^(?:\+?1[ .-]?)?\(?([2-9]\d\d)\)?[ .-]?(\d{3})[ .-]?(\d{4})$/, '($1) $2-$3');

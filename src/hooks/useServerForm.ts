@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useForm, type DefaultValues, type FieldPath, type FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
 import { useFormat } from '../context/FormatProvider';
-import { failureOf } from '../sync/failure';
+import { failureOf, type Failure } from '../sync/failure';
 
 /** A form that goes straight to the server. A refusal shows under its field, or else in `failure`. */
 export function useServerForm<Values extends FieldValues, Output>(
@@ -13,7 +13,9 @@ export function useServerForm<Values extends FieldValues, Output>(
 ) {
   const format = useFormat();
   const form = useForm<Values, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
-  const [failure, setFailure] = useState<string | null>(null);
+  // Worded at render, so that it follows a change of language.
+  const [lastFailure, setLastFailure] = useState<Failure | null>(null);
+  const failure = lastFailure && format.failure(lastFailure);
   const { isSubmitting: busy, isDirty: dirty } = form.formState;
   const isField = (name: string): name is FieldPath<Values> => name in form.getValues();
 
@@ -22,12 +24,12 @@ export function useServerForm<Values extends FieldValues, Output>(
     for (const [name, message] of atFault) {
       if (isField(name)) form.setError(name, { message }, { shouldFocus: true });
     }
-    if (!atFault.some(([name]) => isField(name))) setFailure(format.failure(error));
+    if (!atFault.some(([name]) => isField(name))) setLastFailure(failureOf(error));
   }
 
   function submit() {
     if (busy) return;
-    setFailure(null);
+    setLastFailure(null);
     void form.handleSubmit((output) => send(output).catch(show))();
   }
 

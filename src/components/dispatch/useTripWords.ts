@@ -119,7 +119,8 @@ export function useTripWords() {
         date,
       });
       if (first) return { tone: 'warning', message, detail: warningLine(first) };
-      return { message, detail: [window(trip), crew(trip)].filter(Boolean).join(' · ') };
+      const newDate = trip.date !== before.date && !redated && date;
+      return { message, detail: [newDate, window(trip), crew(trip)].filter(Boolean).join(' · ') };
     }
 
     return {

@@ -23,7 +23,7 @@ export function FactStrip({ facts, unbroken }: FactStripProps) {
         {facts.map(({ label, value }) => (
           <View key={label} accessible style={[styles.cell, hasTwoColumns && styles.half]}>
             <Caption>{label}</Caption>
-            <Text weight="bold" tabular>
+            <Text selectable weight="bold" tabular>
               {value}
             </Text>
           </View>

@@ -15,6 +15,7 @@ import { toneOf } from './WarningBox';
 
 const NARROW_UNDER = 190;
 const SHORT_UNDER = HOUR_HEIGHT * 1.9;
+const ROOM_FOR_DETAILS = HOUR_HEIGHT * 2.25;
 const ROOM_FOR_WARNING = HOUR_HEIGHT * 2.9;
 /** A longer card keeps its crew and its handle this near its top, where they stay in view. */
 const FILLED_TO = HOUR_HEIGHT * 4;
@@ -57,7 +58,7 @@ export const GridCard = memo(function GridCard({ box, ...card }: TripCardProps &
             trip={trip}
             late={card.late}
             compact={narrow}
-            showPhase={trip.phase === 'delivery'}
+            showPhase={trip.phase === 'delivery' || (trip.split && box.height < ROOM_FOR_DETAILS)}
           />
           <Text
             variant={narrow ? 'caption' : 'subtitle'}

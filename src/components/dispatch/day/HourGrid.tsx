@@ -1,4 +1,4 @@
-import { startTransition, useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { startTransition, useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { droppedStart } from '../../../../domain/schedule/drop';
@@ -6,6 +6,7 @@ import type { TruckDay } from '../../../../domain/schedule/truckDays';
 import { startMinute, WORKING_DAY } from '../../../../domain/schedule/workingDay';
 import { useTranslation } from '../../../context/TranslationProvider';
 import { themedStyles } from '../../../hooks/themedStyles';
+import { useScrollReset } from '../../../hooks/useScrollReset';
 import { Row } from '../../primitives/Flex';
 import { cardProps, type BoardProps } from '../cards/cardProps';
 import { GridCard } from '../cards/GridCard';
@@ -70,10 +71,7 @@ export function HourGrid({ days, width, ...board }: HourGridProps) {
   );
 
   const [firstOffset] = useState(() => morningOf(days));
-  const showFirstTrip = useEffectEvent(() =>
-    down.current?.scrollTo({ ...morningOf(days), animated: false }),
-  );
-  useEffect(() => showFirstTrip(), [date]);
+  useScrollReset(date, () => down.current?.scrollTo({ ...morningOf(days), animated: false }));
 
   return (
     <View

@@ -71,6 +71,9 @@ export function CrewCard({ trip }: { trip: Trip }) {
           {t('jobs.crew.wanted', { count: job.crewSize, hours: format.hours(job.hours) })}
         </Caption>
       )}
+      {job.status === 'cancelled' && (truck || trip.crewIds.length > 0) && (
+        <Caption>{t('jobs.crew.released')}</Caption>
+      )}
       <ClashNotice conflicts={conflicts} />
       {sheet.isOpen && (
         <AssignSheet job={job} phase={split ? phase : undefined} onClose={sheet.close} />

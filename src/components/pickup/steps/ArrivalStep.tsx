@@ -1,3 +1,4 @@
+import { formatPhone } from '../../../../domain/customers/phone';
 import { assignmentOf } from '../../../../domain/schedule/trips';
 import { useFormat } from '../../../context/FormatProvider';
 import { useTranslation } from '../../../context/TranslationProvider';
@@ -73,7 +74,7 @@ export function ArrivalStep(guided: GuidedProps) {
         <SectionCard icon="person-outline" title={t('pickup.arrival.customer')} style={EVEN_HEIGHT}>
           <Column>
             <Text weight="medium">{job.customerName}</Text>
-            <Caption selectable>{job.customerPhone}</Caption>
+            <Caption selectable>{formatPhone(job.customerPhone)}</Caption>
           </Column>
           <Row wrap gap="sm">
             <ContactActions name={job.customerName} phone={job.customerPhone} email={null} />

@@ -1,10 +1,11 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ComponentType, type ReactElement } from 'react';
+import { useRef, useState, type ComponentType, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { space, type Space } from '../../../constants/tokens';
 import { useTheme } from '../../../context/ThemeProvider';
 import { useTranslation } from '../../../context/TranslationProvider';
 import type { ListResult } from '../../../hooks/results';
+import { useScrollReset } from '../../../hooks/useScrollReset';
 import { useValueAfterPaint } from '../../../hooks/useValueAfterPaint';
 import { createTokenStyles } from '../../primitives/createTokenStyles';
 import { Column } from '../../primitives/Flex';
@@ -48,7 +49,7 @@ export function PagedList<Item extends { id: string }>({
   const items = paintedItems.length > 0 ? paintedItems : list.items;
 
   const rows = useRef<FlashListRef<Item>>(null);
-  useEffect(() => rows.current?.scrollToOffset({ offset: 0, animated: false }), [resetKey]);
+  useScrollReset(resetKey, () => rows.current?.scrollToOffset({ offset: 0, animated: false }));
 
   function pullToRefresh() {
     setRefreshing(true);
