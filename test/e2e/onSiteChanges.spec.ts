@@ -27,7 +27,7 @@ test('a destination corrected on the bill of lading is where the crew is sent', 
   await press(page, 'Start Delivery');
   await expect(screenOf(page).getByText(`${CORRECTED_ADDRESS} · Truck`)).toBeVisible();
   await expect(page.getByRole('region', { name: 'Route' })).toContainText(
-    `${CORRECTED_ADDRESS}Corrected on the bill of lading. The office has ${tablet.job.dest}.`,
+    `${CORRECTED_ADDRESS}Corrected on the bill of lading. Booked as ${tablet.job.dest}.`,
   );
 });
 
