@@ -47,6 +47,17 @@ export function jobQueries(db: Db): JobStore {
     .where(eq(jobs.id, sql.placeholder('id')))
     .prepare('update_job');
 
+  const updateConflicts = db
+    .update(jobs)
+    .set(createColumnPlaceholders({ conflicts: jobs.conflicts }))
+    .where(eq(jobs.id, sql.placeholder('id')))
+    .prepare('update_conflicts');
+
+  const insertEvent = db
+    .insert(timeline)
+    .values(createColumnPlaceholders({ jobId: timeline.jobId, event: timeline.event }))
+    .prepare('insert_timeline_event');
+
   const findCrewHistory = db
     .select()
     .from(crewHistory)
@@ -77,7 +88,7 @@ export function jobQueries(db: Db): JobStore {
     },
 
     async setConflicts(id, conflicts) {
-      await db.update(jobs).set({ conflicts }).where(eq(jobs.id, id));
+      await updateConflicts.execute({ id, conflicts });
     },
 
     async setInventory(jobId, listed) {
@@ -88,7 +99,7 @@ export function jobQueries(db: Db): JobStore {
     },
 
     async addToTimeline(jobId, event) {
-      await db.insert(timeline).values({ jobId, event });
+      await insertEvent.execute({ jobId, event });
     },
 
     async crewOf(id) {

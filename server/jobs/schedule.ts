@@ -18,8 +18,7 @@ export async function rescheduling(
   id: string,
   change: (job: Job) => Promise<Job>,
 ): Promise<Job> {
-  await work.hold('schedule');
-  const before = await holdJob(work, id);
+  const [, before] = await Promise.all([work.hold('schedule'), holdJob(work, id)]);
   const after = await change(before);
   if (isDeepStrictEqual(listOpenAssignments(before), listOpenAssignments(after))) return after;
   return { ...after, conflicts: await recheck(work, before, after) };
@@ -32,21 +31,26 @@ const listOpenAssignments = (job: Job) =>
 
 /** Stores the job's conflicts on both sides, and gives its own. */
 async function recheck(work: Work, before: Job, after: Job): Promise<Conflict[]> {
-  const { timeZone } = await readCompany(work);
-  const neighbours = await neighboursOf(work, before, after);
+  const [{ timeZone }, neighbours] = await Promise.all([
+    readCompany(work),
+    neighboursOf(work, before, after),
+  ]);
   const trips = tripsOf(after);
 
   const moved = new Diary(trips, timeZone);
-  for (const neighbour of neighbours) {
-    await storeConflicts(work, neighbour, [
-      ...neighbour.conflicts.filter(({ jobId }) => jobId !== after.id),
-      ...tripsOf(neighbour).flatMap((trip) => moved.conflictsOf(trip)),
-    ]);
-  }
+  const listNeighbourConflicts = (neighbour: Slot) => [
+    ...neighbour.conflicts.filter(({ jobId }) => jobId !== after.id),
+    ...tripsOf(neighbour).flatMap((trip) => moved.conflictsOf(trip)),
+  ];
 
   const diary = new Diary(tripsOfAll([...neighbours, after]), timeZone);
   const conflicts = trips.flatMap((trip) => diary.conflictsOf(trip));
-  await storeConflicts(work, before, conflicts);
+  await Promise.all([
+    ...neighbours.map((neighbour) =>
+      storeConflicts(work, neighbour, listNeighbourConflicts(neighbour)),
+    ),
+    storeConflicts(work, before, conflicts),
+  ]);
   return conflicts;
 }
 
