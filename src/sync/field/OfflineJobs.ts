@@ -44,7 +44,7 @@ export class OfflineJobs {
   private readonly watching = new Map<string, () => void>();
   private readonly inTurn = oneAtATime();
   private cancelTidy: (() => void) | null = null;
-  private seenRevision = -1;
+  private seenRevision: number | undefined;
 
   constructor(private readonly parts: Parts) {}
 
@@ -63,6 +63,8 @@ export class OfflineJobs {
   keepUp(): void {
     const { cache, copies, views, clock, thumbnails } = this.parts;
     if (this.seenRevision === cache.revision) return;
+    // The first contact with the server refreshes every read, so none need delay the launch.
+    const isDeferred = this.seenRevision === undefined;
     this.seenRevision = cache.revision;
 
     const jobIds = [
@@ -73,12 +75,13 @@ export class OfflineJobs {
       ...SHARED_KEYS,
       ...jobIds.flatMap((id) => [cacheKey('job', id), cacheKey('wholeJob', id)]),
     ]);
-    this.watchOnly([
+    const neededReads = [
       ...SHARED_READS,
       ...this.ownJobsRead(),
       ...jobIds.map((id) => recordRead('job', id)),
       ...jobIds.flatMap((id) => thumbnails.readsFor(this.wantedJob(id))),
-    ]);
+    ];
+    this.watchOnly(neededReads, { isDeferred });
 
     if (copies.all.some(({ job }) => !views.savedJob(job.id))) void this.tidy();
     else this.cancelTidy ??= clock.after(TIDY_AFTER_MS, () => void this.tidy());
@@ -145,13 +148,14 @@ export class OfflineJobs {
     if (copy && !isDeepEqual(copies.get(jobId), copy)) await copies.put(jobId, copy);
   }
 
-  private watchOnly(reads: Read[]): void {
+  private watchOnly(reads: Read[], options?: { isDeferred: boolean }): void {
     const keys = new Set(reads.map(({ key }) => key));
     for (const [key, unwatch] of this.watching) {
       if (!keys.has(key) && this.watching.delete(key)) unwatch();
     }
     for (const read of reads) {
-      if (!this.watching.has(read.key)) this.watching.set(read.key, this.parts.reads.watch(read));
+      if (!this.watching.has(read.key))
+        this.watching.set(read.key, this.parts.reads.watch(read, options));
     }
   }
 }

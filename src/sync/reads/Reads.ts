@@ -33,6 +33,7 @@ type Step = 'fetch' | 'fetchMore';
 interface Watched {
   read: Read;
   watchers: number;
+  hasRun: boolean;
   todo: Set<Step>;
   doing: Step | null;
   done: Promise<void>;
@@ -49,10 +50,12 @@ export class Reads {
     private readonly changed: () => void,
   ) {}
 
-  watch(read: Read): () => void {
+  /** With `isDeferred`, the first fetch waits for a refresh or for another watcher. */
+  watch(read: Read, { isDeferred = false } = {}): () => void {
     const watched: Watched = this.watched.get(read.key) ?? {
       read,
       watchers: 0,
+      hasRun: false,
       todo: new Set(),
       doing: null,
       done: Promise.resolve(),
@@ -60,7 +63,8 @@ export class Reads {
       runPaced: paced(this.sources.clock, () => void this.run(read.key)),
     };
     this.watched.set(read.key, watched);
-    if (watched.watchers++ === 0 || watched.failure) void this.run(read.key);
+    watched.watchers += 1;
+    if (!isDeferred && (!watched.hasRun || watched.failure)) void this.run(read.key);
     return () => {
       if (--watched.watchers === 0) this.watched.delete(read.key);
     };
@@ -79,6 +83,7 @@ export class Reads {
   async run(key: string, step: Step = 'fetch'): Promise<void> {
     const watched = this.watched.get(key);
     if (!watched) return;
+    watched.hasRun = true;
     watched.todo.add(step);
     if (!watched.doing) watched.done = this.work(watched);
     this.changed();
