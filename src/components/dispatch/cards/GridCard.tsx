@@ -26,6 +26,7 @@ export const GridCard = memo(function GridCard({ box, ...card }: TripCardProps &
   const { trip, words, warnings } = card;
   const narrow = box.width < NARROW_UNDER;
   const unfilled = Math.max(0, box.height - FILLED_TO);
+  const isPhaseInTags = trip.phase === 'delivery' || (trip.split && box.height < ROOM_FOR_DETAILS);
   const [gravest] = warnings;
   const time = (
     <Row gap="xs">
@@ -54,12 +55,7 @@ export const GridCard = memo(function GridCard({ box, ...card }: TripCardProps &
         </TripButton>
       ) : (
         <TripButton {...card} style={[styles.card, { paddingBottom: PADDING + unfilled }]}>
-          <TripTags
-            trip={trip}
-            late={card.late}
-            compact={narrow}
-            showPhase={trip.phase === 'delivery' || (trip.split && box.height < ROOM_FOR_DETAILS)}
-          />
+          <TripTags trip={trip} late={card.late} compact={narrow} showPhase={isPhaseInTags} />
           <Text
             variant={narrow ? 'caption' : 'subtitle'}
             weight={narrow ? 'bold' : undefined}
@@ -69,7 +65,7 @@ export const GridCard = memo(function GridCard({ box, ...card }: TripCardProps &
             {trip.job.customerName}
           </Text>
           {time}
-          <CardDetails {...card} narrow={narrow} />
+          <CardDetails {...card} narrow={narrow} showPhase={trip.split && !isPhaseInTags} />
           <CardCrew {...card} width={box.width} />
         </TripButton>
       )}

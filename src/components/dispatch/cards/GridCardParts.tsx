@@ -24,7 +24,8 @@ export function CardDetails({
   late,
   words,
   narrow,
-}: TripCardProps & { narrow: boolean }) {
+  showPhase,
+}: TripCardProps & { narrow: boolean; showPhase: boolean }) {
   const format = useFormat();
   const { origin, destination } = summarizeRoute(getAgreedRoute(trip.job));
   const line = (text: string, color: ColorRole) => (
@@ -47,7 +48,7 @@ export function CardDetails({
           <WarningBox warnings={warnings} words={words} narrow={narrow} />
         </View>
       )}
-      {narrow && trip.split && trip.phase === 'pickup' && line(words.phase(trip), 'transit')}
+      {narrow && showPhase && line(words.phase(trip), 'transit')}
       {narrow && line(words.status(trip, late), lookOf(trip, late).tone)}
       {words.progress(trip).map((step) => line(step, 'warning'))}
       {narrow ? (
